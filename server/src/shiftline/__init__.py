@@ -1,0 +1,1 @@
+"""The Shiftline API and back office."""
