@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { createThemedStyles } from './theme';
+import {
+  cornerRadii,
+  elevations,
+  palette,
+  spacingScale,
+  type Tone,
+} from './tokens';
+import { Typography } from './Typography';
+
+type Props = {
+  visible: boolean;
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  onRequestClose: () => void;
+  /** The dialog's buttons. */
+  children: ReactNode;
+};
+
+export function Dialog({
+  visible,
+  icon,
+  tone,
+  title,
+  message,
+  onRequestClose,
+  children,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={visible}
+      onRequestClose={onRequestClose}
+    >
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.center}>
+        <View style={styles.card}>
+          <IconBadge icon={icon} tone={tone} size={64} round />
+          <Typography
+            role="heading"
+            variant="subheading"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+          <Typography color="textSecondary" align="center">
+            {message}
+          </Typography>
+          <View style={styles.buttons}>{children}</View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: palette.backdrop },
+  center: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacingScale.xxl,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    alignItems: 'center',
+    gap: 6,
+    padding: spacingScale.xxl,
+    borderRadius: cornerRadii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    ...elevations.raised,
+  },
+  title: { marginTop: spacingScale.sm },
+  buttons: { alignSelf: 'stretch', gap: 10, marginTop: spacingScale.lg },
+}));

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, type ColorName } from './theme';
+import { cornerRadii, spacingScale } from './tokens';
+import { Typography } from './Typography';
+
+type Props = { label: string; value: string; valueColor?: ColorName };
+
+/** A labelled value inside a card. Cells in one Row share its width and height. */
+export function InfoCell({ label, value, valueColor }: Props) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.cell}>
+      <Typography variant="caption">{label}</Typography>
+      <Typography variant="bodyStrong" color={valueColor}>
+        {value}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: 10,
+    paddingVertical: spacingScale.sm,
+    borderRadius: cornerRadii.cell,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.field,
+  },
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { MIN_TOUCH_TARGET, spacingScale, type Tone } from './tokens';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export type ListRowProps = {
+  icon?: IconName;
+  iconTone?: Tone;
+  /** A small label above the title. */
+  caption?: string;
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  onPress?: () => void;
+};
+
+export function ListRow({
+  icon,
+  iconTone,
+  caption,
+  title,
+  subtitle,
+  trailing,
+  destructive = false,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && (
+        <IconBadge icon={icon} tone={destructive ? 'danger' : iconTone} />
+      )}
+      <View style={styles.text}>
+        {caption ? <Typography variant="caption">{caption}</Typography> : null}
+        <Typography
+          variant="bodyStrong"
+          color={destructive ? 'danger' : 'textPrimary'}
+        >
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="footnote">{subtitle}</Typography>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+      {!destructive && (
+        <Icon name="chevron-right" size={18} color="textSecondary" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+  },
+  text: { flex: 1 },
+});

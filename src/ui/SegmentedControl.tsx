@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import type { SelectionProps } from './option';
+import { createThemedStyles } from './theme';
+import { cornerRadii, elevations, palette, spacingScale } from './tokens';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type Props<Value> = SelectionProps<Value> & {
+  /** Uses the translucent colors of a gradient header. */
+  onHeader?: boolean;
+  disabled?: boolean;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+  onHeader = false,
+  disabled = false,
+}: Props<Value>) {
+  const styles = useStyles();
+  const unselectedColor = onHeader ? 'onBrand' : 'textBody';
+  return (
+    <View role="tablist" style={[styles.track, onHeader && styles.headerTrack]}>
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            disabled={disabled}
+            hitSlop={{ top: spacingScale.xs, bottom: spacingScale.xs }}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Typography
+              variant="bodyStrong"
+              align="center"
+              color={isSelected ? 'active' : unselectedColor}
+            >
+              {label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: spacingScale.xs,
+    borderRadius: cornerRadii.button,
+    backgroundColor: colors.subtle,
+  },
+  headerTrack: { backgroundColor: palette.headerFill },
+  segment: {
+    flex: 1,
+    minHeight: 38,
+    justifyContent: 'center',
+    paddingHorizontal: spacingScale.xs,
+    borderRadius: cornerRadii.cell,
+  },
+  selected: { backgroundColor: colors.card, ...elevations.card },
+}));

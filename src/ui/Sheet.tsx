@@ -1,0 +1,167 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from './theme';
+import { cornerRadii, palette, spacingScale } from './tokens';
+import { Typography } from './Typography';
+import { useAndroidBack } from './useAndroidBack';
+
+type Props = {
+  visible: boolean;
+  /** Called after a swipe, a backdrop press or Android back; must set `visible` to false. */
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  /** The accessible name; defaults to `title`. */
+  label?: string;
+  /** Set to false while a write is in flight. */
+  dismissible?: boolean;
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet as tall as its content, which scrolls when it overflows.
+ * `children` render in the portal of BottomSheetModalProvider, so they can read
+ * only the contexts above that provider.
+ */
+export function Sheet({ visible, ...props }: Props) {
+  // One modal instance per presentation: its portal keeps the last content during the exit animation.
+  return visible ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  label = title,
+  dismissible = true,
+  children,
+}: Omit<Props, 'visible'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(true);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      modal?.dismiss();
+    };
+  }, []);
+
+  function requestClose() {
+    if (dismissible) {
+      onClose();
+    }
+  }
+
+  function handleDismiss() {
+    if (isMountedRef.current) {
+      onClose();
+    }
+  }
+
+  useAndroidBack(requestClose);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={dismissible ? 'close' : 'none'}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [dismissible, styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enablePanDownToClose={dismissible}
+      keyboardBlurBehavior="restore"
+      stackBehavior="push"
+      topInset={insets.top + spacingScale.lg}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={requestClose}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(insets.bottom, spacingScale.xl) },
+          ]}
+        >
+          {title ? (
+            <View>
+              <Typography role="heading" variant="heading">
+                {title}
+              </Typography>
+              {subtitle ? (
+                <Typography variant="footnote">{subtitle}</Typography>
+              ) : null}
+            </View>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's background and handle announce fixed English labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  backdrop: { backgroundColor: palette.backdrop },
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: cornerRadii.sheet,
+    borderTopRightRadius: cornerRadii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: cornerRadii.pill,
+    backgroundColor: tones.neutral.strip,
+  },
+  content: {
+    gap: spacingScale.md,
+    paddingHorizontal: spacingScale.xl,
+    paddingTop: 6,
+  },
+}));
