@@ -1,9 +1,25 @@
-/**
- * @format
- */
-
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import LinearGradient from 'react-native-linear-gradient';
+import { getLocales } from 'react-native-localize';
+import { App } from './App';
+import { defaultServerUrl, name as appName } from './app.json';
+import { keychainTokenStore } from './src/device/native/keychainTokenStore';
+import { createNetInfoNetworkMonitor } from './src/device/native/netInfoNetworkMonitor';
 
-AppRegistry.registerComponent(appName, () => App);
+/** @type {import('./src/device/dependencies').Dependencies} */
+const dependencies = {
+  defaultServerUrl,
+  allowsHttp: __DEV__,
+  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  keyValueStore: createAsyncStorage('shiftline'),
+  networkMonitor: createNetInfoNetworkMonitor(),
+  secureTokenStore: keychainTokenStore,
+  GradientView: LinearGradient,
+};
+
+function NativeApp() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../device/dependencies';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [DependenciesContext, useDependencies] =
+  createRequiredContext<Dependencies>('DependenciesContext');

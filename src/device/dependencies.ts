@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+import type { GradientViewProps } from '../ui/Gradient';
+import type { KeyValueStore } from './keyValueStore';
+import type { NetworkMonitor } from './networkMonitor';
+import type { SecureTokenStore } from './secureTokenStore';
+
+/** Everything that differs between a phone, the preview and a test. */
+export type Dependencies = {
+  defaultServerUrl: string;
+  /** False in release builds, which accept only HTTPS server addresses. */
+  allowsHttp: boolean;
+  /** Returns the phone's preferred languages as BCP 47 tags, in order. */
+  getLanguageTags: () => string[];
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  secureTokenStore: SecureTokenStore;
+  GradientView: ComponentType<GradientViewProps>;
+};

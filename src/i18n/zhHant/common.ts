@@ -1,0 +1,27 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Shiftline',
+  back: '返回',
+  cancel: '取消',
+  close: '關閉',
+  confirm: '確認',
+  done: '完成',
+  edit: '編輯',
+  delete: '刪除',
+  save: '儲存',
+  retry: '重試',
+  ok: '好',
+  all: '全部',
+  search: '搜尋',
+  clear: '清除',
+  print: '列印',
+  today: '今天',
+  loading: '載入中',
+  offline: '離線',
+  lastUpdated: '最後更新 {{time}}',
+  discardTitle: '要捨棄變更嗎？',
+  discardMessage: '您在這裡輸入的內容尚未儲存。',
+  discard: '捨棄',
+  keepEditing: '繼續編輯',
+};
