@@ -1,0 +1,43 @@
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NotifierRoot } from 'react-native-notifier';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DependenciesContext } from './src/context/DependenciesContext';
+import { PreferencesProvider } from './src/context/PreferencesProvider';
+import { SessionProvider } from './src/context/SessionProvider';
+import { SignedInProviders } from './src/context/SignedInProviders';
+import { useConnectivityTracking } from './src/context/useConnectivity';
+import type { Dependencies } from './src/device/dependencies';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { GradientViewContext } from './src/ui/Gradient';
+import { StartupScreen } from './src/views/session/StartupScreen';
+
+type Props = { dependencies: Dependencies };
+
+export function App({ dependencies }: Props) {
+  useConnectivityTracking(dependencies.networkMonitor);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <DependenciesContext value={dependencies}>
+          <GradientViewContext value={dependencies.GradientView}>
+            <PreferencesProvider fallback={<StartupScreen />}>
+              <SessionProvider>
+                <SignedInProviders>
+                  <RootNavigator />
+                </SignedInProviders>
+              </SessionProvider>
+            </PreferencesProvider>
+            <NotifierRoot />
+          </GradientViewContext>
+        </DependenciesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import type { Dependencies } from '../../src/device/dependencies';
+import { API_URL } from './apiUrl';
+import { ControlPanel } from './controls/ControlPanel';
+import { updatePhoneSettings } from './phoneSettings';
+import { browserKeyValueStore } from './standIns/browserKeyValueStore';
+import { CssGradientView } from './standIns/CssGradientView';
+import { simulatedNetworkMonitor } from './standIns/simulatedNetworkMonitor';
+import { simulatedTokenStore } from './standIns/simulatedTokenStore';
+
+const dependencies: Dependencies = {
+  defaultServerUrl: API_URL,
+  allowsHttp: true,
+  getLanguageTags: () => [...navigator.languages],
+  keyValueStore: browserKeyValueStore,
+  networkMonitor: simulatedNetworkMonitor,
+  secureTokenStore: simulatedTokenStore,
+  GradientView: CssGradientView,
+};
+
+// Playwright operates the stand-ins through this object.
+Object.assign(window, {
+  preview: {
+    updatePhoneSettings,
+  },
+});
+
+createRoot(document.getElementById('root')!).render(
+  <App dependencies={dependencies} />,
+);
+
+// The element exists when the app runs inside frame.html.
+const controlsElement = window.parent.document.getElementById('controls');
+if (controlsElement) {
+  createRoot(controlsElement).render(<ControlPanel />);
+}

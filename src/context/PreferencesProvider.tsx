@@ -1,0 +1,68 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { i18next } from '../i18n';
+import { matchLanguage } from '../i18n/language';
+import {
+  loadPreferences,
+  savePreferences,
+  type Preferences,
+} from '../services/preferenceService';
+import { createRequiredContext } from './createRequiredContext';
+import { useDependencies } from './DependenciesContext';
+
+type PreferencesValue = {
+  preferences: Preferences;
+  updatePreferences: (changes: Partial<Preferences>) => void;
+};
+
+const [PreferencesContext, usePreferences] =
+  createRequiredContext<PreferencesValue>('PreferencesContext');
+
+export { usePreferences };
+
+type Props = {
+  /** Shown until the preferences are loaded. */
+  fallback: ReactNode;
+  children: ReactNode;
+};
+
+export function PreferencesProvider({ fallback, children }: Props) {
+  const { keyValueStore, getLanguageTags } = useDependencies();
+  const [preferences, setPreferences] = useState<Preferences | null>(null);
+  const language = preferences?.language ?? 'system';
+
+  useEffect(() => {
+    loadPreferences(keyValueStore).then(setPreferences);
+  }, [keyValueStore]);
+
+  useEffect(() => {
+    if (preferences) {
+      savePreferences(keyValueStore, preferences);
+    }
+  }, [keyValueStore, preferences]);
+
+  useEffect(() => {
+    i18next.changeLanguage(
+      language === 'system' ? matchLanguage(getLanguageTags()) : language,
+    );
+  }, [language, getLanguageTags]);
+
+  const updatePreferences = useCallback((changes: Partial<Preferences>) => {
+    setPreferences(current => current && { ...current, ...changes });
+  }, []);
+
+  const value = useMemo(
+    () => preferences && { preferences, updatePreferences },
+    [preferences, updatePreferences],
+  );
+
+  if (!value) {
+    return fallback;
+  }
+  return <PreferencesContext value={value}>{children}</PreferencesContext>;
+}

@@ -1,0 +1,171 @@
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { Credentials, PasswordChange, Session } from '../models/session';
+import { createApiClient, type ApiClient } from '../services/apiClient';
+import { createServerClock, type ServerClock } from '../services/serverClock';
+import {
+  clearSessionCaches,
+  openSessionCache,
+  type SessionCache,
+} from '../services/sessionCache';
+import {
+  createSession,
+  revokeSession,
+  updatePassword,
+} from '../services/sessionService';
+import { createRequiredContext } from './createRequiredContext';
+import { useDependencies } from './DependenciesContext';
+import { usePreferences } from './PreferencesProvider';
+import { useStoredSession, type UnlockFailure } from './useStoredSession';
+
+type SessionValue = {
+  session: Session | null;
+  /** Null while signed out. */
+  cache: SessionCache | null;
+  /** True when the last session ended by expiry or revocation. */
+  hasExpired: boolean;
+  serverUrl: string;
+  serverClock: ServerClock;
+  api: ApiClient;
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Resolves to the reason when the biometric check does not release the session. */
+  signInWithBiometrics: () => Promise<UnlockFailure | null>;
+  signOut: () => Promise<void>;
+  changePassword: (change: PasswordChange) => Promise<void>;
+  changeServer: (serverUrl: string) => Promise<void>;
+};
+
+const [SessionContext, useSession] =
+  createRequiredContext<SessionValue>('SessionContext');
+
+export { useSession };
+
+type Props = { children: ReactNode };
+
+export function SessionProvider({ children }: Props) {
+  const { keyValueStore, defaultServerUrl } = useDependencies();
+  const { preferences, updatePreferences } = usePreferences();
+  const storedSession = useStoredSession();
+  const [serverClock] = useState(createServerClock);
+  const [session, setSession] = useState<Session | null>(null);
+  const [cache, setCache] = useState<SessionCache | null>(null);
+  const [hasExpired, setHasExpired] = useState(false);
+  // A 401 ends the session only if it answers this token. A late response to
+  // a token that sign-out or a password change revoked is expected.
+  const currentToken = useRef<string | null>(null);
+
+  const serverUrl = preferences.serverUrl ?? defaultServerUrl;
+  const token = session?.token;
+
+  const endSession = useCallback(
+    async (reason: 'expired' | 'requested') => {
+      currentToken.current = null;
+      cache?.close();
+      setSession(null);
+      setCache(null);
+      setHasExpired(reason === 'expired');
+      await Promise.all([
+        storedSession.clear(),
+        clearSessionCaches(keyValueStore),
+      ]);
+    },
+    [cache, keyValueStore, storedSession],
+  );
+
+  const api = useMemo(
+    () =>
+      createApiClient({
+        serverUrl,
+        serverClock,
+        token,
+        onUnauthenticated() {
+          if (token === currentToken.current) {
+            endSession('expired');
+          }
+        },
+      }),
+    [serverUrl, serverClock, token, endSession],
+  );
+
+  async function startSession(newSession: Session): Promise<void> {
+    const newCache =
+      cache ?? openSessionCache(keyValueStore, serverUrl, newSession.profile);
+    await clearSessionCaches(keyValueStore, newCache);
+    currentToken.current = newSession.token;
+    setSession(newSession);
+    setCache(newCache);
+    setHasExpired(false);
+  }
+
+  async function replaceStoredSession(newSession: Session): Promise<void> {
+    const { id, mustChangePassword } = newSession.profile;
+    await storedSession.clear();
+    if (preferences.quickSignInChoices[id] && !mustChangePassword) {
+      await storedSession.save(newSession);
+    }
+  }
+
+  async function signIn(credentials: Credentials): Promise<void> {
+    const newSession = await createSession(api, credentials);
+    const { company, account } = newSession.profile;
+    updatePreferences({
+      rememberedAccount: { companyCode: company.code, account },
+    });
+    await replaceStoredSession(newSession);
+    await startSession(newSession);
+  }
+
+  async function signInWithBiometrics(): Promise<UnlockFailure | null> {
+    const result = await storedSession.unlock();
+    if (typeof result === 'string') {
+      return result;
+    }
+    if (Date.parse(result.expiresAt) <= serverClock.getTime()) {
+      await endSession('expired');
+    } else {
+      await startSession(result);
+    }
+    return null;
+  }
+
+  async function signOut(): Promise<void> {
+    // Sign-out must work offline. The token is deleted in either case.
+    revokeSession(api).catch(() => undefined);
+    await endSession('requested');
+  }
+
+  async function changePassword(change: PasswordChange): Promise<void> {
+    const previousToken = currentToken.current;
+    currentToken.current = null;
+    let newSession: Session;
+    try {
+      newSession = await updatePassword(api, change);
+    } catch (error) {
+      currentToken.current = previousToken;
+      throw error;
+    }
+    await replaceStoredSession(newSession);
+    await startSession(newSession);
+  }
+
+  async function changeServer(newServerUrl: string): Promise<void> {
+    if (newServerUrl !== serverUrl) {
+      await endSession('requested');
+      updatePreferences({ serverUrl: newServerUrl });
+    }
+  }
+
+  const value: SessionValue = {
+    session,
+    cache,
+    hasExpired,
+    serverUrl,
+    serverClock,
+    api,
+    signIn,
+    signInWithBiometrics,
+    signOut,
+    changePassword,
+    changeServer,
+  };
+  return <SessionContext value={value}>{children}</SessionContext>;
+}

@@ -1,0 +1,39 @@
+import type { KeyValueStore } from '../device/keyValueStore';
+import type { LanguagePreference } from '../i18n/language';
+import type { AccountName } from '../models/session';
+
+/** Settings of this phone. They outlive a session. */
+export type Preferences = {
+  language: LanguagePreference;
+  /** Null selects the build's default. */
+  serverUrl: string | null;
+  rememberedAccount: AccountName | null;
+  /** By employee ID. An employee without an entry has not been asked yet. */
+  quickSignInChoices: Record<string, boolean>;
+  /** The expiry of the session in the keystore, or null when it holds none. */
+  storedSessionExpiresAt: string | null;
+};
+
+const STORAGE_KEY = 'preferences';
+
+const DEFAULT_PREFERENCES: Preferences = {
+  language: 'system',
+  serverUrl: null,
+  rememberedAccount: null,
+  quickSignInChoices: {},
+  storedSessionExpiresAt: null,
+};
+
+export async function loadPreferences(
+  store: KeyValueStore,
+): Promise<Preferences> {
+  const json = await store.getItem(STORAGE_KEY);
+  return { ...DEFAULT_PREFERENCES, ...JSON.parse(json ?? '{}') };
+}
+
+export function savePreferences(
+  store: KeyValueStore,
+  preferences: Preferences,
+): Promise<void> {
+  return store.setItem(STORAGE_KEY, JSON.stringify(preferences));
+}
