@@ -1,0 +1,64 @@
+from datetime import timedelta
+from importlib.metadata import version
+
+from apiflask import APIFlask
+from flask import Response
+from flask_jwt_extended import JWTManager
+
+from shiftline.auth import routes as auth_routes
+from shiftline.auth.sockets import connect_socket
+from shiftline.auth.tasks import delete_expired_records
+from shiftline.core import health
+from shiftline.core.api_spec import init_api_spec
+from shiftline.core.background import init_celery
+from shiftline.core.clock import Clock, get_current_time, get_system_time
+from shiftline.core.config import Settings
+from shiftline.core.database import init_database
+from shiftline.core.error_handlers import register_error_handlers
+from shiftline.core.events import init_events
+
+# A route that accepts an upload raises `request.max_content_length` for itself.
+MAX_BODY_BYTES = 1024 * 1024
+
+BLUEPRINTS = [
+    health.blueprint,
+    auth_routes.blueprint,
+]
+
+
+def add_response_headers(response: Response) -> Response:
+    response.headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
+def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> APIFlask:
+    """Build the application. `settings` defaults to the environment's."""
+    settings = settings or Settings()
+    app = APIFlask(
+        "shiftline",
+        title="Shiftline API",
+        version=version("shiftline"),
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
+    )
+    app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["clock"] = clock
+
+    init_database(app, settings)
+    init_api_spec(app)
+    JWTManager(app)
+    socketio = init_events(app, settings)
+    socketio.on_event("connect", connect_socket)
+    celery = init_celery(app, settings)
+    celery.add_periodic_task(timedelta(hours=1), delete_expired_records.s())
+
+    register_error_handlers(app)
+    app.after_request(add_response_headers)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

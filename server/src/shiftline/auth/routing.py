@@ -1,0 +1,62 @@
+"""The decorator of every route that needs a signed-in employee."""
+
+from collections.abc import Callable, Collection
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from apiflask import APIBlueprint
+from flask import Response, request
+
+from shiftline.auth.sessions import authenticate_session, decode_session_token
+from shiftline.core.clock import get_current_time
+from shiftline.core.errors import ForbiddenError
+from shiftline.core.idempotency import respond_once
+from shiftline.core.routing import Handler, Method, ViewT, public_route
+from shiftline.employees.models import Employee, Language, Role
+
+LANGUAGES = {language.value: language for language in Language}
+
+
+def get_session_id() -> UUID:
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    return decode_session_token(token if scheme.lower() == "bearer" else "")
+
+
+def store_language(actor: Employee) -> None:
+    language = LANGUAGES.get(request.headers.get("Accept-Language", ""))
+    if language is not None and language is not actor.language:
+        actor.language = language
+
+
+def route(
+    blueprint: APIBlueprint,
+    method: Method,
+    path: str,
+    *,
+    roles: Collection[Role] = tuple(Role),
+    status: int = 200,
+    errors: Collection[int] = (),
+    allow_temporary_password: bool = False,
+) -> Callable[[ViewT], ViewT]:
+    """Like `public_route`, and pass the signed-in employee to the view as `actor`.
+
+    A route whose `status` is 201 honours the `Idempotency-Key` header.
+    """
+    is_create = status == 201
+
+    def authorize_request(handler: Handler, path_arguments: dict[str, Any]) -> Response:
+        now = get_current_time()
+        actor = authenticate_session(get_session_id(), now)
+        if actor.must_change_password and not allow_temporary_password:
+            raise ForbiddenError("The temporary password must be changed", "passwordChangeRequired")
+        if actor.role not in roles:
+            raise ForbiddenError(f"Role {actor.role} may not call {method} {path}")
+        store_language(actor)
+        respond = partial(handler, actor=actor, **path_arguments)
+        return respond_once(actor.id, now, respond) if is_create else respond()
+
+    statuses = {401, 403, *errors, *([409, 422] if is_create else [])}
+    return public_route(
+        blueprint, method, path, status=status, errors=statuses, guard=authorize_request
+    )

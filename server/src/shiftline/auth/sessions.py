@@ -1,0 +1,80 @@
+"""Server-side sessions, and the tokens that refer to them."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy.orm import contains_eager, undefer
+
+from shiftline.auth.models import AuthSession
+from shiftline.core.database import db
+from shiftline.core.errors import UnauthenticatedError
+from shiftline.core.events import queue_disconnection
+from shiftline.core.scope import set_company_scope
+from shiftline.employees.models import Employee
+
+SESSION_LIFETIME = timedelta(days=30)
+
+SELECT_SESSION_EMPLOYEE = (
+    select(Employee)
+    .join(AuthSession, AuthSession.employee_id == Employee.id)
+    .join(Employee.company)
+    .options(contains_eager(Employee.company), undefer(Employee.has_direct_reports))
+    .where(
+        AuthSession.id == bindparam("session_id"),
+        AuthSession.expires_at > bindparam("now"),
+        Employee.active,
+    )
+)
+
+
+def create_session(
+    employee: Employee, now: datetime, lifetime: timedelta = SESSION_LIFETIME
+) -> AuthSession:
+    session = AuthSession(employee_id=employee.id, created_at=now, expires_at=now + lifetime)
+    db.session.add(session)
+    db.session.flush()
+    return session
+
+
+def encode_session_token(session: AuthSession) -> str:
+    # The session row holds the expiry, so that it is compared with the injected clock.
+    token: str = create_access_token(identity=str(session.id), expires_delta=False)
+    return token
+
+
+def decode_session_token(token: str) -> UUID:
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException, ValueError):
+        raise UnauthenticatedError("unauthenticated", "The token is missing or invalid") from None
+
+
+def authenticate_session(session_id: UUID, now: datetime) -> Employee:
+    """Return the session's employee, and scope the database session to their company."""
+    employee = db.session.scalar(SELECT_SESSION_EMPLOYEE, {"session_id": session_id, "now": now})
+    if employee is None:
+        raise UnauthenticatedError("unauthenticated", "The session is expired or revoked")
+    set_company_scope(employee.company_id)
+    return employee
+
+
+def revoke_sessions(condition: ColumnElement[bool]) -> None:
+    statement = delete(AuthSession).where(condition).returning(AuthSession.id)
+    for session_id in db.session.scalars(statement):
+        queue_disconnection(session_id)
+
+
+def revoke_session(session_id: UUID) -> None:
+    revoke_sessions(AuthSession.id == session_id)
+
+
+def revoke_employee_sessions(employee_id: UUID) -> None:
+    revoke_sessions(AuthSession.employee_id == employee_id)
+
+
+def revoke_expired_sessions(now: datetime) -> None:
+    revoke_sessions(AuthSession.expires_at <= now)

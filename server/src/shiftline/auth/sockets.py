@@ -1,0 +1,22 @@
+from flask_socketio import ConnectionRefusedError, join_room
+
+from shiftline.auth.sessions import authenticate_session, decode_session_token
+from shiftline.core.clock import get_current_time
+from shiftline.core.errors import UnauthenticatedError
+from shiftline.core.events import get_room_name
+from shiftline.core.transaction import transaction
+
+
+def connect_socket(auth: object = None) -> None:
+    """Accept a Socket.IO connection whose `auth` payload is `{token}`."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        session_id = decode_session_token(token if isinstance(token, str) else "")
+        # Joining before the check means that a concurrent revocation cannot miss this socket.
+        join_room(get_room_name(session_id))
+        with transaction():
+            employee = authenticate_session(session_id, get_current_time())
+    except UnauthenticatedError as error:
+        raise ConnectionRefusedError(error.code) from None
+    join_room(get_room_name(employee.id))
+    join_room(get_room_name(employee.company_id))

@@ -1,0 +1,90 @@
+"""Live updates over Socket.IO. An event names what to refetch and carries no record."""
+
+from collections.abc import Iterable
+from functools import partial
+from typing import Literal
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO
+from socketio import Manager, RedisManager
+
+from shiftline.core.concurrency import is_gevent_active
+from shiftline.core.config import Settings
+from shiftline.core.transaction import run_after_commit
+
+Topic = Literal[
+    "apps",
+    "attendance",
+    "notifications",
+    "orders",
+    "printTemplates",
+    "profile",
+    "requests",
+    "schedule",
+    "team",
+    "today",
+]
+
+REDIS_CONNECTION_TIMEOUT_SECONDS = 1
+MAX_MESSAGE_BYTES = 4096
+
+
+class DisconnectingManager(Manager):  # type: ignore[misc]
+    """Disconnects the members of a room when it is closed.
+
+    `close_room` reaches every worker, whereas `disconnect` needs the socket's ID, which only
+    the worker that holds the socket knows.
+    """
+
+    def basic_close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            self.server.disconnect(socket_id, namespace, ignore_queue=True)
+
+
+class DisconnectingRedisManager(RedisManager, DisconnectingManager):  # type: ignore[misc]
+    pass
+
+
+def create_client_manager(redis_url: str | None) -> Manager:
+    if redis_url is None:
+        return DisconnectingManager()
+    return DisconnectingRedisManager(
+        redis_url, redis_options={"socket_connect_timeout": REDIS_CONNECTION_TIMEOUT_SECONDS}
+    )
+
+
+def init_events(app: Flask, settings: Settings) -> SocketIO:
+    return SocketIO(
+        app,
+        async_mode="gevent" if is_gevent_active() else "threading",
+        client_manager=create_client_manager(settings.redis_url),
+        # Long polling would need sticky sessions between workers.
+        transports=["websocket"],
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+    )
+
+
+def get_socketio() -> SocketIO:
+    return current_app.extensions["socketio"]
+
+
+def get_room_name(record_id: UUID) -> str:
+    """A socket joins the rooms of its session, its employee and its company."""
+    return str(record_id)
+
+
+def queue_invalidation(topics: Iterable[Topic], recipient_ids: Iterable[UUID | None]) -> None:
+    """After the commit, tell employees to refetch `topics`.
+
+    `recipient_ids` holds employee IDs, or a company ID for everyone in it. None is skipped.
+    """
+    rooms = [get_room_name(recipient_id) for recipient_id in recipient_ids if recipient_id]
+    # Socket.IO treats an empty recipient list as a broadcast.
+    if rooms:
+        payload = {"topics": list(topics)}
+        run_after_commit(partial(get_socketio().emit, "invalidate", payload, to=rooms))
+
+
+def queue_disconnection(session_id: UUID) -> None:
+    run_after_commit(partial(get_socketio().close_room, get_room_name(session_id)))

@@ -1,0 +1,68 @@
+"""Restricts a database session to one company.
+
+After `set_company_scope`, every ORM SELECT, UPDATE and DELETE on a `CompanyScoped` model is
+filtered by that company, and every INSERT defaults to it. Textual SQL and statements on `Table`
+objects are not filtered. Authentication sets the scope; a command or task sets its own.
+"""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, event
+from sqlalchemy.orm import Mapped, ORMExecuteState, mapped_column, with_loader_criteria
+
+from shiftline.core.database import Base, UuidPrimaryKey, db
+from shiftline.core.errors import NotFoundError
+
+SCOPE_KEY = "company_id"
+
+
+def set_company_scope(company_id: UUID) -> None:
+    db.session.info[SCOPE_KEY] = company_id
+
+
+def get_company_scope() -> UUID:
+    company_id: UUID | None = db.session.info.get(SCOPE_KEY)
+    if company_id is None:
+        raise RuntimeError("company_id is not set: pass it or call set_company_scope first")
+    return company_id
+
+
+class CompanyScoped:
+    company_id: Mapped[UUID] = mapped_column(
+        ForeignKey("companies.id"), default=get_company_scope, sort_order=-1
+    )
+
+
+class CompanyModel(UuidPrimaryKey, CompanyScoped, Base):
+    """The base of a table whose rows have an `id` and belong to one company."""
+
+    __abstract__ = True
+
+
+@event.listens_for(db.session, "do_orm_execute")
+def apply_company_scope(state: ORMExecuteState) -> None:
+    company_id = state.session.info.get(SCOPE_KEY)
+    if company_id is None or state.is_insert or state.is_column_load:
+        return
+    state.statement = state.statement.options(
+        with_loader_criteria(
+            CompanyScoped, lambda model: model.company_id == company_id, include_aliases=True
+        )
+    )
+
+
+ModelT = TypeVar("ModelT", bound=CompanyModel)
+
+
+def get_record(model: type[ModelT], record_id: UUID, *, lock: bool = False) -> ModelT:
+    """Return the company's row or raise `NotFoundError`. `lock` rereads it FOR NO KEY UPDATE."""
+    record = db.session.get(
+        model,
+        record_id,
+        with_for_update={"key_share": True, "of": model} if lock else None,
+        populate_existing=lock,
+    )
+    if record is None:
+        raise NotFoundError(model.__name__, record_id)
+    return record

@@ -1,0 +1,58 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from shiftline.core.database import db
+from shiftline.core.errors import ForbiddenError
+from shiftline.core.scope import get_record
+from shiftline.employees.models import (
+    Company,
+    Employee,
+    Role,
+    normalize_account,
+    normalize_company_code,
+)
+
+LOCK_EMPLOYEE = (
+    select(Employee.id).where(Employee.id == bindparam("id")).with_for_update(key_share=True)
+)
+
+
+def find_company(code: str) -> Company | None:
+    return db.session.scalar(select(Company).where(Company.code == normalize_company_code(code)))
+
+
+def find_active_employee(company_code: str, account: str) -> Employee | None:
+    return db.session.scalar(
+        select(Employee)
+        .join(Employee.company)
+        .where(
+            Company.code == normalize_company_code(company_code),
+            Employee.account == normalize_account(account),
+            Employee.active,
+        )
+    )
+
+
+def get_visible_employee(actor: Employee, employee_id: UUID | None) -> Employee:
+    """Return the actor (also for None), a direct report, or anyone for an administrator."""
+    if employee_id is None or employee_id == actor.id:
+        return actor
+    employee = get_record(Employee, employee_id)
+    if actor.role is not Role.ADMIN and employee.supervisor_id != actor.id:
+        raise ForbiddenError(f"Employee {employee_id} is not a direct report of {actor.id}")
+    return employee
+
+
+def list_employee_ids(company_id: UUID, roles: Collection[Role]) -> list[UUID]:
+    """Return the active employees that have one of `roles`."""
+    statement = select(Employee.id).where(
+        Employee.company_id == company_id, Employee.role.in_(roles), Employee.active
+    )
+    return list(db.session.scalars(statement))
+
+
+def lock_employee(employee_id: UUID) -> None:
+    """Serialize one employee's check-then-write operations until the transaction ends."""
+    db.session.execute(LOCK_EMPLOYEE, {"id": employee_id})
