@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Gradient } from '../ui/Gradient';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { cornerRadii, gradientStops, MIN_TOUCH_TARGET, spacingScale } from '../ui/tokens';
+import { Typography } from '../ui/Typography';
+
+type Props = {
+  /** `list` is navy; `detail` is blue. */
+  variant: 'list' | 'detail';
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  /** Adds the back button and centers the title. */
+  onBack?: () => void;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
+
+export function ScreenHeader({ variant, title, overline, onBack, actions, children }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const align = onBack ? 'center' : undefined;
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacingScale.md }]}>
+      <Gradient colors={variant === 'list' ? gradientStops.listHeader : gradientStops.detailHeader} style={StyleSheet.absoluteFill} />
+      <Row style={styles.titleRow}>
+        {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+        <View style={styles.titles}>
+          {overline ? (
+            <Typography variant="footnote" color="onBrandSecondary" align={align} numberOfLines={1}>
+              {overline}
+            </Typography>
+          ) : null}
+          <Typography role="heading" variant={onBack ? 'subheading' : 'heading'} color="onBrand" align={align} numberOfLines={2}>
+            {title}
+          </Typography>
+        </View>
+        <Row justify="flex-end" style={onBack && styles.backCounterweight}>
+          {actions}
+        </Row>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacingScale.md,
+    padding: spacingScale.lg,
+    borderBottomLeftRadius: cornerRadii.header,
+    borderBottomRightRadius: cornerRadii.header,
+    overflow: 'hidden',
+  },
+  titleRow: { minHeight: MIN_TOUCH_TARGET },
+  titles: { flex: 1 },
+  backCounterweight: { minWidth: MIN_TOUCH_TARGET },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../ui/theme';
+import { spacingScale } from '../ui/tokens';
+
+type Props = {
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  children: ReactNode;
+};
+
+/** The scrolling body of a screen, with the screen margin and a gap between children. */
+export function ScrollContent({ onRefresh, isRefreshing = false, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={() => onRefresh()} tintColor={colors.accent} colors={[colors.brand]} />}
+      contentContainerStyle={[styles.content, { paddingBottom: spacingScale.lg + insets.bottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacingScale.md, padding: spacingScale.lg },
+});
