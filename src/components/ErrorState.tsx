@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import { View } from 'react-native';
-
 import { EmptyList } from '../ui/EmptyList';
 
 type Props = { title?: string; message: string; isOffline?: boolean; onRetry: () => void };

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import type { SelectionProps } from '../ui/option';
 import { OptionDialog } from '../ui/OptionDialog';
 import { SelectField, type SelectFieldProps } from '../ui/SelectField';

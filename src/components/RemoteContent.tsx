@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import type { RemoteState } from '../models/remoteState';
 import { RemoteStatus } from './RemoteStatus';
 import { ScrollContent } from './ScrollContent';

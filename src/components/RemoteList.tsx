@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import type { PagedState, RemoteState } from '../models/remoteState';
 import { SkeletonCards } from '../ui/SkeletonCards';
 import { useTheme } from '../ui/theme';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
 import { createThemedStyles } from '../ui/theme';
 
 export function Screen({ children }: { children: ReactNode }) {

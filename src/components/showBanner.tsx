@@ -1,7 +1,6 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { toneIcons } from '../ui/Notice';

@@ -11,7 +11,6 @@ export type DateTimePickerProps = {
   /** A BCP 47 language tag. */
   locale: string;
   confirmLabel: string;
-  cancelLabel: string;
   onConfirm: (value: string) => void;
   onCancel: () => void;
 };

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { ButtonRow } from './ButtonRow';
 import { createThemedStyles } from './theme';
 import { spacingScale } from './tokens';

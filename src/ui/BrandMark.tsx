@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Icon } from './Icon';
 import { palette } from './tokens';
 

@@ -4,7 +4,6 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import {

@@ -1,6 +1,5 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Row } from './Row';
 
 /** Gives each child an equal share of the width. */

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { createThemedStyles, useTheme } from './theme';
 import { cornerRadii, elevations, spacingScale, type Tone } from './tokens';
 import { Touchable } from './Touchable';

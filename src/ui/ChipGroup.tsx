@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet } from 'react-native';
-
 import { Chip } from './Chip';
 import type { SelectionProps } from './option';
 import { Row } from './Row';

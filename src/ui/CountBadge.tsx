@@ -1,5 +1,4 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { cornerRadii, palette } from './tokens';
 import { Typography } from './Typography';
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { createThemedStyles } from './theme';

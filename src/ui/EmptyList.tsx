@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-
 import { createThemedStyles } from './theme';
 import { cornerRadii, fontFamilies, spacingScale } from './tokens';
 import { Typography } from './Typography';

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { cornerRadii, spacingScale } from './tokens';

@@ -2,7 +2,6 @@ import {
   Feather,
   type FeatherIconName,
 } from '@react-native-vector-icons/feather/static';
-
 import { resolveColor, useTheme, type ColorName } from './theme';
 
 export type IconName = FeatherIconName;

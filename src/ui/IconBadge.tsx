@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './theme';
 import { cornerRadii, type Tone } from './tokens';

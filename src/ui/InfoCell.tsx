@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { createThemedStyles, type ColorName } from './theme';
 import { cornerRadii, spacingScale } from './tokens';
 import { Typography } from './Typography';

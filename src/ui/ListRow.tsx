@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { MIN_TOUCH_TARGET, spacingScale, type Tone } from './tokens';

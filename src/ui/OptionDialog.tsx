@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import type { SelectionProps } from './option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { Icon } from './Icon';
 import type { Option } from './option';
 import { createThemedStyles } from './theme';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { useTheme } from './theme';
 import { cornerRadii, palette, type Tone } from './tokens';
 

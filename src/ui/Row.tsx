@@ -1,5 +1,4 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-
 import { spacingScale } from './tokens';
 
 type Props = ViewProps & {

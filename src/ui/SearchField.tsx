@@ -1,5 +1,4 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
-
 import { useFieldStyles } from './FieldLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Row } from './Row';
 import { Typography } from './Typography';
 

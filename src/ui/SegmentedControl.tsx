@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import type { SelectionProps } from './option';
 import { createThemedStyles } from './theme';
 import { cornerRadii, elevations, palette, spacingScale } from './tokens';

@@ -8,7 +8,6 @@ import {
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { createThemedStyles } from './theme';
 import { cornerRadii, palette, spacingScale } from './tokens';
 import { Typography } from './Typography';

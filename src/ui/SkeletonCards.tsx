@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { Card } from './Card';
 import { Row } from './Row';
 import { Skeleton } from './Skeleton';

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Typography } from './Typography';

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-
 import { cornerRadii, palette, spacingScale } from './tokens';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';

@@ -1,5 +1,4 @@
 import { Switch } from 'react-native';
-
 import { ListRow, type ListRowProps } from './ListRow';
 import { useTheme } from './theme';
 import { palette } from './tokens';

@@ -1,6 +1,5 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-
 import {
   FieldLayout,
   useFieldStyles,

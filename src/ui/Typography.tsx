@@ -1,5 +1,4 @@
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-
 import { resolveColor, useTheme, type ColorName } from './theme';
 import { fontFamilies } from './tokens';
 

@@ -1,5 +1,4 @@
 import { StyleSheet, useColorScheme } from 'react-native';
-
 import {
   darkTones,
   lightTones,

@@ -2,7 +2,6 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import moment from 'moment';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import type { DateTimePickerProps } from '../dateTimePicker';

@@ -1,6 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
 import { WebView } from 'react-native-webview';
-
 import type { WebViewProps } from '../webView';
 
 // The library hands a URL outside `originWhitelist` to another app without asking,

@@ -1,5 +1,4 @@
 import Geolocation from '@react-native-community/geolocation';
-
 import type { LocationProvider } from '../locationProvider';
 
 const MAX_POSITION_AGE_MS = 60_000;
