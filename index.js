@@ -5,6 +5,9 @@ import { getLocales } from 'react-native-localize';
 import { App } from './App';
 import { defaultServerUrl, name as appName } from './app.json';
 import { keychainTokenStore } from './src/device/native/keychainTokenStore';
+import { NativeDateTimePicker } from './src/device/native/NativeDateTimePicker';
+import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
+import { NativeWebView } from './src/device/native/NativeWebView';
 import { createNetInfoNetworkMonitor } from './src/device/native/netInfoNetworkMonitor';
 
 /** @type {import('./src/device/dependencies').Dependencies} */
@@ -13,9 +16,12 @@ const dependencies = {
   allowsHttp: __DEV__,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   keyValueStore: createAsyncStorage('shiftline'),
+  locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),
   secureTokenStore: keychainTokenStore,
+  DateTimePicker: NativeDateTimePicker,
   GradientView: LinearGradient,
+  WebView: NativeWebView,
 };
 
 function NativeApp() {

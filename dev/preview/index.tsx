@@ -6,6 +6,9 @@ import { ControlPanel } from './controls/ControlPanel';
 import { updatePhoneSettings } from './phoneSettings';
 import { browserKeyValueStore } from './standIns/browserKeyValueStore';
 import { CssGradientView } from './standIns/CssGradientView';
+import { HtmlDateTimePicker } from './standIns/HtmlDateTimePicker';
+import { SamplePageWebView } from './standIns/SamplePageWebView';
+import { simulatedLocationProvider } from './standIns/simulatedLocationProvider';
 import { simulatedNetworkMonitor } from './standIns/simulatedNetworkMonitor';
 import { simulatedTokenStore } from './standIns/simulatedTokenStore';
 
@@ -14,9 +17,12 @@ const dependencies: Dependencies = {
   allowsHttp: true,
   getLanguageTags: () => [...navigator.languages],
   keyValueStore: browserKeyValueStore,
+  locationProvider: simulatedLocationProvider,
   networkMonitor: simulatedNetworkMonitor,
   secureTokenStore: simulatedTokenStore,
+  DateTimePicker: HtmlDateTimePicker,
   GradientView: CssGradientView,
+  WebView: SamplePageWebView,
 };
 
 // Playwright operates the stand-ins through this object.

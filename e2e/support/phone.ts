@@ -49,3 +49,14 @@ export function abortApiCalls(page, pathPattern) {
 export function restoreApiCalls(page) {
   return page.unrouteAll({ behavior: 'ignoreErrors' });
 }
+
+/** Sets a DateField to `YYYY-MM-DD` or a TimeField to `HH:mm`. */
+export async function pickDateTime(page, label, value) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label}(,|$)`) })
+    .click();
+  const input = page.getByTestId('dateTimePickerInput');
+  await input.fill(value);
+  await input.press('Enter');
+  await expect(input).toBeHidden();
+}

@@ -2,18 +2,34 @@ import { useTranslation } from '../i18n';
 import { View } from 'react-native';
 import { EmptyList } from '../ui/EmptyList';
 
-type Props = { title?: string; message: string; isOffline?: boolean; onRetry: () => void };
+type Props = {
+  title?: string;
+  message: string;
+  isOffline?: boolean;
+  onRetry: () => void;
+};
 
-export function ErrorState({ title, message, isOffline = false, onRetry }: Props) {
+export function ErrorState({
+  title,
+  message,
+  isOffline = false,
+  onRetry,
+}: Props) {
   const { t } = useTranslation();
   return (
     <View role="alert">
       <EmptyList
         icon={isOffline ? 'wifi-off' : 'alert-circle'}
         tone={isOffline ? 'warning' : 'danger'}
-        title={title ?? t(isOffline ? 'common.offline' : 'components.loadFailed')}
+        title={
+          title ?? t(isOffline ? 'common.offline' : 'components.loadFailed')
+        }
         message={message}
-        action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh-cw',
+          onPress: onRetry,
+        }}
       />
     </View>
   );

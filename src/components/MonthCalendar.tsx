@@ -2,7 +2,12 @@ import { View } from 'react-native';
 import { useFormatter } from '../i18n/useFormatter';
 import { Card } from '../ui/Card';
 import { createThemedStyles, useTheme, type ColorName } from '../ui/theme';
-import { cornerRadii, MIN_TOUCH_TARGET, spacingScale, type Tone } from '../ui/tokens';
+import {
+  cornerRadii,
+  MIN_TOUCH_TARGET,
+  spacingScale,
+  type Tone,
+} from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 import { getCalendarWeeks } from './calendarWeeks';
@@ -28,7 +33,13 @@ type Props = {
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function MonthCalendar({ month, today, selectedDate = today, marksByDate = {}, onSelectDate }: Props) {
+export function MonthCalendar({
+  month,
+  today,
+  selectedDate = today,
+  marksByDate = {},
+  onSelectDate,
+}: Props) {
   const styles = useStyles();
   const { toMoment } = useFormatter();
 
@@ -36,7 +47,12 @@ export function MonthCalendar({ month, today, selectedDate = today, marksByDate 
     <Card style={styles.card}>
       <View aria-hidden style={styles.week}>
         {ISO_WEEKDAYS.map(weekday => (
-          <Typography key={weekday} variant="caption" align="center" style={styles.weekday}>
+          <Typography
+            key={weekday}
+            variant="caption"
+            align="center"
+            style={styles.weekday}
+          >
             {toMoment(month).isoWeekday(weekday).format('dd').charAt(0)}
           </Typography>
         ))}
@@ -63,7 +79,13 @@ export function MonthCalendar({ month, today, selectedDate = today, marksByDate 
   );
 }
 
-type DayProps = { date: string; mark?: CalendarMark; isSelected: boolean; isFuture: boolean; onPress: () => void };
+type DayProps = {
+  date: string;
+  mark?: CalendarMark;
+  isSelected: boolean;
+  isFuture: boolean;
+  onPress: () => void;
+};
 
 function getDayColor({ mark, isSelected, isFuture }: DayProps): ColorName {
   if (isSelected) {
@@ -83,7 +105,11 @@ function CalendarDay(props: DayProps) {
 
   return (
     <Touchable
-      aria-label={mark ? `${formatLongDate(date)}, ${mark.description}` : formatLongDate(date)}
+      aria-label={
+        mark
+          ? `${formatLongDate(date)}, ${mark.description}`
+          : formatLongDate(date)
+      }
       onPress={onPress}
       style={styles.day}
     >
@@ -91,7 +117,12 @@ function CalendarDay(props: DayProps) {
         <Typography variant="bodyStrong" color={getDayColor(props)}>
           {toMoment(date).date()}
         </Typography>
-        <View style={[styles.dot, mark?.tone && { backgroundColor: tones[mark.tone].strip }]} />
+        <View
+          style={[
+            styles.dot,
+            mark?.tone && { backgroundColor: tones[mark.tone].strip },
+          ]}
+        />
       </View>
     </Touchable>
   );
@@ -102,7 +133,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: spacingScale.xs },
   day: { flex: 1, minHeight: MIN_TOUCH_TARGET, padding: 2 },
-  dayContent: { alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: cornerRadii.cell },
+  dayContent: {
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: cornerRadii.cell,
+  },
   selected: { backgroundColor: colors.brand },
   dot: { width: 6, height: 6, borderRadius: cornerRadii.pill },
 }));

@@ -11,7 +11,9 @@ export function OfflineBanner({ updatedAt }: Props) {
 
   function formatLastUpdate(time: number): string {
     const isToday = toIsoDate(time) === toIsoDate(Date.now());
-    return t('common.lastUpdated', { time: isToday ? formatTime(time) : formatDateTime(time) });
+    return t('common.lastUpdated', {
+      time: isToday ? formatTime(time) : formatDateTime(time),
+    });
   }
 
   return (

@@ -5,10 +5,15 @@ import type { DateTimePickerProps } from '../device/dateTimePicker';
 import { useTranslation } from '../i18n';
 import { SelectField, type SelectFieldProps } from '../ui/SelectField';
 
-export type PickerFieldProps = Omit<SelectFieldProps, 'onPress'> & { onChange: (value: string) => void };
+export type PickerFieldProps = Omit<SelectFieldProps, 'onPress'> & {
+  onChange: (value: string) => void;
+};
 
 type Props = PickerFieldProps & {
-  picker: Pick<DateTimePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate'>;
+  picker: Pick<
+    DateTimePickerProps,
+    'mode' | 'value' | 'minimumDate' | 'maximumDate'
+  >;
 };
 
 /** A field that opens the platform's date or time picker. */
@@ -29,7 +34,11 @@ export function PickerField({ picker, onChange, ...fieldProps }: Props) {
 
   return (
     <>
-      <SelectField placeholder={t('components.choose')} {...fieldProps} onPress={openPicker} />
+      <SelectField
+        placeholder={t('components.choose')}
+        {...fieldProps}
+        onPress={openPicker}
+      />
       {isOpen && (
         <DateTimePicker
           {...picker}

@@ -10,7 +10,11 @@ type Props<Data> = {
 };
 
 /** The scrolling body of a screen that shows one query, in all of its states. */
-export function RemoteContent<Data>({ query, skeleton, children }: Props<Data>) {
+export function RemoteContent<Data>({
+  query,
+  skeleton,
+  children,
+}: Props<Data>) {
   return (
     <ScrollContent onRefresh={query.refresh} isRefreshing={query.isRefreshing}>
       <RemoteStatus query={query} skeleton={skeleton} />

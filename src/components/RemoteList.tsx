@@ -1,7 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../i18n';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedState, RemoteState } from '../models/remoteState';
 import { SkeletonCards } from '../ui/SkeletonCards';
@@ -24,18 +29,31 @@ type Props<Item> = {
 const FLOATING_BUTTON_CLEARANCE = 72;
 
 /** A virtualized list with pull to refresh, pagination and every state of its query. */
-export function RemoteList<Item>({ query, renderItem, keyExtractor, empty, header, skeleton = <SkeletonCards />, hasFloatingButton = false }: Props<Item>) {
+export function RemoteList<Item>({
+  query,
+  renderItem,
+  keyExtractor,
+  empty,
+  header,
+  skeleton = <SkeletonCards />,
+  hasFloatingButton = false,
+}: Props<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paging = 'loadMore' in query ? query : undefined;
-  const paddingBottom = spacingScale.lg + insets.bottom + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const paddingBottom =
+    spacingScale.lg +
+    insets.bottom +
+    (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
 
   return (
     <FlashList
       data={query.data ?? []}
       keyExtractor={keyExtractor}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={styles.item}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           {/* The empty first child gives a non-empty header its top gap. */}
@@ -45,14 +63,32 @@ export function RemoteList<Item>({ query, renderItem, keyExtractor, empty, heade
         </View>
       }
       ListEmptyComponent={query.data ? empty : null}
-      ListFooterComponent={paging?.isLoadingMore ? <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.item} /> : null}
+      ListFooterComponent={
+        paging?.isLoadingMore ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.accent}
+            style={styles.item}
+          />
+        ) : null
+      }
       onEndReached={() => paging?.loadMore()}
       // With the default, an item that is inserted first would stay above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl refreshing={query.isRefreshing} onRefresh={() => query.refresh()} tintColor={colors.accent} colors={[colors.brand]} />}
-      contentContainerStyle={{ paddingHorizontal: spacingScale.lg, paddingBottom }}
+      refreshControl={
+        <RefreshControl
+          refreshing={query.isRefreshing}
+          onRefresh={() => query.refresh()}
+          tintColor={colors.accent}
+          colors={[colors.brand]}
+        />
+      }
+      contentContainerStyle={{
+        paddingHorizontal: spacingScale.lg,
+        paddingBottom,
+      }}
     />
   );
 }

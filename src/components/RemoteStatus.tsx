@@ -20,13 +20,24 @@ export function RemoteStatus({ query, skeleton }: Props) {
 
   if (data === undefined) {
     if (isOffline) {
-      return <ErrorState isOffline message={t('components.notCached')} onRetry={refresh} />;
+      return (
+        <ErrorState
+          isOffline
+          message={t('components.notCached')}
+          onRetry={refresh}
+        />
+      );
     }
     if (errorMessage !== undefined) {
       return <ErrorState message={errorMessage} onRetry={refresh} />;
     }
     return (
-      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={styles.skeleton}
+      >
         {skeleton}
       </View>
     );
@@ -37,7 +48,12 @@ export function RemoteStatus({ query, skeleton }: Props) {
   if (errorMessage !== undefined) {
     return (
       <Notice tone="danger" text={errorMessage}>
-        <Button variant="secondary" compact label={t('common.retry')} onPress={refresh} />
+        <Button
+          variant="secondary"
+          compact
+          label={t('common.retry')}
+          onPress={refresh}
+        />
       </Notice>
     );
   }

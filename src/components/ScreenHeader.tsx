@@ -5,7 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../ui/Gradient';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
-import { cornerRadii, gradientStops, MIN_TOUCH_TARGET, spacingScale } from '../ui/tokens';
+import {
+  cornerRadii,
+  gradientStops,
+  MIN_TOUCH_TARGET,
+  spacingScale,
+} from '../ui/tokens';
 import { Typography } from '../ui/Typography';
 
 type Props = {
@@ -20,23 +25,54 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ScreenHeader({ variant, title, overline, onBack, actions, children }: Props) {
+export function ScreenHeader({
+  variant,
+  title,
+  overline,
+  onBack,
+  actions,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const align = onBack ? 'center' : undefined;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacingScale.md }]}>
-      <Gradient colors={variant === 'list' ? gradientStops.listHeader : gradientStops.detailHeader} style={StyleSheet.absoluteFill} />
+      <Gradient
+        colors={
+          variant === 'list'
+            ? gradientStops.listHeader
+            : gradientStops.detailHeader
+        }
+        style={StyleSheet.absoluteFill}
+      />
       <Row style={styles.titleRow}>
-        {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
         <View style={styles.titles}>
           {overline ? (
-            <Typography variant="footnote" color="onBrandSecondary" align={align} numberOfLines={1}>
+            <Typography
+              variant="footnote"
+              color="onBrandSecondary"
+              align={align}
+              numberOfLines={1}
+            >
               {overline}
             </Typography>
           ) : null}
-          <Typography role="heading" variant={onBack ? 'subheading' : 'heading'} color="onBrand" align={align} numberOfLines={2}>
+          <Typography
+            role="heading"
+            variant={onBack ? 'subheading' : 'heading'}
+            color="onBrand"
+            align={align}
+            numberOfLines={2}
+          >
             {title}
           </Typography>
         </View>

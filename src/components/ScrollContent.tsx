@@ -12,14 +12,30 @@ type Props = {
 };
 
 /** The scrolling body of a screen, with the screen margin and a gap between children. */
-export function ScrollContent({ onRefresh, isRefreshing = false, children }: Props) {
+export function ScrollContent({
+  onRefresh,
+  isRefreshing = false,
+  children,
+}: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={() => onRefresh()} tintColor={colors.accent} colors={[colors.brand]} />}
-      contentContainerStyle={[styles.content, { paddingBottom: spacingScale.lg + insets.bottom }]}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => onRefresh()}
+            tintColor={colors.accent}
+            colors={[colors.brand]}
+          />
+        )
+      }
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: spacingScale.lg + insets.bottom },
+      ]}
     >
       {children}
     </ScrollView>

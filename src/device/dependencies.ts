@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 import type { GradientViewProps } from '../ui/Gradient';
+import type { DateTimePickerView } from './dateTimePicker';
+import type { LocationProvider } from './locationProvider';
+import type { WebViewComponent } from './webView';
 import type { KeyValueStore } from './keyValueStore';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureTokenStore } from './secureTokenStore';
@@ -12,7 +15,10 @@ export type Dependencies = {
   /** Returns the phone's preferred languages as BCP 47 tags, in order. */
   getLanguageTags: () => string[];
   keyValueStore: KeyValueStore;
+  locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   secureTokenStore: SecureTokenStore;
+  DateTimePicker: DateTimePickerView;
   GradientView: ComponentType<GradientViewProps>;
+  WebView: WebViewComponent;
 };

@@ -12,7 +12,14 @@ export function HtmlDateTimePicker(props: DateTimePickerProps) {
   );
 }
 
-function PickerForm({ mode, value, minimumDate, maximumDate, confirmLabel, onConfirm }: DateTimePickerProps) {
+function PickerForm({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  confirmLabel,
+  onConfirm,
+}: DateTimePickerProps) {
   const [input, setInput] = useState({ value, isValid: true });
   return (
     <>
@@ -24,11 +31,19 @@ function PickerForm({ mode, value, minimumDate, maximumDate, confirmLabel, onCon
         min={minimumDate}
         max={maximumDate}
         value={input.value}
-        onChange={({ target }) => setInput({ value: target.value, isValid: target.validity.valid })}
-        onKeyDown={({ key }) => key === 'Enter' && input.isValid && onConfirm(input.value)}
+        onChange={({ target }) =>
+          setInput({ value: target.value, isValid: target.validity.valid })
+        }
+        onKeyDown={({ key }) =>
+          key === 'Enter' && input.isValid && onConfirm(input.value)
+        }
         style={inputStyle}
       />
-      <Button label={confirmLabel} disabled={!input.isValid} onPress={() => onConfirm(input.value)} />
+      <Button
+        label={confirmLabel}
+        disabled={!input.isValid}
+        onPress={() => onConfirm(input.value)}
+      />
     </>
   );
 }

@@ -1,11 +1,24 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import type { WebViewProps } from '../../../src/device/webView';
 import { getPhoneSettings } from '../phoneSettings';
 
 const LOAD_DURATION_MS = 400;
 
 /** Draws a sample page for any URL, so that the preview contacts no other host. */
-export function SamplePageWebView({ url, title, shouldLoadUrl, onProgress, onNavigate, onError, ref }: WebViewProps) {
+export function SamplePageWebView({
+  url,
+  title,
+  shouldLoadUrl,
+  onProgress,
+  onNavigate,
+  onError,
+  ref,
+}: WebViewProps) {
   const [history, setHistory] = useState([url]);
   const currentUrl = history[history.length - 1];
 
@@ -18,7 +31,9 @@ export function SamplePageWebView({ url, title, shouldLoadUrl, onProgress, onNav
     onNavigate({ url: currentUrl, canGoBack: history.length > 1 });
     onProgress(0.4);
   });
-  const finishLoading = useEffectEvent(() => (getPhoneSettings().isOffline ? onError() : onProgress(1)));
+  const finishLoading = useEffectEvent(() =>
+    getPhoneSettings().isOffline ? onError() : onProgress(1),
+  );
 
   useEffect(() => {
     startLoading();
@@ -37,11 +52,21 @@ export function SamplePageWebView({ url, title, shouldLoadUrl, onProgress, onNav
       <h2>{title}</h2>
       <p>On a phone, this area shows {currentUrl}</p>
       <p>
-        <button onClick={() => openLink(new URL('next', currentUrl).href)}>Open an HTTPS link</button>
+        <button onClick={() => openLink(new URL('next', currentUrl).href)}>
+          Open an HTTPS link
+        </button>
       </p>
-      <button onClick={() => openLink(currentUrl.replace('https:', 'http:'))}>Open an HTTP link</button>
+      <button onClick={() => openLink(currentUrl.replace('https:', 'http:'))}>
+        Open an HTTP link
+      </button>
     </article>
   );
 }
 
-const pageStyle = { flex: 1, padding: 20, background: 'white', color: 'black', fontFamily: 'Inter-Regular' };
+const pageStyle = {
+  flex: 1,
+  padding: 20,
+  background: 'white',
+  color: 'black',
+  fontFamily: 'Inter-Regular',
+};

@@ -1,4 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -13,7 +15,9 @@ type Mode = DateTimePickerProps['mode'];
 const REFERENCE_DATE = '2001-01-15';
 
 function parseWallClock(mode: Mode, value: string): Date {
-  return moment(mode === 'date' ? `${value}T12:00` : `${REFERENCE_DATE}T${value}`).toDate();
+  return moment(
+    mode === 'date' ? `${value}T12:00` : `${REFERENCE_DATE}T${value}`,
+  ).toDate();
 }
 
 function formatWallClock(mode: Mode, date: Date): string {
@@ -22,13 +26,21 @@ function formatWallClock(mode: Mode, date: Date): string {
 
 function getDateBounds({ minimumDate, maximumDate }: DateTimePickerProps) {
   return {
-    minimumDate: minimumDate ? moment(minimumDate).startOf('day').toDate() : undefined,
-    maximumDate: maximumDate ? moment(maximumDate).endOf('day').toDate() : undefined,
+    minimumDate: minimumDate
+      ? moment(minimumDate).startOf('day').toDate()
+      : undefined,
+    maximumDate: maximumDate
+      ? moment(maximumDate).endOf('day').toDate()
+      : undefined,
   };
 }
 
 export function NativeDateTimePicker(props: DateTimePickerProps) {
-  return Platform.OS === 'android' ? <AndroidPickerDialog {...props} /> : <IosPickerSheet {...props} />;
+  return Platform.OS === 'android' ? (
+    <AndroidPickerDialog {...props} />
+  ) : (
+    <IosPickerSheet {...props} />
+  );
 }
 
 // The library's component reopens the dialog whenever a callback's identity changes.
@@ -57,8 +69,11 @@ function AndroidPickerDialog(props: DateTimePickerProps) {
 }
 
 function IosPickerSheet(props: DateTimePickerProps) {
-  const { mode, label, value, locale, confirmLabel, onConfirm, onCancel } = props;
-  const [selectedDate, setSelectedDate] = useState(() => parseWallClock(mode, value));
+  const { mode, label, value, locale, confirmLabel, onConfirm, onCancel } =
+    props;
+  const [selectedDate, setSelectedDate] = useState(() =>
+    parseWallClock(mode, value),
+  );
 
   return (
     <Sheet visible title={label} onClose={onCancel}>
@@ -71,7 +86,10 @@ function IosPickerSheet(props: DateTimePickerProps) {
         onValueChange={(_event, date) => setSelectedDate(date)}
         style={styles.picker}
       />
-      <Button label={confirmLabel} onPress={() => onConfirm(formatWallClock(mode, selectedDate))} />
+      <Button
+        label={confirmLabel}
+        onPress={() => onConfirm(formatWallClock(mode, selectedDate))}
+      />
     </Sheet>
   );
 }

@@ -7,7 +7,15 @@ import type { WebViewProps } from '../webView';
 const ALL_ORIGINS = ['*'];
 const MIN_SERVER_ERROR_STATUS = 500;
 
-export function NativeWebView({ url, title, shouldLoadUrl, onProgress, onNavigate, onError, ref }: WebViewProps) {
+export function NativeWebView({
+  url,
+  title,
+  shouldLoadUrl,
+  onProgress,
+  onNavigate,
+  onError,
+  ref,
+}: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -24,9 +32,13 @@ export function NativeWebView({ url, title, shouldLoadUrl, onProgress, onNavigat
       mixedContentMode="never"
       setSupportMultipleWindows={false}
       // Only iOS reports `isTopFrame`.
-      onShouldStartLoadWithRequest={request => request.isTopFrame === false || shouldLoadUrl(request.url)}
+      onShouldStartLoadWithRequest={request =>
+        request.isTopFrame === false || shouldLoadUrl(request.url)
+      }
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
-      onNavigationStateChange={page => onNavigate({ url: page.url, canGoBack: page.canGoBack })}
+      onNavigationStateChange={page =>
+        onNavigate({ url: page.url, canGoBack: page.canGoBack })
+      }
       onHttpError={({ nativeEvent }) => {
         // A 4xx response is often the site's own sign-in or not-found page.
         if (nativeEvent.statusCode >= MIN_SERVER_ERROR_STATUS) {

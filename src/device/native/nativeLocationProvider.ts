@@ -15,9 +15,14 @@ export function createNativeLocationProvider(): LocationProvider {
     getCoordinates: timeoutMs =>
       new Promise(resolve => {
         Geolocation.getCurrentPosition(
-          ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+          ({ coords }) =>
+            resolve({ lat: coords.latitude, lng: coords.longitude }),
           () => resolve(null),
-          { timeout: timeoutMs, maximumAge: MAX_POSITION_AGE_MS, enableHighAccuracy: false },
+          {
+            timeout: timeoutMs,
+            maximumAge: MAX_POSITION_AGE_MS,
+            enableHighAccuracy: false,
+          },
         );
       }),
   };

@@ -1,5 +1,6 @@
 export const components = {
   loadFailed: 'Couldn’t load this',
-  notCached: 'This is not saved on your phone yet. It loads when you are back online.',
+  notCached:
+    'This is not saved on your phone yet. It loads when you are back online.',
   choose: 'Choose',
 };

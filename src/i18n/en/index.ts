@@ -1,4 +1,5 @@
 import { common } from './common';
+import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
 import { session } from './session';
@@ -7,6 +8,7 @@ import { tabs } from './tabs';
 
 export const en = {
   common,
+  components,
   errors,
   formats,
   session,

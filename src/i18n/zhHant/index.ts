@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { common } from './common';
+import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
 import { session } from './session';
@@ -8,6 +9,7 @@ import { tabs } from './tabs';
 
 export const zhHant: typeof en = {
   common,
+  components,
   errors,
   formats,
   session,
