@@ -1,5 +1,5 @@
-import { useTranslation } from '../i18n';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n';
 import { EmptyList } from '../ui/EmptyList';
 
 type Props = {

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { useFormatter } from '../i18n/useFormatter';
 import { Card } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
 import { createThemedStyles, useTheme, type ColorName } from '../ui/theme';
 import {
   cornerRadii,
@@ -8,8 +10,6 @@ import {
   spacingScale,
   type Tone,
 } from '../ui/tokens';
-import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
 import { getCalendarWeeks } from './calendarWeeks';
 
 export type CalendarMark = {

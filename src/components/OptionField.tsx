@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import type { SelectionProps } from '../ui/option';
 import { OptionDialog } from '../ui/OptionDialog';
 import { SelectField, type SelectFieldProps } from '../ui/SelectField';
+import type { SelectionProps } from '../ui/option';
 
 type Props<Value> = SelectionProps<Value> &
   Omit<SelectFieldProps, 'value' | 'onPress'>;

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from '../i18n';
 import {
   ActivityIndicator,
   RefreshControl,
@@ -8,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n';
 import type { PagedState, RemoteState } from '../models/remoteState';
 import { SkeletonCards } from '../ui/SkeletonCards';
 import { useTheme } from '../ui/theme';

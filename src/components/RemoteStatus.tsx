@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../i18n';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n';
 import type { RemoteState } from '../models/remoteState';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../i18n';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n';
 import { Gradient } from '../ui/Gradient';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { Typography } from '../ui/Typography';
 import {
   cornerRadii,
   gradientStops,
   MIN_TOUCH_TARGET,
   spacingScale,
 } from '../ui/tokens';
-import { Typography } from '../ui/Typography';
 
 type Props = {
   /** `list` is navy; `detail` is blue. */

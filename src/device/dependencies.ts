@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
 import type { GradientViewProps } from '../ui/Gradient';
 import type { DateTimePickerView } from './dateTimePicker';
-import type { LocationProvider } from './locationProvider';
-import type { WebViewComponent } from './webView';
 import type { KeyValueStore } from './keyValueStore';
+import type { LocationProvider } from './locationProvider';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureTokenStore } from './secureTokenStore';
+import type { WebViewComponent } from './webView';
 
 /** Everything that differs between a phone, the preview and a test. */
 export type Dependencies = {

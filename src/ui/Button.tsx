@@ -6,6 +6,8 @@ import {
 } from 'react-native';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 import {
   createThemedStyles,
   resolveColor,
@@ -20,8 +22,6 @@ import {
   palette,
   spacingScale,
 } from './tokens';
-import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'destructive' | 'text';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from './Touchable';
 import { createThemedStyles, useTheme } from './theme';
 import { cornerRadii, elevations, spacingScale, type Tone } from './tokens';
-import { Touchable } from './Touchable';
 
 type Props = {
   /** Color of the status strip; no strip when omitted. */

@@ -1,8 +1,8 @@
 import { Icon, type IconName } from './Icon';
-import { createThemedStyles } from './theme';
-import { cornerRadii, palette, spacingScale } from './tokens';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { createThemedStyles } from './theme';
+import { cornerRadii, palette, spacingScale } from './tokens';
 
 type Props = {
   label: string;

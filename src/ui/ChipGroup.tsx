@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from './Chip';
-import type { SelectionProps } from './option';
 import { Row } from './Row';
+import type { SelectionProps } from './option';
 import { spacingScale } from './tokens';
 
 type Props<Value> = SelectionProps<Value> & {

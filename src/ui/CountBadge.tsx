@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { cornerRadii, palette } from './tokens';
 import { Typography } from './Typography';
+import { cornerRadii, palette } from './tokens';
 
 type Props = { count: number; style?: StyleProp<ViewStyle> };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
 import {
   cornerRadii,
@@ -10,7 +11,6 @@ import {
   spacingScale,
   type Tone,
 } from './tokens';
-import { Typography } from './Typography';
 
 type Props = {
   visible: boolean;

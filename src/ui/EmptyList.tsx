@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
-import { spacingScale, type Tone } from './tokens';
 import { Typography } from './Typography';
+import { spacingScale, type Tone } from './tokens';
 
 type Props = {
   icon: IconName;

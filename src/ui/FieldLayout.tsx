@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
 import { cornerRadii, fontFamilies, spacingScale } from './tokens';
-import { Typography } from './Typography';
 
 export type FieldLayoutProps = {
   label: string;

@@ -1,8 +1,8 @@
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 import { createThemedStyles, type ColorName } from './theme';
 import { cornerRadii, MIN_TOUCH_TARGET, palette } from './tokens';
-import { Touchable } from './Touchable';
 
 type Variant = 'header' | 'tint' | 'primary' | 'plain';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { Typography } from './Typography';
 import { createThemedStyles, type ColorName } from './theme';
 import { cornerRadii, spacingScale } from './tokens';
-import { Typography } from './Typography';
 
 type Props = { label: string; value: string; valueColor?: ColorName };
 

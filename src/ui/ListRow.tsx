@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
-import { MIN_TOUCH_TARGET, spacingScale, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { MIN_TOUCH_TARGET, spacingScale, type Tone } from './tokens';
 
 export type ListRowProps = {
   icon?: IconName;

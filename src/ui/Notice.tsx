@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { cornerRadii, spacingScale, type Tone } from './tokens';
-import { Typography } from './Typography';
 
 type Props = {
   tone: Tone;

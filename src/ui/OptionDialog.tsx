@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import type { SelectionProps } from './option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
+import type { SelectionProps } from './option';
 import { spacingScale } from './tokens';
 
 type Props<Value> = SelectionProps<Value> & {

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 import type { Option } from './option';
 import { createThemedStyles } from './theme';
 import { cornerRadii, spacingScale } from './tokens';
-import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 type Props = Omit<Option<unknown>, 'value'> & {
   selected: boolean;

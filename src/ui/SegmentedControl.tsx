@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 import type { SelectionProps } from './option';
 import { createThemedStyles } from './theme';
 import { cornerRadii, elevations, palette, spacingScale } from './tokens';
-import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 type Props<Value> = SelectionProps<Value> & {
   /** Uses the translucent colors of a gradient header. */

@@ -8,9 +8,9 @@ import {
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
 import { cornerRadii, palette, spacingScale } from './tokens';
-import { Typography } from './Typography';
 import { useAndroidBack } from './useAndroidBack';
 
 type Props = {

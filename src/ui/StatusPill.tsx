@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { cornerRadii, spacingScale, type Tone } from './tokens';
-import { Typography } from './Typography';
 
 type Props = { label: string; tone: Tone; icon?: IconName };
 

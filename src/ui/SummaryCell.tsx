@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { cornerRadii, palette, spacingScale } from './tokens';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { cornerRadii, palette, spacingScale } from './tokens';
 
 type Props = { value: string | number; label: string; onPress?: () => void };
 

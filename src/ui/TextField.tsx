@@ -7,9 +7,9 @@ import {
 } from './FieldLayout';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { spacingScale } from './tokens';
-import { Typography } from './Typography';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 
 export type TextFieldProps = FieldLayoutProps &
