@@ -1,0 +1,1 @@
+"""Print templates: their format, validation, defaults and synchronisation."""

@@ -1,0 +1,23 @@
+import { DEFAULT_DPI } from '../layout/layoutDocument';
+import type { DocumentLayout } from '../layout/page';
+import { alignPageToDots } from './alignPageToDots';
+import type { CapturePage } from './capturePage';
+import { writePdf } from './writePdf';
+
+/** Captures pages as JPEG, which a PDF embeds without decoding it. */
+export function writeImagePdf(
+  layout: DocumentLayout,
+  title: string,
+  capturePage: CapturePage,
+): Promise<Uint8Array> {
+  const dpi = DEFAULT_DPI;
+  return writePdf(layout, title, async (page, pdfPage) => {
+    const jpeg = await capturePage(alignPageToDots(page, { dpi }), {
+      dpi,
+      format: 'jpg',
+    });
+    // pdf-lib reads the JPEG from the start of its ArrayBuffer, so it needs its own copy.
+    const image = await pdfPage.doc.embedJpg(new Uint8Array(jpeg));
+    pdfPage.drawImage(image, pdfPage.getSize());
+  });
+}

@@ -1,0 +1,150 @@
+import { Buffer } from 'buffer';
+import type { Glyph } from '../layout/fontLibrary';
+import type {
+  Bounds,
+  Page,
+  PageImage,
+  Rectangle,
+  TextRun,
+} from '../layout/page';
+import { convertMmToDots, MM_PER_INCH } from '../layout/units';
+import { alignPageToDots, type DotGrid } from './alignPageToDots';
+import type { RgbaImage } from './bitmap';
+import { decodePng } from './decodePng';
+import { rasterizeGlyph, type GlyphMask } from './rasterizeGlyph';
+
+/** One little-endian RGBA pixel for each gray level. */
+const GRAY_PIXELS = Int32Array.from(
+  { length: 256 },
+  (_, gray) => 0xff000000 + gray * 0x010101,
+);
+
+type Canvas = RgbaImage & {
+  dpi: number;
+  /** `data`, viewed one pixel an element. */
+  pixels: Int32Array;
+  masksByFontSize: Map<number, Map<Glyph, GlyphMask>>;
+};
+
+/** Draws an anti-aliased page on white. Throws when the page needs a system font. */
+export function rasterizePage(page: Page, grid: DotGrid): RgbaImage {
+  const { widthMm, heightMm, primitives } = alignPageToDots(page, grid);
+  const width = convertMmToDots(widthMm, grid.dpi);
+  const height = convertMmToDots(heightMm, grid.dpi);
+  const data = new Uint8Array(width * height * 4).fill(255);
+  const canvas: Canvas = {
+    width,
+    height,
+    data,
+    dpi: grid.dpi,
+    pixels: new Int32Array(data.buffer),
+    masksByFontSize: new Map(),
+  };
+
+  for (const primitive of primitives) {
+    if (primitive.kind === 'text') {
+      drawText(canvas, primitive);
+    } else if (primitive.kind === 'rectangle') {
+      drawRectangle(canvas, primitive);
+    } else {
+      drawImage(canvas, primitive);
+    }
+  }
+  return { width, height, data };
+}
+
+function convertBoundsToDots(bounds: Bounds, dpi: number) {
+  return {
+    left: convertMmToDots(bounds.xMm, dpi),
+    top: convertMmToDots(bounds.yMm, dpi),
+    width: convertMmToDots(bounds.widthMm, dpi),
+    height: convertMmToDots(bounds.heightMm, dpi),
+  };
+}
+
+/** Returns the columns and rows of `area` that are on the canvas; the ends are exclusive. */
+function clipToCanvas(canvas: Canvas, area: Omit<GlyphMask, 'coverage'>) {
+  const startX = Math.max(0, area.left);
+  return {
+    startX,
+    endX: Math.max(startX, Math.min(canvas.width, area.left + area.width)),
+    startY: Math.max(0, area.top),
+    endY: Math.min(canvas.height, area.top + area.height),
+  };
+}
+
+function drawRectangle(canvas: Canvas, rectangle: Rectangle): void {
+  const area = convertBoundsToDots(rectangle, canvas.dpi);
+  const { startX, endX, startY, endY } = clipToCanvas(canvas, area);
+  const pixel = GRAY_PIXELS[rectangle.gray];
+  for (let y = startY; y < endY; y++) {
+    const rowIndex = y * canvas.width;
+    canvas.pixels.fill(pixel, rowIndex + startX, rowIndex + endX);
+  }
+}
+
+/** Samples the nearest pixel. The server has already flattened the logo onto white. */
+function drawImage(canvas: Canvas, image: PageImage): void {
+  const source = decodePng(Buffer.from(image.logo.pngBase64, 'base64'));
+  const sourcePixels = new Int32Array(source.data.buffer);
+  const area = convertBoundsToDots(image, canvas.dpi);
+  const { startX, endX, startY, endY } = clipToCanvas(canvas, area);
+  const scaleX = source.width / area.width;
+  const scaleY = source.height / area.height;
+  for (let y = startY; y < endY; y++) {
+    const sourceRow = Math.floor((y - area.top + 0.5) * scaleY) * source.width;
+    for (let x = startX; x < endX; x++) {
+      const sourceX = Math.floor((x - area.left + 0.5) * scaleX);
+      canvas.pixels[y * canvas.width + x] = sourcePixels[sourceRow + sourceX];
+    }
+  }
+}
+
+function drawText(canvas: Canvas, run: TextRun): void {
+  const masks = canvas.masksByFontSize.get(run.fontSizeMm) ?? new Map();
+  canvas.masksByFontSize.set(run.fontSizeMm, masks);
+  const dotsPerEm = (run.fontSizeMm * canvas.dpi) / MM_PER_INCH;
+  const baseline = convertMmToDots(run.yMm, canvas.dpi);
+  let penXMm = run.xMm;
+
+  for (const glyph of run.glyphs) {
+    if (!glyph.font || !glyph.outline) {
+      throw new Error(`No bundled font has a glyph for "${glyph.character}"`);
+    }
+    let mask = masks.get(glyph);
+    if (!mask) {
+      const dotsPerUnit = dotsPerEm / glyph.font.face.unitsPerEm;
+      mask = rasterizeGlyph(glyph.outline, dotsPerUnit);
+      masks.set(glyph, mask);
+    }
+    const penX = convertMmToDots(penXMm, canvas.dpi);
+    drawMask(canvas, mask, penX, baseline, run.gray);
+    penXMm += glyph.advanceEm * run.fontSizeMm;
+  }
+}
+
+function drawMask(
+  canvas: Canvas,
+  { coverage, width, height, ...bearing }: GlyphMask,
+  penX: number,
+  baseline: number,
+  gray: number,
+): void {
+  const { data, pixels } = canvas;
+  const left = penX + bearing.left;
+  const top = baseline + bearing.top;
+  const clip = clipToCanvas(canvas, { left, top, width, height });
+  const { startX, endX } = clip;
+  for (let y = clip.startY; y < clip.endY; y++) {
+    const maskRow = (y - top) * width - left;
+    const canvasRow = y * canvas.width;
+    for (let x = startX; x < endX; x++) {
+      const alpha = coverage[maskRow + x];
+      if (alpha !== 0) {
+        const background = data[(canvasRow + x) * 4];
+        const blended = background + ((gray - background) * alpha) / 255;
+        pixels[canvasRow + x] = GRAY_PIXELS[Math.round(blended)];
+      }
+    }
+  }
+}

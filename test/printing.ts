@@ -1,0 +1,97 @@
+import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import defaultTemplates from '../server/src/shiftline/print_templates/defaults/index.json';
+import type { FontLoader } from '../src/device/FontLoader';
+import type { PrintTemplate } from '../src/models/printTemplate';
+import { createFontLibrary } from '../src/printing/layout/fontLibrary';
+import { readTemplate } from '../src/printing/template/readTemplate';
+import type {
+  FieldValues,
+  PrintDocument,
+  Template,
+} from '../src/printing/template/template';
+
+const FONT_DIRECTORY = 'src/assets/fonts';
+const DEFAULTS_DIRECTORY = 'server/src/shiftline/print_templates/defaults';
+
+export type DefaultTemplateKey = keyof typeof defaultTemplates;
+
+export const DEFAULT_TEMPLATE_KEYS = Object.keys(
+  defaultTemplates,
+) as DefaultTemplateKey[];
+
+export const fileFontLoader: FontLoader = {
+  loadFont: async name =>
+    new Uint8Array(await readFile(path.join(FONT_DIRECTORY, `${name}.ttf`))),
+};
+
+export function createTestFontLibrary() {
+  return createFontLibrary(fileFontLoader);
+}
+
+/** Returns one of the server's default templates as the API sends it. */
+export function readDefaultTemplateRecord(
+  key: DefaultTemplateKey,
+): PrintTemplate {
+  const { bodyFile, ...settings } = defaultTemplates[key];
+  return {
+    ...settings,
+    id: key,
+    body: readFileSync(path.join(DEFAULTS_DIRECTORY, bodyFile), 'utf8'),
+    commandBytes: {
+      beforeJob: [],
+      beforePage: [],
+      afterPage: [],
+      afterJob: [] as number[],
+    },
+  } as PrintTemplate;
+}
+
+export function readDefaultTemplate(key: DefaultTemplateKey): Template {
+  return readTemplate(readDefaultTemplateRecord(key));
+}
+
+type OrderDocumentOptions = {
+  rowCount?: number;
+  fields?: FieldValues;
+  rowFields?: FieldValues;
+  language?: PrintDocument['language'];
+};
+
+export function buildOrderPrintDocument({
+  rowCount = 3,
+  fields,
+  rowFields,
+  language = 'en',
+}: OrderDocumentOptions = {}): PrintDocument {
+  return {
+    title: 'MO-2027-0042',
+    language,
+    fields: {
+      companyName: 'Northgate Metalworks',
+      printedAt: '11 Jan 2027 09:30',
+      printedBy: 'Priya Nair',
+      number: 'MO-2027-0042',
+      customer: 'Harbor Fittings',
+      product: 'Hinge bracket 40 mm',
+      qty: '1,200',
+      doneQty: '450',
+      remainingQty: '750',
+      scheduledQty: '1,200',
+      dueDate: '22 Jan 2027',
+      status: 'In production',
+      link: 'shiftline://orders/0b9d6c1e-52f4-4f0a-9a57-3c1d2e8b7f60',
+      ...fields,
+    },
+    rows: Array.from({ length: rowCount }, (_, index) => ({
+      number: String(index + 1),
+      line: `Line ${'ABC'[index % 3]}`,
+      start: `${(index % 28) + 1} Jan 08:00`,
+      end: `${(index % 28) + 1} Jan 12:00`,
+      qty: String(400 + index),
+      status: 'Planned',
+      ...rowFields,
+    })),
+  };
+}
