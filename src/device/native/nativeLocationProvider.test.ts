@@ -1,0 +1,51 @@
+import Geolocation from '@react-native-community/geolocation';
+import { createNativeLocationProvider } from './nativeLocationProvider';
+
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+}));
+
+const getCurrentPosition = Geolocation.getCurrentPosition as jest.Mock;
+
+test('uses the system provider, in the foreground only', () => {
+  createNativeLocationProvider();
+
+  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
+    skipPermissionRequests: false,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+    locationProvider: 'android',
+  });
+});
+
+test('resolves to the coordinates of the position', async () => {
+  getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess({ coords: { latitude: 24.1, longitude: 120.6 } }),
+  );
+
+  const coordinates = await createNativeLocationProvider().getCoordinates(3000);
+
+  expect(coordinates).toEqual({ lat: 24.1, lng: 120.6 });
+});
+
+test('requests a low-accuracy position with the timeout', () => {
+  createNativeLocationProvider().getCoordinates(3000);
+
+  expect(getCurrentPosition.mock.lastCall[2]).toMatchObject({
+    timeout: 3000,
+    enableHighAccuracy: false,
+  });
+});
+
+test.each([
+  ['PERMISSION_DENIED', 1],
+  ['POSITION_UNAVAILABLE', 2],
+  ['TIMEOUT', 3],
+])('resolves to null on %s', async (_name, code) => {
+  getCurrentPosition.mockImplementation((_onSuccess, onError) =>
+    onError({ code }),
+  );
+
+  expect(await createNativeLocationProvider().getCoordinates(3000)).toBeNull();
+});
