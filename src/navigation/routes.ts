@@ -10,7 +10,6 @@ export type TabParams = {
 };
 
 export type RouteParams = {
-  SignIn: undefined;
   ReplaceTemporaryPassword: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ChangePassword: undefined;

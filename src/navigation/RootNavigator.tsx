@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useSession } from '../context/SessionProvider';
+import { useTheme } from '../ui/theme';
+import { SignInScreen } from '../views/session/SignInScreen';
+import { SignedInNavigator } from './SignedInNavigator';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.card,
+        text: colors.textPrimary,
+        border: colors.border,
+      },
+    }),
+    [isDark, colors],
+  );
+}
+
+export function RootNavigator() {
+  const { session } = useSession();
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <BottomSheetModalProvider>
+        {session ? <SignedInNavigator /> : <SignInScreen />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n';
+import { BrandMark } from '../../ui/BrandMark';
+import { Gradient } from '../../ui/Gradient';
+import { cornerRadii, gradientStops, spacingScale } from '../../ui/tokens';
+import { Typography } from '../../ui/Typography';
+import { ServerAddressButton } from './ServerAddressButton';
+import { SignInCard } from './SignInCard';
+
+const CARD_OVERLAP = 32;
+
+/** Below this window height the mark is omitted, so that the form is visible without scrolling. */
+const COMPACT_HEIGHT = 700;
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        >
+          <Gradient
+            colors={gradientStops.detailHeader}
+            style={[
+              styles.header,
+              { paddingTop: insets.top + (isCompact ? 0 : spacingScale.xxl) },
+            ]}
+          >
+            {!isCompact && <BrandMark />}
+            <Typography
+              role="heading"
+              variant="display"
+              color="onBrand"
+              style={styles.name}
+            >
+              {t('common.appName')}
+            </Typography>
+            <Typography color="onBrand">{t('session.tagline')}</Typography>
+          </Gradient>
+          <SignInCard style={styles.card} />
+          <ServerAddressButton />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    gap: spacingScale.xs,
+    paddingBottom: CARD_OVERLAP + spacingScale.xxl,
+    borderBottomLeftRadius: cornerRadii.header,
+    borderBottomRightRadius: cornerRadii.header,
+  },
+  name: { marginTop: spacingScale.sm },
+  card: {
+    marginTop: -CARD_OVERLAP,
+    marginBottom: spacingScale.sm,
+    marginHorizontal: spacingScale.xl,
+  },
+});

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { createFakeTokenStore } from './createFakeTokenStore';
+import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
+
+export function createFakeDependencies(overrides = {}) {
+  return {
+
+    defaultServerUrl: 'https://shiftline.example',
+    allowsHttp: true,
+    getLanguageTags: () => ['en-US'],
+    keyValueStore: createMemoryKeyValueStore(),
+    secureTokenStore: createFakeTokenStore(),
+    networkMonitor: {
+      subscribe(listener) {
+        listener(true);
+        return () => undefined;
+      },
+      getLocalNetwork: async () => null,
+    },
+    locationProvider: { getCoordinates: async () => null },
+    GradientView: View,
+    DateTimePicker: View,
+    WebView: View,
+    ...overrides,
+  };
+}
