@@ -1,84 +1,23 @@
-type Position = { xMm: number; yMm: number; widthMm: number };
-type Alignment = 'left' | 'center' | 'right';
+import type { Schemas } from './schemas';
 
-export type DocumentType = 'order' | 'request' | 'attendance';
-export type PrintTarget = 'receipt' | 'label' | 'dotMatrix' | 'a4';
-export type TextElement = Position & {
-  type: 'text';
-  text: string;
-  textZhHant?: string | null;
-  fontSizePt: number;
-  weight?: 'regular' | 'bold';
-  align?: Alignment;
-  maxLines?: number;
-  gray?: number;
-};
-export type LineElement = Position & {
-  type: 'line';
-  thicknessMm: number;
-  dashMm?: number | null;
-  gray?: number;
-};
-export type BarcodeElement = Position & {
-  type: 'barcode';
-  heightMm: number;
-  value: string;
-  align?: Alignment;
-};
-export type QrCodeElement = Position & {
-  type: 'qrCode';
-  value: string;
-  align?: Alignment;
-};
-export type LogoElement = Position & {
-  type: 'logo';
-  heightMm: number;
-  align?: Alignment;
-};
-export type TemplateElement =
-  | TextElement
-  | LineElement
-  | BarcodeElement
-  | QrCodeElement
-  | LogoElement
-  | (Position & { type: 'rectangle'; heightMm?: number | null; gray?: number })
-  | (Position & {
-      type: 'frame';
-      heightMm?: number | null;
-      thicknessMm: number;
-      gray?: number;
-    });
-export type TemplateBand = {
-  heightMm: number;
-  paddingBottomMm?: number;
-  visibleIf?: string | null;
-  elements: TemplateElement[];
-};
-export type TemplateBody = {
-  formatVersion: 1;
-  margins: { topMm: number; rightMm: number; bottomMm: number; leftMm: number };
-  frameThicknessMm?: number;
-  header: TemplateBand[];
-  detailRow: TemplateBand | null;
-  noDetails: TemplateBand[];
-  summary: TemplateBand[];
-  footer: TemplateBand[];
-};
-export type Logo = { widthPx: number; heightPx: number; pngBase64: string };
-export type PrintTemplate = {
-  id: string;
-  name: string;
-  nameZhHant: string | null;
-  documentType: DocumentType;
-  target: PrintTarget;
-  paperWidthMm: number;
-  paperHeightMm: number | null;
-  body: string;
-  detailRowsPerPage: number;
-  bwThreshold: number;
-  shrinkToFit: boolean;
-  commandBytes: Record<
-    'beforeJob' | 'beforePage' | 'afterPage' | 'afterJob',
-    number[]
-  >;
+export type PrintTemplate = Schemas['PrintTemplateResponse'];
+export type PrintTemplateChanges = Schemas['PrintTemplateChanges'];
+export type DocumentType = Schemas['DocumentType'];
+export type PrintTarget = Schemas['PrintTarget'];
+export type Logo = Schemas['PrintLogo'];
+
+export type TemplateBody = Schemas['TemplateBody'];
+export type TemplateBand = Schemas['TemplateBand'];
+export type TemplateElement = TemplateBand['elements'][number];
+export type TextElement = Schemas['TextElement'];
+export type LineElement = Schemas['LineElement'];
+export type BarcodeElement = Schemas['BarcodeElement'];
+export type QrCodeElement = Schemas['QrCodeElement'];
+export type LogoElement = Schemas['LogoElement'];
+
+/** The phone's copy of its company's templates and logo, as of `version`. */
+export type PrintCatalog = {
+  version: number;
+  templates: PrintTemplate[];
+  logo: Logo | null;
 };

@@ -8,6 +8,7 @@ from typing import Annotated, Literal
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
+MIN_PAPER_LENGTH_MM = 10
 MAX_PAPER_WIDTH_MM = 420
 MAX_PAGE_HEIGHT_MM = 1000
 LINE_HEIGHT_RATIO = 1.3
