@@ -16,6 +16,7 @@ from shiftline.core.config import Settings
 from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
+from shiftline.print_templates import routes as print_template_routes
 
 # A route that accepts an upload raises `request.max_content_length` for itself.
 MAX_BODY_BYTES = 1024 * 1024
@@ -23,6 +24,7 @@ MAX_BODY_BYTES = 1024 * 1024
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    print_template_routes.blueprint,
 ]
 
 

@@ -100,7 +100,7 @@ def find_overflow(
 
 
 def get_fixed_height(element: Element) -> float:
-    """Return the height that the band must provide. Text extends its band, and a line may end it."""
+    """Return the height that the band must provide. Text extends the band; a line may end it."""
     if isinstance(element, TextElement | LineElement):
         return 0
     if isinstance(element, QrCodeElement):
