@@ -4,7 +4,6 @@ import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 
 export function createFakeDependencies(overrides = {}) {
   return {
-
     defaultServerUrl: 'https://shiftline.example',
     allowsHttp: true,
     getLanguageTags: () => ['en-US'],
