@@ -1,0 +1,80 @@
+from collections.abc import Iterable
+from datetime import date, datetime
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from shiftline.attendance.models import Shift, ShiftAssignment
+from shiftline.attendance.rules.shifts import schedule_shift
+from shiftline.core.database import db
+from shiftline.core.dates import get_local_date
+from shiftline.core.events import queue_invalidation
+from shiftline.employees.models import Company
+
+SNAPSHOT_COLUMNS = (
+    "shift_id",
+    "shift_name",
+    "starts_at",
+    "ends_at",
+    "grace_minutes",
+    "break_starts_at",
+    "break_ends_at",
+)
+
+
+class RosterEntry(NamedTuple):
+    employee_id: UUID
+    date: date
+    # None is a rest day.
+    shift: Shift | None
+
+
+def build_snapshot(company: Company, shift: Shift | None, day: date) -> dict[str, Any]:
+    if shift is None:
+        return dict.fromkeys(SNAPSHOT_COLUMNS)
+    scheduled = schedule_shift(shift, day, company.zone)
+    return {
+        "shift_id": shift.id,
+        "shift_name": scheduled.name,
+        "starts_at": scheduled.start,
+        "ends_at": scheduled.end,
+        "grace_minutes": scheduled.grace_minutes,
+        "break_starts_at": scheduled.break_start,
+        "break_ends_at": scheduled.break_end,
+    }
+
+
+def assign_shifts(company: Company, entries: Iterable[RosterEntry]) -> None:
+    """Insert or replace assignments. The caller checks that the employees are the company's."""
+    rows = [
+        {"company_id": company.id, "employee_id": employee_id, "date": day}
+        | build_snapshot(company, shift, day)
+        for employee_id, day, shift in entries
+    ]
+    if not rows:
+        return
+    statement = insert(ShiftAssignment)
+    db.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[ShiftAssignment.employee_id, ShiftAssignment.date],
+            set_={name: statement.excluded[name] for name in SNAPSHOT_COLUMNS},
+        ),
+        rows,
+        # Keeps rest days and working days in one batch.
+        execution_options={"render_nulls": True},
+    )
+    queue_invalidation(["today", "attendance", "team", "requests"], [company.id])
+
+
+def refresh_future_assignments(company: Company, shift: Shift, now: datetime) -> None:
+    """Apply an edit of `shift` to its assignments that have not started."""
+    rows = db.session.execute(
+        select(ShiftAssignment.employee_id, ShiftAssignment.date).where(
+            ShiftAssignment.shift_id == shift.id,
+            ShiftAssignment.date >= get_local_date(now, company.zone),
+            ShiftAssignment.starts_at > now,
+        )
+    )
+    assign_shifts(company, [RosterEntry(employee_id, day, shift) for employee_id, day in rows])
