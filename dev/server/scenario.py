@@ -89,7 +89,9 @@ def create_roster(
     shifts_by_name: dict[str, Shift] = {}
     entries = []
     for description in descriptions:
-        shift = Shift(id=uuid4(), **description.model_dump(by_alias=False, exclude={"account", "date"}))
+        shift = Shift(
+            id=uuid4(), **description.model_dump(by_alias=False, exclude={"account", "date"})
+        )
         shift.id = shifts_by_name.setdefault(shift.name, shift).id
         entries.append(RosterEntry(employee_ids[description.account], description.date, shift))
     db.session.add_all(shifts_by_name.values())

@@ -5,6 +5,8 @@ from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
 
+from shiftline.apps import routes as app_routes
+from shiftline.attendance import routes as attendance_routes
 from shiftline.auth import routes as auth_routes
 from shiftline.auth.sockets import connect_socket
 from shiftline.auth.tasks import delete_expired_records
@@ -16,6 +18,7 @@ from shiftline.core.config import Settings
 from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
+from shiftline.home import routes as home_routes
 from shiftline.print_templates import routes as print_template_routes
 
 # A route that accepts an upload raises `request.max_content_length` for itself.
@@ -24,6 +27,9 @@ MAX_BODY_BYTES = 1024 * 1024
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    attendance_routes.blueprint,
+    app_routes.blueprint,
+    home_routes.blueprint,
     print_template_routes.blueprint,
 ]
 

@@ -62,7 +62,14 @@ SHIFTS = aggregate_rows(
 
 parse_punches = TypeAdapter(list[PunchRecord]).validate_json
 PUNCHES = aggregate_rows(
-    [Punch.id, Punch.kind, Punch.server_time, Punch.source, Punch.work_date, Punch.lat.is_not(None)],
+    [
+        Punch.id,
+        Punch.kind,
+        Punch.server_time,
+        Punch.source,
+        Punch.work_date,
+        Punch.lat.is_not(None),
+    ],
     Punch.employee_id == Employee.id,
     Punch.server_time.between(bindparam("start"), bindparam("end")),
     Punch.voided_at.is_(None),

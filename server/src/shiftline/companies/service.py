@@ -8,6 +8,7 @@ from shiftline.core.errors import InvalidFieldError
 from shiftline.core.scope import set_company_scope
 from shiftline.employees.models import Company, normalize_company_code
 from shiftline.employees.service import find_company
+from shiftline.print_templates.service import create_default_templates
 
 CODE_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9_-]{1,31}")
 
@@ -31,4 +32,5 @@ def provision_company(code: str, name: str, timezone: str) -> Company:
     db.session.flush()
     set_company_scope(company.id)
     create_built_in_apps(company)
+    create_default_templates()
     return company
