@@ -1,0 +1,76 @@
+from datetime import date, time
+from typing import Any
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from shiftline.attendance.models import Punch, Shift
+from shiftline.attendance.roster import RosterEntry, assign_shifts
+from shiftline.attendance.rules.records import IntervalKind, PunchKind, PunchSource
+from shiftline.attendance.service import add_approved_interval
+from shiftline.core.database import db
+from shiftline.employees.models import Company, Employee
+from tests.support.builders import save_record
+from tests.support.clock import parse_time
+
+
+def build_shift(
+    start: str = "09:00",
+    end: str = "18:00",
+    *,
+    grace_minutes: int = 5,
+    break_times: tuple[str, str] | None = None,
+    name: str | None = None,
+) -> Shift:
+    break_start, break_end = map(time.fromisoformat, break_times) if break_times else (None, None)
+    return Shift(
+        name=name or f"Shift {start}-{end}",
+        start=time.fromisoformat(start),
+        end=time.fromisoformat(end),
+        grace_minutes=grace_minutes,
+        break_start=break_start,
+        break_end=break_end,
+    )
+
+
+def get_or_save_shift(company: Company, shift: Shift) -> Shift:
+    shift.company_id = company.id
+    existing = db.session.scalar(select(Shift).filter_by(company_id=company.id, name=shift.name))
+    return existing or save_record(shift)
+
+
+def assign_shift(
+    employee: Employee, day: str, start: str = "09:00", end: str = "18:00", **options: Any
+) -> Shift:
+    """Roster the employee on `day`. `options` are those of `build_shift`."""
+    shift = build_shift(start, end, **options)
+    stored_shift = get_or_save_shift(employee.company, shift)
+    # The assignment takes this call's grace and break, even if the stored shift has others.
+    shift.id = stored_shift.id
+    assign_shifts(employee.company, [RosterEntry(employee.id, date.fromisoformat(day), shift)])
+    db.session.commit()
+    return stored_shift
+
+
+def create_punch(employee: Employee, kind: str, local_time: str) -> Punch:
+    return save_record(
+        Punch(
+            company_id=employee.company_id,
+            employee_id=employee.id,
+            kind=PunchKind(kind),
+            server_time=parse_time(local_time),
+            source=PunchSource.APP,
+        )
+    )
+
+
+def approve_interval(employee: Employee, kind: str, start: str, end: str) -> None:
+    add_approved_interval(
+        employee,
+        kind=IntervalKind(kind),
+        request_id=uuid4(),
+        start=parse_time(start),
+        end=parse_time(end),
+        leave_kind_name="Annual leave" if kind == "leave" else None,
+    )
+    db.session.commit()
