@@ -19,7 +19,9 @@ from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
 from shiftline.home import routes as home_routes
+from shiftline.orders import routes as order_routes
 from shiftline.print_templates import routes as print_template_routes
+from shiftline.scheduling import routes as scheduling_routes
 
 # A route that accepts an upload raises `request.max_content_length` for itself.
 MAX_BODY_BYTES = 1024 * 1024
@@ -30,6 +32,8 @@ BLUEPRINTS = [
     attendance_routes.blueprint,
     app_routes.blueprint,
     home_routes.blueprint,
+    order_routes.blueprint,
+    scheduling_routes.blueprint,
     print_template_routes.blueprint,
 ]
 
