@@ -1,0 +1,13 @@
+/** Resolves after `durationMs`, or as soon as `signal` is aborted. */
+export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(finish, signal?.aborted ? 0 : durationMs);
+    signal?.addEventListener('abort', finish);
+
+    function finish() {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', finish);
+      resolve();
+    }
+  });
+}
