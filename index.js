@@ -7,6 +7,8 @@ import { defaultServerUrl, name as appName } from './app.json';
 import { keychainTokenStore } from './src/device/native/keychainTokenStore';
 import { NativeDateTimePicker } from './src/device/native/NativeDateTimePicker';
 import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
+import { nativeTcpConnector } from './src/device/native/nativeTcpConnector';
+import { nativeUdpSocketFactory } from './src/device/native/nativeUdpSocketFactory';
 import { NativeWebView } from './src/device/native/NativeWebView';
 import { createNetInfoNetworkMonitor } from './src/device/native/netInfoNetworkMonitor';
 
@@ -19,6 +21,8 @@ const dependencies = {
   locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),
   secureTokenStore: keychainTokenStore,
+  tcpConnector: nativeTcpConnector,
+  udpSocketFactory: nativeUdpSocketFactory,
   DateTimePicker: NativeDateTimePicker,
   GradientView: LinearGradient,
   WebView: NativeWebView,

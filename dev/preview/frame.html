@@ -32,7 +32,7 @@
       #controls {
         display: grid;
         gap: 16px;
-        width: 400px;
+        grid-template-columns: 400px;
       }
       section {
         display: grid;
@@ -62,6 +62,35 @@
       }
       td {
         padding: 2px 12px 2px 0;
+      }
+      .row {
+        display: flex;
+        justify-content: space-between;
+        align-items: center;
+        gap: 12px;
+      }
+      .printouts {
+        display: flex;
+        align-items: flex-start;
+        gap: 12px;
+        max-height: 480px;
+        overflow: auto;
+        padding: 12px;
+        border-radius: 10px;
+        background: #e2e8f0;
+        color: #475569;
+      }
+      .printouts > * {
+        flex: none;
+        box-sizing: border-box;
+        width: 300px;
+        margin: 0;
+        padding: 8px;
+        background: #fff;
+        white-space: pre-wrap;
+      }
+      .printouts > object {
+        height: 420px;
       }
     </style>
   </head>

@@ -8,6 +8,11 @@ import { browserKeyValueStore } from './standIns/browserKeyValueStore';
 import { CssGradientView } from './standIns/CssGradientView';
 import { HtmlDateTimePicker } from './standIns/HtmlDateTimePicker';
 import { SamplePageWebView } from './standIns/SamplePageWebView';
+import {
+  setWifiState,
+  simulatedLan,
+  simulatedPrinters,
+} from './standIns/simulatedLan';
 import { simulatedLocationProvider } from './standIns/simulatedLocationProvider';
 import { simulatedNetworkMonitor } from './standIns/simulatedNetworkMonitor';
 import { simulatedTokenStore } from './standIns/simulatedTokenStore';
@@ -20,6 +25,8 @@ const dependencies: Dependencies = {
   locationProvider: simulatedLocationProvider,
   networkMonitor: simulatedNetworkMonitor,
   secureTokenStore: simulatedTokenStore,
+  tcpConnector: simulatedLan,
+  udpSocketFactory: simulatedLan,
   DateTimePicker: HtmlDateTimePicker,
   GradientView: CssGradientView,
   WebView: SamplePageWebView,
@@ -29,6 +36,9 @@ const dependencies: Dependencies = {
 Object.assign(window, {
   preview: {
     updatePhoneSettings,
+    setWifiState,
+    simulatedLan,
+    simulatedPrinters,
   },
 });
 

@@ -5,6 +5,8 @@ import type { KeyValueStore } from './keyValueStore';
 import type { LocationProvider } from './locationProvider';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureTokenStore } from './secureTokenStore';
+import type { TcpConnector } from './tcpConnector';
+import type { UdpSocketFactory } from './udpSocketFactory';
 import type { WebViewComponent } from './webView';
 
 /** Everything that differs between a phone, the preview and a test. */
@@ -18,6 +20,8 @@ export type Dependencies = {
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   secureTokenStore: SecureTokenStore;
+  tcpConnector: TcpConnector;
+  udpSocketFactory: UdpSocketFactory;
   DateTimePicker: DateTimePickerView;
   GradientView: ComponentType<GradientViewProps>;
   WebView: WebViewComponent;

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { InMemoryNetwork } from '../../dev/printerSimulator/inMemoryNetwork';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 
@@ -17,6 +18,8 @@ export function createFakeDependencies(overrides = {}) {
       getLocalNetwork: async () => null,
     },
     locationProvider: { getCoordinates: async () => null },
+    tcpConnector: new InMemoryNetwork([]),
+    udpSocketFactory: new InMemoryNetwork([]),
     GradientView: View,
     DateTimePicker: View,
     WebView: View,

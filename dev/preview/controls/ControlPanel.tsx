@@ -1,4 +1,5 @@
 import { PhoneControls } from './PhoneControls';
+import { PrinterControls } from './PrinterControls';
 import { ServerClockControls } from './ServerClockControls';
 import { TestLogins } from './TestLogins';
 
@@ -8,6 +9,7 @@ export function ControlPanel() {
       <TestLogins />
       <PhoneControls />
       <ServerClockControls />
+      <PrinterControls />
     </>
   );
 }

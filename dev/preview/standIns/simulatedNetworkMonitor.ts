@@ -1,5 +1,6 @@
 import type { NetworkMonitor } from '../../../src/device/networkMonitor';
 import { getPhoneSettings, subscribeToPhoneSettings } from '../phoneSettings';
+import { getSimulatedLocalNetwork } from './simulatedLan';
 
 export const simulatedNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -8,8 +9,5 @@ export const simulatedNetworkMonitor: NetworkMonitor = {
     return subscribeToPhoneSettings(notifyListener);
   },
 
-  getLocalNetwork: async () => ({
-    ipAddress: '192.0.2.10',
-    subnetMask: '255.255.255.0',
-  }),
+  getLocalNetwork: getSimulatedLocalNetwork,
 };
