@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import defaultTemplates from '../server/src/shiftline/print_templates/defaults/index.json';
-import type { FontLoader } from '../src/device/FontLoader';
+import type { FontLoader } from '../src/device/fontLoader';
 import type { PrintTemplate } from '../src/models/printTemplate';
 import { createFontLibrary } from '../src/printing/layout/fontLibrary';
 import { readTemplate } from '../src/printing/template/readTemplate';

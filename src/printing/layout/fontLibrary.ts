@@ -1,5 +1,5 @@
 import type { Font, Glyph as FontGlyph } from 'fontkit';
-import type { FontLoader, FontName } from '../../device/FontLoader';
+import type { FontLoader, FontName } from '../../device/fontLoader';
 import { parseFont } from './parseFont';
 
 export type FontWeight = 'regular' | 'bold';

@@ -73,10 +73,9 @@ function layoutElement(
     case 'rectangle':
     case 'frame': {
       const heightMm = element.heightMm ?? remainingHeightMm;
-      const bounds = { ...element, heightMm };
       return element.type === 'frame'
-        ? layoutFrame(bounds, element.thicknessMm, element.gray)
-        : [layoutRectangle(bounds, element.gray)];
+        ? layoutFrame({ ...element, heightMm }, context.dpi)
+        : [layoutRectangle({ ...element, heightMm }, element.gray)];
     }
     case 'barcode':
       return layoutBarcode(element, context);

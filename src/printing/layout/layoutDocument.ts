@@ -90,7 +90,7 @@ export async function layoutDocument(
         ...stackBands(topBands, content.xMm, content.yMm, context),
         ...stackBands(footer, content.xMm, footerYMm, context),
         ...(body.frameThicknessMm
-          ? layoutFrame(content, body.frameThicknessMm)
+          ? layoutFrame({ ...content, thicknessMm: body.frameThicknessMm }, dpi)
           : []),
       ],
     };

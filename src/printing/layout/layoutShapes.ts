@@ -5,6 +5,7 @@ import type {
 } from '../../models/printTemplate';
 import { getAlignedX } from './layoutContext';
 import type { Bounds, PageImage, Rectangle } from './page';
+import { roundLengthToDots } from './units';
 
 export function layoutRectangle(bounds: Bounds, gray = 0): Rectangle {
   const { xMm, yMm, widthMm, heightMm } = bounds;
@@ -30,19 +31,22 @@ export function layoutLine(element: LineElement): Rectangle[] {
   );
 }
 
+/** Sizes are whole dots at `dpi`, so that the four edges meet exactly wherever the frame starts. */
 export function layoutFrame(
-  bounds: Bounds,
-  thicknessMm: number,
-  gray?: number,
+  frame: Bounds & { thicknessMm: number; gray?: number },
+  dpi: number,
 ): Rectangle[] {
-  const rightMm = bounds.xMm + bounds.widthMm - thicknessMm;
-  const bottomMm = bounds.yMm + bounds.heightMm - thicknessMm;
+  const widthMm = roundLengthToDots(frame.widthMm, dpi);
+  const heightMm = roundLengthToDots(frame.heightMm, dpi);
+  const thicknessMm = roundLengthToDots(frame.thicknessMm, dpi);
+  const horizontalEdge = { ...frame, widthMm, heightMm: thicknessMm };
+  const verticalEdge = { ...frame, widthMm: thicknessMm, heightMm };
   return [
-    { ...bounds, heightMm: thicknessMm },
-    { ...bounds, heightMm: thicknessMm, yMm: bottomMm },
-    { ...bounds, widthMm: thicknessMm },
-    { ...bounds, widthMm: thicknessMm, xMm: rightMm },
-  ].map(edge => layoutRectangle(edge, gray));
+    horizontalEdge,
+    { ...horizontalEdge, yMm: frame.yMm + heightMm - thicknessMm },
+    verticalEdge,
+    { ...verticalEdge, xMm: frame.xMm + widthMm - thicknessMm },
+  ].map(edge => layoutRectangle(edge, frame.gray));
 }
 
 export function layoutLogo(element: LogoElement, logo: Logo): PageImage {

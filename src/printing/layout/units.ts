@@ -11,3 +11,8 @@ export function convertMmToDots(lengthMm: number, dpi: number): number {
 export function convertDotsToMm(dotCount: number, dpi: number): number {
   return (dotCount * MM_PER_INCH) / dpi;
 }
+
+/** Rounds to the nearest whole number of dots, and to at least one. */
+export function roundLengthToDots(lengthMm: number, dpi: number): number {
+  return convertDotsToMm(Math.max(1, convertMmToDots(lengthMm, dpi)), dpi);
+}

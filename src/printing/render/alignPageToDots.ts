@@ -1,5 +1,9 @@
 import type { Page, Primitive } from '../layout/page';
-import { convertDotsToMm, convertMmToDots } from '../layout/units';
+import {
+  convertDotsToMm,
+  convertMmToDots,
+  roundLengthToDots,
+} from '../layout/units';
 
 export type DotGrid = {
   dpi: number;
@@ -17,10 +21,6 @@ export function alignPageToDots(page: Page, grid: DotGrid): Page {
   const widthDots = Math.min(paperWidthDots, printableWidthDots);
   const cropDots = Math.floor((paperWidthDots - widthDots) / 2);
 
-  function alignLength(lengthMm: number): number {
-    return convertDotsToMm(Math.max(1, convertMmToDots(lengthMm, dpi)), dpi);
-  }
-
   function alignPrimitive(primitive: Primitive): Primitive {
     const yMm = convertDotsToMm(convertMmToDots(primitive.yMm, dpi), dpi);
     if (primitive.kind === 'text') {
@@ -32,14 +32,14 @@ export function alignPageToDots(page: Page, grid: DotGrid): Page {
       ...primitive,
       xMm: convertDotsToMm(convertMmToDots(primitive.xMm, dpi) - cropDots, dpi),
       yMm,
-      widthMm: alignLength(primitive.widthMm),
-      heightMm: alignLength(primitive.heightMm),
+      widthMm: roundLengthToDots(primitive.widthMm, dpi),
+      heightMm: roundLengthToDots(primitive.heightMm, dpi),
     };
   }
 
   return {
     widthMm: convertDotsToMm(widthDots, dpi),
-    heightMm: alignLength(page.heightMm),
+    heightMm: roundLengthToDots(page.heightMm, dpi),
     primitives: page.primitives.map(alignPrimitive),
   };
 }

@@ -1,4 +1,4 @@
-import type { CaptureFormat } from '../../device/PageCapturer';
+import type { CaptureFormat } from '../../device/pageCapturer';
 import type { Page } from '../layout/page';
 
 /** Draws a page in a view, where the phone's fonts are available, and returns the encoded image. */

@@ -1,8 +1,5 @@
 export type FontName =
-  | 'Inter-Regular'
-  | 'Inter-Bold'
-  | 'NotoSansTC-Regular'
-  | 'NotoSansTC-Bold';
+  'Inter-Regular' | 'Inter-Bold' | 'NotoSansTC-Regular' | 'NotoSansTC-Bold';
 
 export interface FontLoader {
   /** Reads the TrueType file of a bundled font. */
