@@ -4,19 +4,25 @@ import LinearGradient from 'react-native-linear-gradient';
 import { getLocales } from 'react-native-localize';
 import { App } from './App';
 import { defaultServerUrl, name as appName } from './app.json';
-import { keychainTokenStore } from './src/device/native/keychainTokenStore';
 import { NativeDateTimePicker } from './src/device/native/NativeDateTimePicker';
+import { NativeWebView } from './src/device/native/NativeWebView';
+import { keychainTokenStore } from './src/device/native/keychainTokenStore';
+import { nativeFileSharer } from './src/device/native/nativeFileSharer';
+import { nativeFontLoader } from './src/device/native/nativeFontLoader';
 import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
 import { nativeTcpConnector } from './src/device/native/nativeTcpConnector';
 import { nativeUdpSocketFactory } from './src/device/native/nativeUdpSocketFactory';
-import { NativeWebView } from './src/device/native/NativeWebView';
 import { createNetInfoNetworkMonitor } from './src/device/native/netInfoNetworkMonitor';
+import { viewShotPageCapturer } from './src/device/native/viewShotPageCapturer';
 
 /** @type {import('./src/device/dependencies').Dependencies} */
 const dependencies = {
   defaultServerUrl,
   allowsHttp: __DEV__,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  fileSharer: nativeFileSharer,
+  fontLoader: nativeFontLoader,
+  pageCapturer: viewShotPageCapturer,
   keyValueStore: createAsyncStorage('shiftline'),
   locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),

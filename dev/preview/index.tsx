@@ -4,10 +4,13 @@ import type { Dependencies } from '../../src/device/dependencies';
 import { API_URL } from './apiUrl';
 import { ControlPanel } from './controls/ControlPanel';
 import { updatePhoneSettings } from './phoneSettings';
-import { browserKeyValueStore } from './standIns/browserKeyValueStore';
 import { CssGradientView } from './standIns/CssGradientView';
 import { HtmlDateTimePicker } from './standIns/HtmlDateTimePicker';
 import { SamplePageWebView } from './standIns/SamplePageWebView';
+import { browserKeyValueStore } from './standIns/browserKeyValueStore';
+import { canvasPageCapturer } from './standIns/canvasPageCapturer';
+import { downloadFileSharer } from './standIns/downloadFileSharer';
+import { httpFontLoader } from './standIns/httpFontLoader';
 import {
   setWifiState,
   simulatedLan,
@@ -21,6 +24,9 @@ const dependencies: Dependencies = {
   defaultServerUrl: API_URL,
   allowsHttp: true,
   getLanguageTags: () => [...navigator.languages],
+  fileSharer: downloadFileSharer,
+  fontLoader: httpFontLoader,
+  pageCapturer: canvasPageCapturer,
   keyValueStore: browserKeyValueStore,
   locationProvider: simulatedLocationProvider,
   networkMonitor: simulatedNetworkMonitor,

@@ -1,9 +1,12 @@
 import type { ComponentType } from 'react';
 import type { GradientViewProps } from '../ui/Gradient';
 import type { DateTimePickerView } from './dateTimePicker';
+import type { FileSharer } from './fileSharer';
+import type { FontLoader } from './fontLoader';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationProvider } from './locationProvider';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PageCapturer } from './pageCapturer';
 import type { SecureTokenStore } from './secureTokenStore';
 import type { TcpConnector } from './tcpConnector';
 import type { UdpSocketFactory } from './udpSocketFactory';
@@ -16,6 +19,9 @@ export type Dependencies = {
   allowsHttp: boolean;
   /** Returns the phone's preferred languages as BCP 47 tags, in order. */
   getLanguageTags: () => string[];
+  fileSharer: FileSharer;
+  fontLoader: FontLoader;
+  pageCapturer: PageCapturer;
   keyValueStore: KeyValueStore;
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PageRenderingProvider } from '../components/PageRenderingProvider';
+import { PrintCatalogSync } from '../components/PrintCatalogSync';
 import { useProfile } from '../context/ProfileProvider';
 import { ChangePasswordScreen } from '../views/session/ChangePasswordScreen';
-import type { RouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -10,21 +12,24 @@ export function SignedInNavigator() {
   const { mustChangePassword } = useProfile();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {mustChangePassword ? (
-        <Stack.Screen
-          name="ReplaceTemporaryPassword"
-          component={ChangePasswordScreen}
-        />
-      ) : (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+    <PageRenderingProvider>
+      <PrintCatalogSync />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {mustChangePassword ? (
           <Stack.Screen
-            name="ChangePassword"
+            name="ReplaceTemporaryPassword"
             component={ChangePasswordScreen}
           />
-        </>
-      )}
-    </Stack.Navigator>
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="ChangePassword"
+              component={ChangePasswordScreen}
+            />
+          </>
+        )}
+      </Stack.Navigator>
+    </PageRenderingProvider>
   );
 }

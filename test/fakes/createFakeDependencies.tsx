@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { InMemoryNetwork } from '../../dev/printerSimulator/inMemoryNetwork';
+import { fileFontLoader } from '../printing';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 
@@ -8,6 +9,9 @@ export function createFakeDependencies(overrides = {}) {
     defaultServerUrl: 'https://shiftline.example',
     allowsHttp: true,
     getLanguageTags: () => ['en-US'],
+    fileSharer: { sharePdf: jest.fn(async () => undefined) },
+    fontLoader: fileFontLoader,
+    pageCapturer: { captureView: jest.fn(async () => new Uint8Array()) },
     keyValueStore: createMemoryKeyValueStore(),
     secureTokenStore: createFakeTokenStore(),
     networkMonitor: {
