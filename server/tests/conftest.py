@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import flask_migrate
 import pytest
+from aiosmtpd.controller import Controller
 from flask import Flask, has_request_context
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
@@ -18,6 +19,7 @@ from tests.support.builders import create_company, create_employee
 from tests.support.client import ApiClient
 from tests.support.clock import FakeClock
 from tests.support.database import create_empty_database, get_database_url
+from tests.support.mail import LOOPBACK_ADDRESS, Mailbox, find_free_port
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
@@ -28,13 +30,33 @@ SignIn = Callable[[Employee], ApiClient]
 
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory: pytest.TempPathFactory) -> Settings:
+def smtp_server() -> Iterator[Controller]:
+    server = Controller(Mailbox(), hostname=LOOPBACK_ADDRESS, port=find_free_port())
+    server.start()
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def mailbox(smtp_server: Controller) -> Mailbox:
+    """The mail that the application sends during the test."""
+    smtp_server.handler.reset()
+    return smtp_server.handler
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory: pytest.TempPathFactory, smtp_server: Controller) -> Settings:
     worker_name = os.environ.get("PYTEST_XDIST_WORKER")
     return Settings(
         database_url=get_database_url(f"_test_{worker_name}" if worker_name else "_test"),
         secret_key="test-secret-key-with-at-least-32-characters",
         redis_url=None,
         upload_directory=tmp_path_factory.mktemp("uploads"),
+        mail_server=smtp_server.hostname,
+        mail_port=smtp_server.port,
+        mail_encryption="none",
+        mail_sender="Shiftline <shiftline@example.com>",
+        public_url="https://shiftline.example",
     )
 
 

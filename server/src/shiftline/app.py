@@ -5,8 +5,12 @@ from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
 
+from shiftline.approvals import attachment_routes
+from shiftline.approvals import routes as approval_routes
+from shiftline.approvals.tasks import delete_expired_request_data
 from shiftline.apps import routes as app_routes
 from shiftline.attendance import routes as attendance_routes
+from shiftline.attendance import team_routes
 from shiftline.auth import routes as auth_routes
 from shiftline.auth.sockets import connect_socket
 from shiftline.auth.tasks import delete_expired_records
@@ -18,8 +22,11 @@ from shiftline.core.config import Settings
 from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
+from shiftline.core.mail import init_mail
 from shiftline.home import routes as home_routes
+from shiftline.notifications import routes as notification_routes
 from shiftline.orders import routes as order_routes
+from shiftline.password_reset import routes as password_reset_routes
 from shiftline.print_templates import routes as print_template_routes
 from shiftline.scheduling import routes as scheduling_routes
 
@@ -29,7 +36,12 @@ MAX_BODY_BYTES = 1024 * 1024
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    password_reset_routes.blueprint,
     attendance_routes.blueprint,
+    team_routes.blueprint,
+    notification_routes.blueprint,
+    approval_routes.blueprint,
+    attachment_routes.blueprint,
     app_routes.blueprint,
     home_routes.blueprint,
     order_routes.blueprint,
@@ -63,11 +75,13 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
 
     init_database(app, settings)
     init_api_spec(app)
+    init_mail(app, settings)
     JWTManager(app)
     socketio = init_events(app, settings)
     socketio.on_event("connect", connect_socket)
     celery = init_celery(app, settings)
     celery.add_periodic_task(timedelta(hours=1), delete_expired_records.s())
+    celery.add_periodic_task(timedelta(hours=1), delete_expired_request_data.s())
 
     register_error_handlers(app)
     app.after_request(add_response_headers)

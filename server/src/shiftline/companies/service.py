@@ -2,6 +2,7 @@ import re
 from functools import cache
 from zoneinfo import available_timezones
 
+from shiftline.approvals.leave_kinds import create_default_leave_kinds
 from shiftline.apps.service import create_built_in_apps
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
@@ -32,5 +33,6 @@ def provision_company(code: str, name: str, timezone: str) -> Company:
     db.session.flush()
     set_company_scope(company.id)
     create_built_in_apps(company)
+    create_default_leave_kinds()
     create_default_templates()
     return company

@@ -1,7 +1,8 @@
 from pathlib import Path
+from typing import Literal, Self
 
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -16,6 +17,21 @@ class Settings(BaseSettings):
     # Without Redis, tasks run inline and live updates reach only this process's sockets.
     redis_url: str | None = None
     upload_directory: Path = Path("uploads")
+    # Without a mail server, no mail is sent and "Forgot password" refers to the administrator.
+    mail_server: str | None = None
+    mail_port: int = Field(default=587, ge=1, le=65535)
+    mail_encryption: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_sender: str | None = None
+    # The address in mailed links. A request's Host header cannot be trusted for them.
+    public_url: HttpUrl | None = None
+
+    @model_validator(mode="after")
+    def check_mail_settings(self) -> Self:
+        if self.mail_server and not (self.mail_sender and self.public_url):
+            raise ValueError("MAIL_SERVER also needs MAIL_SENDER and PUBLIC_URL")
+        return self
 
 
 def get_settings() -> Settings:

@@ -2,6 +2,7 @@ from datetime import date, datetime
 
 from pydantic import Field
 
+from shiftline.approvals.schemas import RequestCounts
 from shiftline.apps.schemas import AppEntry
 from shiftline.attendance.rules.clocking import ClockStatus
 from shiftline.attendance.rules.records import PunchKind
@@ -22,4 +23,5 @@ class TodayResponse(Schema):
         description="Set for one minute after a punch. `suggestedKind` changes at that time."
     )
     apps: list[AppEntry]
+    counts: RequestCounts
     team: TeamSummary | None = Field(description="Null unless the caller is a supervisor")

@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from shiftline.approvals.queries import count_requests
 from shiftline.apps.service import list_apps
 from shiftline.attendance.service import load_clock_state
 from shiftline.attendance.team import count_team, list_team_members
@@ -20,5 +21,6 @@ def build_today(actor: Employee, now: datetime) -> TodayResponse:
         last_punch=state.last_punch,
         cooldown_ends_at=state.cooldown_ends_at,
         apps=list_apps(actor),
+        counts=count_requests(actor),
         team=count_team(list_team_members(actor, now)) if actor.is_supervisor else None,
     )
