@@ -1,17 +1,28 @@
+from collections.abc import Iterable
 from datetime import date, time
 from typing import Any
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from shiftline.attendance.models import Punch, Shift
 from shiftline.attendance.roster import RosterEntry, assign_shifts
-from shiftline.attendance.rules.records import IntervalKind, PunchKind, PunchSource
+from shiftline.attendance.rules.days import DayResult, calculate_days
+from shiftline.attendance.rules.records import (
+    IntervalKind,
+    IntervalRecord,
+    PunchKind,
+    PunchRecord,
+    PunchSource,
+    Timesheet,
+)
+from shiftline.attendance.rules.shifts import schedule_shift
 from shiftline.attendance.service import add_approved_interval
 from shiftline.core.database import db
 from shiftline.employees.models import Company, Employee
 from tests.support.builders import save_record
-from tests.support.clock import parse_time
+from tests.support.clock import TIMEZONE, parse_time
 
 
 def build_shift(
@@ -74,3 +85,45 @@ def approve_interval(employee: Employee, kind: str, start: str, end: str) -> Non
         leave_kind_name="Annual leave" if kind == "leave" else None,
     )
     db.session.commit()
+
+
+def build_punch_record(kind: str, local_time: str, work_date: str | None = None) -> PunchRecord:
+    return PunchRecord(
+        id=uuid4(),
+        kind=PunchKind(kind),
+        server_time=parse_time(local_time),
+        source=PunchSource.REQUEST if work_date else PunchSource.APP,
+        work_date=date.fromisoformat(work_date) if work_date else None,
+    )
+
+
+def build_timesheet(
+    shifts: dict[str, Shift] | None = None,
+    punches: Iterable[tuple[str, ...]] = (),
+    leaves: Iterable[tuple[str, str]] = (),
+    timezone: str = TIMEZONE,
+    **fields: Any,
+) -> Timesheet:
+    """Build the input of the rules with no database. `shifts` is keyed by ISO date."""
+    zone = ZoneInfo(timezone)
+    scheduled_shifts = [
+        schedule_shift(shift, date.fromisoformat(day), zone)
+        for day, shift in (shifts or {}).items()
+    ]
+    return Timesheet(
+        employee_id=uuid4(),
+        display_name="Wei Chen",
+        zone=zone,
+        shifts={shift.date: shift for shift in scheduled_shifts},
+        punches=[build_punch_record(*punch) for punch in punches],
+        leaves=[
+            IntervalRecord(IntervalKind.LEAVE, uuid4(), None, parse_time(start), parse_time(end))
+            for start, end in leaves
+        ],
+        **fields,
+    )
+
+
+def calculate_day(timesheet: Timesheet, day: str, now: str) -> DayResult:
+    work_date = date.fromisoformat(day)
+    return calculate_days(timesheet, work_date, work_date, parse_time(now))[0]

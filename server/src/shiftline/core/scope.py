@@ -63,6 +63,7 @@ def get_record(model: type[ModelT], record_id: UUID, *, lock: bool = False) -> M
         with_for_update={"key_share": True, "of": model} if lock else None,
         populate_existing=lock,
     )
-    if record is None:
+    # A row that the session already holds is returned with no query, and so with no filter.
+    if record is None or db.session.info.get(SCOPE_KEY) not in (None, record.company_id):
         raise NotFoundError(model.__name__, record_id)
     return record

@@ -1,0 +1,59 @@
+from contextlib import suppress
+from unittest.mock import Mock
+
+from shiftline.core.database import db
+from shiftline.core.events import queue_invalidation
+from shiftline.core.transaction import run_after_commit, transaction
+from tests.support.builders import create_employee
+from tests.support.sockets import connect_socket, read_topics
+
+
+def test_callback_runs_after_the_commit(company):
+    open_transaction_flags = []
+
+    with transaction():
+        company.name = "Renamed"
+        run_after_commit(lambda: open_transaction_flags.append(db.session().in_transaction()))
+
+    assert open_transaction_flags == [False]
+
+
+def test_rollback_drops_callbacks(app):
+    callback = Mock()
+    with suppress(ValueError), transaction():
+        run_after_commit(callback)
+        raise ValueError
+
+    with transaction():
+        pass
+
+    callback.assert_not_called()
+
+
+def test_failed_callback_does_not_stop_the_next(app):
+    callback = Mock()
+
+    with transaction():
+        run_after_commit(Mock(side_effect=ConnectionError))
+        run_after_commit(callback)
+
+    callback.assert_called_once()
+
+
+def test_invalidation_without_recipients_reaches_nobody(employee_client):
+    socket = connect_socket(employee_client)
+
+    with transaction():
+        queue_invalidation(["apps"], [])
+
+    assert read_topics(socket) == set()
+
+
+def test_company_invalidation_reaches_only_that_company(employee, other_company, sign_in):
+    members = [employee, create_employee(other_company)]
+    sockets = [connect_socket(sign_in(member)) for member in members]
+
+    with transaction():
+        queue_invalidation(["apps"], [employee.company_id])
+
+    assert [read_topics(socket) for socket in sockets] == [{"apps"}, set()]
