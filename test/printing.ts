@@ -3,8 +3,22 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import defaultTemplates from '../server/src/shiftline/print_templates/defaults/index.json';
 import type { FontLoader } from '../src/device/fontLoader';
-import type { PrintTemplate } from '../src/models/printTemplate';
+import type {
+  Logo,
+  PrintTemplate,
+  TemplateElement,
+  TextElement,
+} from '../src/models/printTemplate';
 import { createFontLibrary } from '../src/printing/layout/fontLibrary';
+import {
+  layoutDocument,
+  type LayoutOptions,
+} from '../src/printing/layout/layoutDocument';
+import {
+  getTextRuns,
+  type DocumentLayout,
+  type Page,
+} from '../src/printing/layout/page';
 import { readTemplate } from '../src/printing/template/readTemplate';
 import type {
   FieldValues,
@@ -95,3 +109,81 @@ export function buildOrderPrintDocument({
     })),
   };
 }
+
+const fontLibrary = createTestFontLibrary();
+
+/** Lays a document out with fonts that are loaded once for each test file. */
+export function layoutWithFonts(
+  template: Template,
+  document: PrintDocument,
+  options: Omit<LayoutOptions, 'fontLibrary'> = {},
+): Promise<DocumentLayout> {
+  return layoutDocument(template, document, { fontLibrary, ...options });
+}
+
+export function listPages(layout: DocumentLayout): Page[] {
+  return Array.from({ length: layout.pageCount }, (_, index) =>
+    layout.getPage(index),
+  );
+}
+
+export function listTexts(page: Page): string[] {
+  return getTextRuns(page).map(run => run.text);
+}
+
+/** Returns a template on 100 × 100 mm paper, without margins, that holds only `elements`. */
+export function buildTemplate(
+  elements: TemplateElement[],
+  settings: Partial<Template> = {},
+): Template {
+  return {
+    ...readDefaultTemplate('orderLabel'),
+    paperHeightMm: 100,
+    body: {
+      formatVersion: 1,
+      margins: { topMm: 0, rightMm: 0, bottomMm: 0, leftMm: 0 },
+      header: [{ heightMm: 0, elements }],
+      detailRow: null,
+      noDetails: [],
+      summary: [],
+      footer: [],
+    },
+    ...settings,
+  };
+}
+
+export function buildTextElement(
+  changes: Partial<TextElement> = {},
+): TextElement {
+  return {
+    type: 'text',
+    xMm: 0,
+    yMm: 0,
+    widthMm: 40,
+    text: '{customer}',
+    fontSizePt: 12,
+    ...changes,
+  };
+}
+
+export const CHINESE_ORDER: OrderDocumentOptions = {
+  language: 'zh-Hant',
+  fields: {
+    companyName: '北門精密金屬股份有限公司',
+    customer: '港灣五金有限公司',
+    product: '不鏽鋼鉸鏈支架 40 mm',
+    status: '生產中',
+  },
+  rowFields: { line: '一號產線', status: '已排程' },
+};
+
+/** Thai is in neither bundled font. */
+export const THAI_TEXT = 'สวัสดี';
+
+/** 2 × 1 pixels: black, then white. */
+export const TEST_LOGO: Logo = {
+  widthPx: 2,
+  heightPx: 1,
+  pngBase64:
+    'iVBORw0KGgoAAAANSUhEUgAAAAIAAAABCAMAAADD/I+4AAADAFBMVEUAAAD///8AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAABnduxjAAAAC0lEQVR42mNgYAQAAAQAAizeSK0AAAAASUVORK5CYII=',
+};
