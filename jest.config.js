@@ -12,7 +12,7 @@ module.exports = {
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify|@dr.pogodin|@kayahr|fontkit))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@shopify|@dr.pogodin|@kayahr|fontkit|restructure|unicode-|tiny-inflate|dfa))',
   ],
   // The first render of a screen compiles React Native when the cache is empty.
   testTimeout: 60_000,
