@@ -12,8 +12,8 @@ import {
   savePreferences,
   type Preferences,
 } from '../services/preferenceService';
-import { createRequiredContext } from './createRequiredContext';
 import { useDependencies } from './DependenciesContext';
+import { createRequiredContext } from './createRequiredContext';
 
 type PreferencesValue = {
   preferences: Preferences;

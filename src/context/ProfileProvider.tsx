@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { TimeZoneContext } from '../i18n/useFormatter';
 import type { Profile, Session } from '../models/session';
 import { getProfile } from '../services/sessionService';
-import { createRequiredContext } from './createRequiredContext';
 import { useSession } from './SessionProvider';
+import { createRequiredContext } from './createRequiredContext';
 import { useLiveUpdates } from './useLiveUpdates';
 
 const [ProfileContext, useProfile] =

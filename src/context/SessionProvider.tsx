@@ -12,9 +12,9 @@ import {
   revokeSession,
   updatePassword,
 } from '../services/sessionService';
-import { createRequiredContext } from './createRequiredContext';
 import { useDependencies } from './DependenciesContext';
 import { usePreferences } from './PreferencesProvider';
+import { createRequiredContext } from './createRequiredContext';
 import { useStoredSession, type UnlockFailure } from './useStoredSession';
 
 type SessionValue = {

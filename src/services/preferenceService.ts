@@ -12,6 +12,8 @@ export type Preferences = {
   quickSignInChoices: Record<string, boolean>;
   /** The expiry of the session in the keystore, or null when it holds none. */
   storedSessionExpiresAt: string | null;
+  /** The last print template's ID, by document type. */
+  lastTemplateIds: Record<string, string>;
 };
 
 const STORAGE_KEY = 'preferences';
@@ -22,6 +24,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   rememberedAccount: null,
   quickSignInChoices: {},
   storedSessionExpiresAt: null,
+  lastTemplateIds: {},
 };
 
 export async function loadPreferences(

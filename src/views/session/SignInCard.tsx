@@ -5,8 +5,8 @@ import { useTranslation } from '../../i18n';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { cornerRadii, elevations, spacingScale } from '../../ui/tokens';
 import { Typography } from '../../ui/Typography';
+import { cornerRadii, elevations, spacingScale } from '../../ui/tokens';
 import { useSignInViewModel } from '../../viewmodels/session/useSignInViewModel';
 
 type Props = { style: StyleProp<ViewStyle> };

@@ -9,8 +9,8 @@ import { Screen } from '../../components/Screen';
 import { useTranslation } from '../../i18n';
 import { BrandMark } from '../../ui/BrandMark';
 import { Gradient } from '../../ui/Gradient';
-import { cornerRadii, gradientStops, spacingScale } from '../../ui/tokens';
 import { Typography } from '../../ui/Typography';
+import { cornerRadii, gradientStops, spacingScale } from '../../ui/tokens';
 import { ServerAddressButton } from './ServerAddressButton';
 import { SignInCard } from './SignInCard';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import type { Profile } from '../../models/session';
 import { Row } from '../../ui/Row';
-import { cornerRadii, palette } from '../../ui/tokens';
 import { Typography } from '../../ui/Typography';
+import { cornerRadii, palette } from '../../ui/tokens';
 
 type Props = { profile: Profile };
 
