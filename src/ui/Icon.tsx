@@ -1,3 +1,4 @@
+import glyphMap from '@react-native-vector-icons/feather/glyphmaps/Feather.json';
 import {
   Feather,
   type FeatherIconName,
@@ -5,6 +6,10 @@ import {
 import { resolveColor, useTheme, type ColorName } from './theme';
 
 export type IconName = FeatherIconName;
+
+export function isIconName(name: string): name is IconName {
+  return Object.keys(glyphMap).includes(name);
+}
 
 type Props = { name: IconName; size?: number; color?: ColorName };
 

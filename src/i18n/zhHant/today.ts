@@ -1,0 +1,36 @@
+import type { today as english } from '../en/today';
+
+export const today: typeof english = {
+  greeting: {
+    morning: '{{name}}，早安',
+    afternoon: '{{name}}，午安',
+    evening: '{{name}}，晚上好',
+  },
+  status: {
+    notIn: '尚未上班',
+    in: '{{time}} 上班',
+    inLate: '{{time}} 上班，遲到',
+    out: '{{time}} 下班',
+    outEarly: '{{time}} 下班，早退',
+  },
+  noShift: '今天沒有排班',
+  nextShift: '下一班：{{time}}',
+  noNextShift: '近期尚未排班',
+  worked: '已工作 {{duration}}',
+  startsIn: '{{duration}}後開始',
+  startsNow: '現在開始',
+  startedAgo: '已開始 {{duration}}',
+  shiftEnded: '本班已結束',
+  ends: '{{time}} 結束',
+  notifications: '通知',
+  notificationsWithUnread: '通知，{{total}} 則未讀',
+  teamPresent: '團隊出勤',
+  notInYet: '{{total}} 人未到',
+  membersOnLeave: '請假：{{names}}',
+  nameSeparator: '、',
+  everyoneIn: '全員到齊',
+  noOneExpected: '今天無人排班',
+  toApprove: '待簽核',
+  unread: '{{total}} 件未讀',
+  noUnread: '沒有新申請',
+};

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useRemoteQuery } from '../../context/useRemoteQuery';
+import { useServerTime } from '../../context/useServerTime';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { AttendanceDay } from '../../models/attendance';
+import type { RootNavigation } from '../../navigation/routes';
+import { getAttendanceMonth } from '../../services/attendanceService';
+import { listMissingKinds } from './describeDay';
+
+const MINUTE_MS = 60_000;
+
+export type AttendanceViewModel = ReturnType<typeof useAttendanceViewModel>;
+
+/** Without `employeeId`, shows the signed-in employee's own attendance. */
+export function useAttendanceViewModel(employeeId?: string) {
+  const navigation = useNavigation<RootNavigation>();
+  const { toIsoDate, toMoment } = useFormatter();
+  const today = toIsoDate(useServerTime(MINUTE_MS));
+  const [selectedMonth, setSelectedMonth] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const month = selectedMonth ?? toMoment(today).format('YYYY-MM');
+  const attendance = useRemoteQuery({
+    queryKey: ['attendance', month, employeeId],
+    load: api => getAttendanceMonth(api, month, employeeId),
+  });
+  const days = attendance.data?.days ?? [];
+
+  // A punch shortly before midnight can belong to tomorrow's shift.
+  const hasStarted = (day: AttendanceDay) =>
+    day.date <= today || day.punches.length > 0;
+
+  function moveMonth(monthCount: number): void {
+    setSelectedMonth(
+      toMoment(month).add(monthCount, 'months').format('YYYY-MM'),
+    );
+  }
+
+  function fileMissedPunch(day: AttendanceDay): void {
+    setSelectedDate(undefined);
+    navigation.navigate('RequestForm', {
+      type: 'missedPunch',
+      workDate: day.date,
+      punchKind: listMissingKinds(day)[0],
+    });
+  }
+
+  function openRequest(requestId: string): void {
+    setSelectedDate(undefined);
+    navigation.navigate('RequestDetail', { requestId });
+  }
+
+  return {
+    attendance,
+    isOwn: employeeId === undefined,
+    today,
+    month,
+    hasRecords: days.some(
+      day => day.shift || day.punches.length > 0 || day.leaves.length > 0,
+    ),
+    pastDays: days.filter(hasStarted).reverse(),
+    upcomingDays: days.filter(day => !hasStarted(day) && day.shift),
+    selectedDay: days.find(day => day.date === selectedDate),
+    hasStarted,
+    selectDate: (date: string) => setSelectedDate(date),
+    closeDay: () => setSelectedDate(undefined),
+    showPreviousMonth: () => moveMonth(-1),
+    showNextMonth: () => moveMonth(1),
+    printMonth: () =>
+      navigation.navigate('Print', {
+        documentType: 'attendance',
+        documentId: month,
+      }),
+    goBack: () => navigation.goBack(),
+    fileMissedPunch,
+    openRequest,
+  };
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from '../../i18n';
+import type { Today } from '../../models/today';
+import { Row } from '../../ui/Row';
+import { CountCard } from './CountCard';
+
+type Props = {
+  today: Today;
+  onOpenTeam: () => void;
+  onOpenApprovals: () => void;
+};
+
+export function SupervisorCards({ today: { team }, onOpenTeam }: Props) {
+  const { t } = useTranslation();
+  if (!team) {
+    return null;
+  }
+
+  const teamDetails = [];
+  if (team.notIn > 0) {
+    teamDetails.push(t('today.notInYet', { total: team.notIn }));
+  }
+  if (team.onLeave.length > 0) {
+    teamDetails.push(
+      t('today.membersOnLeave', {
+        names: team.onLeave.join(t('today.nameSeparator')),
+      }),
+    );
+  }
+  if (teamDetails.length === 0) {
+    teamDetails.push(
+      t(team.expected === 0 ? 'today.noOneExpected' : 'today.everyoneIn'),
+    );
+  }
+
+  return (
+    <Row gap="md" align="stretch">
+      <CountCard
+        icon="users"
+        title={t('today.teamPresent')}
+        value={`${team.present}/${team.expected}`}
+        details={teamDetails}
+        onPress={onOpenTeam}
+      />
+    </Row>
+  );
+}
