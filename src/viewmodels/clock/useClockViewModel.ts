@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { showBanner } from '../../components/showBanner';
+import { useSession } from '../../context/SessionProvider';
 import { useRemoteMutation } from '../../context/useRemoteMutation';
 import { useTranslation } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessages';
@@ -17,6 +18,7 @@ export function useClockViewModel() {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const queryClient = useQueryClient();
+  const { serverClock } = useSession();
   const today = useToday();
   const location = useLocationLookup();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,7 +28,8 @@ export function useClockViewModel() {
   const unconfirmedInputRef = useRef<PunchInput | null>(null);
 
   const kind = selectedKind ?? today.data?.suggestedKind ?? 'in';
-  const recentPunch = today.data?.cooldownEndsAt ? today.data.lastPunch : null;
+  const { cooldownEndsAt, lastPunch = null } = today.data ?? {};
+  const recentPunch = cooldownEndsAt && Date.parse(cooldownEndsAt) > serverClock.getTime() ? lastPunch : null;
 
   const mutation = useRemoteMutation<PunchInput, Punch>({
     send: createPunch,

@@ -9,7 +9,7 @@ type Props = {
   onOpenApprovals: () => void;
 };
 
-export function SupervisorCards({ today: { team }, onOpenTeam }: Props) {
+export function SupervisorCards({ today: { team, counts }, onOpenTeam, onOpenApprovals }: Props) {
   const { t } = useTranslation();
   if (!team) {
     return null;
@@ -41,6 +41,7 @@ export function SupervisorCards({ today: { team }, onOpenTeam }: Props) {
         details={teamDetails}
         onPress={onOpenTeam}
       />
+<CountCard icon="check-square" title={t('today.toApprove')} value={String(counts.pendingApprovalCount)} details={[counts.unreadApprovalCount > 0 ? t('today.unread', { total: counts.unreadApprovalCount }) : t('today.noUnread')]} onPress={onOpenApprovals} />
     </Row>
   );
 }

@@ -18,6 +18,7 @@ export function TodayScreen() {
   const { formatLongDate } = useFormatter();
   const viewModel = useTodayViewModel();
   const { today, now, clock } = viewModel;
+  const unreadCount = today.data?.counts.unreadNotificationCount ?? 0;
 
   return (
     <Screen>
@@ -28,7 +29,7 @@ export function TodayScreen() {
         actions={
           <IconButton
             icon="bell"
-            label={t('today.notifications')}
+            label={unreadCount > 0 ? t('today.notificationsWithUnread', { total: unreadCount }) : t('today.notifications')} badgeCount={unreadCount}
             onPress={viewModel.openNotifications}
           />
         }
@@ -56,7 +57,7 @@ export function TodayScreen() {
               onOpenApprovals={viewModel.openApprovals}
             />
             <SectionTitle title={t('apps.title')} />
-            <AppGrid apps={data.apps} />
+            <AppGrid apps={data.apps} badgeCounts={{ approvals: data.counts.pendingApprovalCount, requests: data.counts.unreadDecisionCount }} />
           </>
         )}
       </RemoteContent>
