@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PageRenderingProvider } from '../components/PageRenderingProvider';
 import { PrintCatalogSync } from '../components/PrintCatalogSync';
 import { useProfile } from '../context/ProfileProvider';
+import { AppBrowserScreen } from '../views/apps/AppBrowserScreen';
+import { MemberAttendanceScreen } from '../views/attendance/MemberAttendanceScreen';
 import { ChangePasswordScreen } from '../views/session/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RouteParams } from './routes';
@@ -23,6 +25,11 @@ export function SignedInNavigator() {
         ) : (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="AppBrowser" component={AppBrowserScreen} />
+            <Stack.Screen
+              name="MemberAttendance"
+              component={MemberAttendanceScreen}
+            />
             <Stack.Screen
               name="ChangePassword"
               component={ChangePasswordScreen}

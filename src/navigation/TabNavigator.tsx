@@ -10,6 +10,8 @@ import { useTheme } from '../ui/theme';
 import { fontFamilies, palette } from '../ui/tokens';
 import { QuickSignInOffer } from '../views/session/QuickSignInOffer';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
+import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
+import { TodayScreen } from '../views/today/TodayScreen';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -58,6 +60,8 @@ export function TabNavigator() {
   return (
     <>
       <Tab.Navigator screenOptions={({ route }) => getOptions(route.name)}>
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Attendance" component={AttendanceScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <QuickSignInOffer />

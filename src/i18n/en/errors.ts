@@ -1,4 +1,7 @@
+import { clockErrors } from './clock';
+
 export const errors = {
+  ...clockErrors,
   unknown: 'Something went wrong. Please try again.',
   offline:
     'No connection. Nothing was sent. Try again when you are back online.',

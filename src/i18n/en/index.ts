@@ -1,3 +1,6 @@
+import { apps } from './apps';
+import { attendance } from './attendance';
+import { clock } from './clock';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
@@ -5,8 +8,12 @@ import { formats } from './formats';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
+import { today } from './today';
 
 export const en = {
+  apps,
+  attendance,
+  clock,
   common,
   components,
   errors,
@@ -14,4 +21,5 @@ export const en = {
   session,
   settings,
   tabs,
+  today,
 };

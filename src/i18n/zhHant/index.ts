@@ -1,4 +1,7 @@
 import type { en } from '../en';
+import { apps } from './apps';
+import { attendance } from './attendance';
+import { clock } from './clock';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
@@ -6,8 +9,12 @@ import { formats } from './formats';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
+import { today } from './today';
 
 export const zhHant: typeof en = {
+  apps,
+  attendance,
+  clock,
   common,
   components,
   errors,
@@ -15,4 +22,5 @@ export const zhHant: typeof en = {
   session,
   settings,
   tabs,
+  today,
 };

@@ -29,7 +29,10 @@ export function useClockViewModel() {
 
   const kind = selectedKind ?? today.data?.suggestedKind ?? 'in';
   const { cooldownEndsAt, lastPunch = null } = today.data ?? {};
-  const recentPunch = cooldownEndsAt && Date.parse(cooldownEndsAt) > serverClock.getTime() ? lastPunch : null;
+  const recentPunch =
+    cooldownEndsAt && Date.parse(cooldownEndsAt) > serverClock.getTime()
+      ? lastPunch
+      : null;
 
   const mutation = useRemoteMutation<PunchInput, Punch>({
     send: createPunch,

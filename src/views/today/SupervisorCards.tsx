@@ -9,7 +9,11 @@ type Props = {
   onOpenApprovals: () => void;
 };
 
-export function SupervisorCards({ today: { team, counts }, onOpenTeam, onOpenApprovals }: Props) {
+export function SupervisorCards({
+  today: { team, counts },
+  onOpenTeam,
+  onOpenApprovals,
+}: Props) {
   const { t } = useTranslation();
   if (!team) {
     return null;
@@ -41,7 +45,17 @@ export function SupervisorCards({ today: { team, counts }, onOpenTeam, onOpenApp
         details={teamDetails}
         onPress={onOpenTeam}
       />
-<CountCard icon="check-square" title={t('today.toApprove')} value={String(counts.pendingApprovalCount)} details={[counts.unreadApprovalCount > 0 ? t('today.unread', { total: counts.unreadApprovalCount }) : t('today.noUnread')]} onPress={onOpenApprovals} />
+      <CountCard
+        icon="check-square"
+        title={t('today.toApprove')}
+        value={String(counts.pendingApprovalCount)}
+        details={[
+          counts.unreadApprovalCount > 0
+            ? t('today.unread', { total: counts.unreadApprovalCount })
+            : t('today.noUnread'),
+        ]}
+        onPress={onOpenApprovals}
+      />
     </Row>
   );
 }

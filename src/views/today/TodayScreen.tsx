@@ -29,7 +29,12 @@ export function TodayScreen() {
         actions={
           <IconButton
             icon="bell"
-            label={unreadCount > 0 ? t('today.notificationsWithUnread', { total: unreadCount }) : t('today.notifications')} badgeCount={unreadCount}
+            label={
+              unreadCount > 0
+                ? t('today.notificationsWithUnread', { total: unreadCount })
+                : t('today.notifications')
+            }
+            badgeCount={unreadCount}
             onPress={viewModel.openNotifications}
           />
         }
@@ -57,7 +62,13 @@ export function TodayScreen() {
               onOpenApprovals={viewModel.openApprovals}
             />
             <SectionTitle title={t('apps.title')} />
-            <AppGrid apps={data.apps} badgeCounts={{ approvals: data.counts.pendingApprovalCount, requests: data.counts.unreadDecisionCount }} />
+            <AppGrid
+              apps={data.apps}
+              badgeCounts={{
+                approvals: data.counts.pendingApprovalCount,
+                requests: data.counts.unreadDecisionCount,
+              }}
+            />
           </>
         )}
       </RemoteContent>
