@@ -4,6 +4,7 @@ import { PrintCatalogSync } from '../components/PrintCatalogSync';
 import { useProfile } from '../context/ProfileProvider';
 import { AppBrowserScreen } from '../views/apps/AppBrowserScreen';
 import { MemberAttendanceScreen } from '../views/attendance/MemberAttendanceScreen';
+import { PrintersScreen } from '../views/printers/PrintersScreen';
 import { ChangePasswordScreen } from '../views/session/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RouteParams } from './routes';
@@ -34,6 +35,7 @@ export function SignedInNavigator() {
               name="ChangePassword"
               component={ChangePasswordScreen}
             />
+            <Stack.Screen name="Printers" component={PrintersScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
+import { printers } from './printers';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -18,6 +19,7 @@ export const en = {
   components,
   errors,
   formats,
+  printers,
   session,
   settings,
   tabs,

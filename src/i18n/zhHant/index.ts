@@ -6,6 +6,7 @@ import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
+import { printers } from './printers';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -19,6 +20,7 @@ export const zhHant: typeof en = {
   components,
   errors,
   formats,
+  printers,
   session,
   settings,
   tabs,

@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useTranslation } from '../../i18n';
+import type { Printer, PrinterType } from '../../models/printer';
+import type { DiscoveredHost } from '../../printing/discovery/scanNetwork';
+import { PROTOCOLS, type Protocol } from '../../printing/printerProtocols';
+import {
+  createPrinterId,
+  deletePrinter,
+  savePrinter,
+} from '../../services/printerService';
+import {
+  buildPrinter,
+  getHostFormValues,
+  getPrinterFormValues,
+  getTransportDefaults,
+  getTypeDefaults,
+  IPP_PATH_PATTERN,
+  isValidIp,
+  isValidPort,
+  LPD_QUEUE_PATTERN,
+  MAX_OFFSET_MM,
+  parseOffset,
+  type PrinterFormValues,
+} from './printerForm';
+import { useSavedPrinters } from './useSavedPrinters';
+
+/** A discovered host to add, or a saved printer to edit. */
+export type PrinterFormSource =
+  { host: DiscoveredHost; printer: null } | { host: null; printer: Printer };
+
+export type PrinterFormViewModel = ReturnType<typeof usePrinterFormViewModel>;
+
+export function usePrinterFormViewModel(
+  { host, printer }: PrinterFormSource,
+  onClose: () => void,
+) {
+  const { t } = useTranslation();
+  const { keyValueStore } = useDependencies();
+  const { reload } = useSavedPrinters();
+  const [showsMoreSettings, setShowsMoreSettings] = useState(false);
+  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const [newPrinterId] = useState(createPrinterId);
+  const form = useForm<PrinterFormValues>({
+    defaultValues: host
+      ? getHostFormValues(host, t('printers.form.defaultName', { ip: host.ip }))
+      : getPrinterFormValues(printer),
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const values = form.watch();
+  const macAddresses =
+    (host ? host.identity.macAddresses : printer.macAddresses) ?? [];
+
+  function changeValues(changes: Partial<PrinterFormValues>): void {
+    form.reset(
+      { ...form.getValues(), ...changes },
+      { keepDefaultValues: true },
+    );
+  }
+
+  function selectType(type: PrinterType): void {
+    if (type !== values.type) {
+      changeValues(getTypeDefaults(type, host));
+    }
+  }
+
+  function selectProtocol(protocol: Protocol): void {
+    const keepsTransport =
+      values.protocol &&
+      PROTOCOLS[values.protocol].transport === PROTOCOLS[protocol].transport;
+    changeValues({
+      protocol,
+      ...(keepsTransport ? {} : getTransportDefaults(protocol)),
+    });
+  }
+
+  async function applyChange(change: Promise<void>): Promise<void> {
+    try {
+      await change;
+      await reload();
+      onClose();
+    } catch {
+      form.setError('root', { message: t('printers.form.saveFailed') });
+    }
+  }
+
+  async function saveValues({
+    protocol,
+    ...otherValues
+  }: PrinterFormValues): Promise<void> {
+    if (!protocol) {
+      form.setError('protocol', {
+        message: t('printers.form.protocolRequired'),
+      });
+      return;
+    }
+    const identifiers = { id: printer?.id ?? newPrinterId, macAddresses };
+    await applyChange(
+      savePrinter(
+        keyValueStore,
+        buildPrinter({ ...otherValues, protocol }, identifiers),
+      ),
+    );
+  }
+
+  async function confirmDelete(): Promise<void> {
+    setIsDeleteRequested(false);
+    if (printer) {
+      await applyChange(deletePrinter(keyValueStore, printer.id));
+    }
+  }
+
+  const rules = {
+    name: {
+      validate: (text: string) =>
+        text.trim() !== '' || t('printers.form.nameRequired'),
+    },
+    ip: {
+      validate: (text: string) =>
+        isValidIp(text) || t('printers.form.ipInvalid'),
+    },
+    port: {
+      validate: (text: string) =>
+        isValidPort(text) || t('printers.form.portInvalid'),
+    },
+    offset: {
+      validate: (text: string) =>
+        parseOffset(text) !== null ||
+        t('printers.form.offsetInvalid', { limit: MAX_OFFSET_MM }),
+    },
+    lpdQueue: {
+      validate: (text: string) =>
+        LPD_QUEUE_PATTERN.test(text) || t('printers.form.lpdQueueInvalid'),
+    },
+    ippPath: {
+      validate: (text: string) =>
+        IPP_PATH_PATTERN.test(text) || t('printers.form.ippPathInvalid'),
+    },
+  };
+
+  return {
+    control: form.control,
+    values,
+    rules,
+    transport: values.protocol && PROTOCOLS[values.protocol].transport,
+    hasMacAddress: macAddresses.length > 0,
+    protocolError: errors.protocol?.message,
+    errorMessage: errors.root?.message,
+    hasChanges: isDirty,
+    canSave: values.type !== null,
+    isSaving: isSubmitting,
+    showsMoreSettings,
+    showMoreSettings: () => setShowsMoreSettings(true),
+    changeValues,
+    selectType,
+    selectProtocol,
+    save: () => form.handleSubmit(saveValues)(),
+    isDeleteRequested,
+    setIsDeleteRequested,
+    confirmDelete,
+  };
+}
