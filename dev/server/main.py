@@ -18,6 +18,7 @@ from flask import Flask
 from pydantic import SecretStr
 
 import dev_routes
+import mail_inbox
 from adjustable_clock import AdjustableClock
 from databases import get_database_url, prepare_database
 from preview_origin import allow_preview_origin
@@ -38,14 +39,20 @@ def load_secret_key() -> SecretStr:
     return SecretStr(path.read_text())
 
 
-def create_dev_app(database_url: str) -> Flask:
+def create_dev_app(database_url: str, port: int) -> Flask:
     settings = Settings(
         database_url=database_url,
         secret_key=load_secret_key(),
         upload_directory=DATA_DIRECTORY / "uploads",
+        mail_server=HOST,
+        mail_port=mail_inbox.start_mail_server(HOST),
+        mail_encryption="none",
+        mail_sender="Shiftline <shiftline@example.com>",
+        public_url=f"http://{HOST}:{port}",
     )
     app = create_app(settings, AdjustableClock())
     app.register_blueprint(dev_routes.blueprint)
+    app.register_blueprint(mail_inbox.blueprint)
     allow_preview_origin(app)
     return app
 
@@ -63,7 +70,7 @@ def main() -> None:
         reason = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is not available (start it, or set DATABASE_URL): {reason}")
 
-    app = create_dev_app(database_url)
+    app = create_dev_app(database_url, port)
     with app.app_context():
         flask_migrate.upgrade()
         seed_database(app.extensions["clock"]())

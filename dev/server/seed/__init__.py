@@ -4,7 +4,8 @@ from datetime import datetime
 
 from seed.apps import seed_apps
 from seed.context import SeedContext
-from seed.employees import HARBOR_TEAMS, NORTH_TEAMS, seed_employees
+from seed.employee_requests import seed_decided_requests, seed_open_requests
+from seed.employees import HARBOR_TEAMS, NORTH_TEAMS, seed_employees, seed_mail_addresses
 from seed.punches import seed_punches
 from seed.roster import seed_roster
 from shiftline.companies.service import provision_company
@@ -17,8 +18,11 @@ def seed_north(now: datetime) -> None:
     seed_employees(context, NORTH_TEAMS)
     seed_roster(context, NORTH_TEAMS)
     seed_apps()
+    seed_decided_requests(context)
     # Punches follow approved leave and overtime, so seed those before this line.
     seed_punches(context)
+    seed_open_requests(context)
+    seed_mail_addresses(context)
 
 
 def seed_harbor(now: datetime) -> None:

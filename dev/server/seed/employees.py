@@ -113,3 +113,9 @@ def seed_employees(context: SeedContext, teams: list[Team]) -> None:
         for name in team.members:
             add_employee(context, name, team.member_role, team, leader)
     db.session.flush()
+
+
+def seed_mail_addresses(context: SeedContext) -> None:
+    """Call after the requests are seeded, so that they send no mail."""
+    for account, employee in context.employees.items():
+        employee.email = f"{account}@example.com"
