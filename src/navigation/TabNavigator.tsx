@@ -8,9 +8,9 @@ import { useTranslation } from '../i18n';
 import { Icon, type IconName } from '../ui/Icon';
 import { useTheme } from '../ui/theme';
 import { fontFamilies, palette } from '../ui/tokens';
+import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
 import { QuickSignInOffer } from '../views/session/QuickSignInOffer';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
-import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
 import { TodayScreen } from '../views/today/TodayScreen';
 import type { TabParams } from './routes';
 

@@ -7,9 +7,9 @@ import { EmptyList } from '../../ui/EmptyList';
 import { Gradient } from '../../ui/Gradient';
 import { Icon, isIconName } from '../../ui/Icon';
 import { Skeleton } from '../../ui/Skeleton';
-import { cornerRadii, gradientStops, spacingScale } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
+import { cornerRadii, gradientStops, spacingScale } from '../../ui/tokens';
 import { getAppTitle } from '../../viewmodels/apps/getAppTitle';
 import { useOpenApp } from './useOpenApp';
 

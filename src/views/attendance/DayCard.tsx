@@ -5,8 +5,8 @@ import type { AttendanceDay } from '../../models/attendance';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { StatusPill } from '../../ui/StatusPill';
-import { spacingScale } from '../../ui/tokens';
 import { Typography } from '../../ui/Typography';
+import { spacingScale } from '../../ui/tokens';
 import {
   describeDayShift,
   describeDayTitle,

@@ -3,8 +3,8 @@ import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { AttendanceDay } from '../../models/attendance';
 import { Card } from '../../ui/Card';
-import { spacingScale } from '../../ui/tokens';
 import { Typography } from '../../ui/Typography';
+import { spacingScale } from '../../ui/tokens';
 import {
   describeDayShift,
   describeDayTitle,

@@ -5,6 +5,8 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { Punch, PunchKind } from '../../models/attendance';
 import { Gradient } from '../../ui/Gradient';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+import { Typography } from '../../ui/Typography';
 import { createThemedStyles } from '../../ui/theme';
 import {
   cornerRadii,
@@ -13,8 +15,6 @@ import {
   palette,
   spacingScale,
 } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { Typography } from '../../ui/Typography';
 
 type Props = {
   kind: PunchKind;
