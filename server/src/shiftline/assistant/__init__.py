@@ -1,0 +1,1 @@
+"""The assistant: turns one sentence into an answer or an action card."""

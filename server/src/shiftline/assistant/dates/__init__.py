@@ -1,0 +1,1 @@
+"""Date and time phrases in English and Traditional Chinese. No I/O."""

@@ -1,0 +1,162 @@
+"""Resolves the date and time words of one sentence, or reports that it cannot."""
+
+import re
+from dataclasses import dataclass, replace
+from datetime import date, timedelta
+
+from shiftline.assistant.dates.days import (
+    DateRange,
+    Direction,
+    UnresolvedPhraseError,
+    resolve_dates,
+)
+from shiftline.assistant.dates.scanner import Link, ScannedToken, scan_tokens
+from shiftline.assistant.dates.tokens import (
+    BareNumber,
+    CalendarDay,
+    ClockTime,
+    DayCount,
+    DayPart,
+    DayToken,
+    HalfDay,
+    MinuteCount,
+    Token,
+    Unsupported,
+)
+from shiftline.assistant.text import compile_words, normalize_text
+
+_MAXIMUM_DAY_COUNT = 366
+_PAST_TENSE_PATTERN = compile_words(
+    r"was(?! wondering| hoping| thinking)|were|did|worked|stayed|took|(?:this )?past|forgot|missed|補請|請過|請了|加了"
+)
+_FUTURE_TENSE_PATTERN = compile_words(r"will|i'll|going to|gonna|(?:up)?coming (?!in)")
+_END_TIME_SUFFIX_PATTERN = re.compile(r" ?[之以]?前")
+
+
+@dataclass(frozen=True)
+class DatePhrase:
+    """What a sentence says about time. A field that it does not state is None.
+
+    When `is_unresolved` is set, every other field is empty: a partial reading could be wrong.
+    """
+
+    dates: DateRange | None = None
+    start_time: ClockTime | None = None
+    end_time: ClockTime | None = None
+    start_part: DayPart | None = None
+    end_part: DayPart | None = None
+    day_count: DayCount | None = None
+    duration: timedelta | None = None
+    is_half_day: bool = False
+    is_unresolved: bool = False
+
+
+def _interpret_number(scanned: list[ScannedToken], index: int, number: int) -> Token:
+    """Read the bare number at `index` as a day or an hour, from its neighbours."""
+    item = scanned[index]
+    partners = [scanned[index - 1].token] if index > 0 and item.continues_range else []
+    partners += [after.token for after in scanned[index + 1 : index + 2] if after.continues_range]
+    if any(isinstance(partner, CalendarDay) for partner in partners):
+        return CalendarDay(number)
+    has_day = any(isinstance(other.token, DayToken) for other in scanned)
+    is_hour = (
+        any(isinstance(partner, ClockTime) for partner in partners)
+        or item.link is Link.AT
+        or ((partners or item.link in (Link.FROM, Link.UNTIL)) and (has_day or number <= 12))
+    )
+    return ClockTime(number) if is_hour else Unsupported()
+
+
+def _interpret_numbers(scanned: list[ScannedToken]) -> list[ScannedToken]:
+    return [
+        replace(item, token=_interpret_number(scanned, index, item.token.value))
+        if isinstance(item.token, BareNumber)
+        else item
+        for index, item in enumerate(scanned)
+    ]
+
+
+def _apply_day_part(time: ClockTime, part: DayPart | None) -> ClockTime:
+    if time.hour > 24 or time.minute > 59 or (time.meridiem and time.hour > 12):
+        raise UnresolvedPhraseError(f"time={time} is not a time of day")
+    if part is None or time.meridiem or time.is_24_hour or time.hour > 12:
+        return time
+    is_after_midnight = part is DayPart.EVENING and time.hour % 12 < 5
+    return replace(time, meridiem="am" if part is DayPart.MORNING or is_after_midnight else "pm")
+
+
+def _split_at_range_end(scanned: list[ScannedToken]) -> int:
+    """Return the index of the first token that describes the end, or the token count."""
+    time_indexes = [i for i, item in enumerate(scanned) if isinstance(item.token, ClockTime | DayPart)]
+    connectors = [i for i, item in enumerate(scanned) if item.link in (Link.UNTIL, Link.AND)]
+    # In "Monday to Friday 9 to 12" the connector between the times decides.
+    between_times = [i for i in connectors if time_indexes and time_indexes[0] < i <= time_indexes[-1]]
+    return next(iter(between_times or connectors), len(scanned))
+
+
+def _read_boundary(scanned: list[ScannedToken]) -> tuple[ClockTime | None, DayPart | None]:
+    times = [item.token for item in scanned if isinstance(item.token, ClockTime)]
+    parts = {item.token for item in scanned if isinstance(item.token, DayPart)}
+    if len(times) > 1 or len(parts) > 1:
+        raise UnresolvedPhraseError(f"times={times} and parts={parts} describe one boundary")
+    part = next(iter(parts), None)
+    return (_apply_day_part(times[0], part) if times else None), part
+
+
+def _resolve_times(scanned: list[ScannedToken], text: str) -> DatePhrase:
+    split_index = _split_at_range_end(scanned)
+    start_time, start_part = _read_boundary(scanned[:split_index])
+    end_time, end_part = _read_boundary(scanned[split_index:])
+    if end_time and not start_time and not end_part:
+        end_time = _apply_day_part(end_time, start_part if start_part is DayPart.EVENING else None)
+    if start_time and not end_time:
+        item = next(item for item in scanned if isinstance(item.token, ClockTime))
+        if _END_TIME_SUFFIX_PATTERN.match(text, item.end):
+            start_time, end_time = None, start_time
+    return DatePhrase(
+        start_time=start_time, end_time=end_time, start_part=start_part, end_part=end_part
+    )
+
+
+def _apply_day_count(dates: DateRange | None, length: DayCount) -> DateRange | None:
+    if not 1 <= length.count <= _MAXIMUM_DAY_COUNT:
+        raise UnresolvedPhraseError(f"count={length.count} is outside 1 to {_MAXIMUM_DAY_COUNT}")
+    if dates is None or dates.day_count == length.count:
+        return dates
+    if dates.day_count > 1:
+        raise UnresolvedPhraseError(f"count={length.count} does not select from dates={dates}")
+    return DateRange(dates.first, dates.first + timedelta(days=length.count - 1))
+
+
+def _resolve_tokens(
+    scanned: list[ScannedToken], text: str, today: date, direction: Direction
+) -> DatePhrase:
+    tokens = [item.token for item in scanned]
+    lengths = [token for token in tokens if isinstance(token, DayCount)]
+    if Unsupported() in tokens or len(lengths) > 1:
+        raise UnresolvedPhraseError(f"tokens={tokens} hold an unsupported word or two lengths")
+    named_dates = resolve_dates(scanned, today, direction)
+    dates = _apply_day_count(named_dates, lengths[0]) if lengths else named_dates
+    minute_count = sum(token.count for token in tokens if isinstance(token, MinuteCount))
+    return replace(
+        _resolve_times(scanned, text),
+        dates=dates,
+        day_count=lengths[0] if dates != named_dates else None,
+        duration=timedelta(minutes=minute_count) if minute_count else None,
+        is_half_day=HalfDay() in tokens,
+    )
+
+
+def resolve_date_phrase(text: str, today: date, default_direction: Direction) -> DatePhrase:
+    """Resolve `text` against `today`. The sentence's tense overrides `default_direction`."""
+    normalized = normalize_text(text)
+    direction = default_direction
+    if _FUTURE_TENSE_PATTERN.search(normalized):
+        direction = Direction.FUTURE
+    elif _PAST_TENSE_PATTERN.search(normalized):
+        direction = Direction.PAST
+    try:
+        scanned = _interpret_numbers(scan_tokens(normalized))
+        return _resolve_tokens(scanned, normalized, today, direction)
+    except UnresolvedPhraseError:
+        return DatePhrase(is_unresolved=True)

@@ -1,0 +1,1 @@
+"""Intent classification. Only `training` imports scikit-learn."""

@@ -1,0 +1,48 @@
+"""Decides between one intent, a choice of intents and the help reply."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from shiftline.assistant.intents.features import (
+    APP_PLACEHOLDER,
+    has_workplace_vocabulary,
+    prepare_text,
+)
+from shiftline.assistant.intents.labels import Intent
+from shiftline.assistant.intents.model import IntentModel
+from shiftline.assistant.text import normalize_text
+
+# Chosen by cross-validation on the training sentences.
+_MINIMUM_CONFIDENCE = 0.45
+_MINIMUM_THIRD_CHOICE_PROBABILITY = 0.1
+
+
+@dataclass(frozen=True)
+class Classification:
+    """`choices` holds two or three intents for `clarifyIntent`, and is empty otherwise."""
+
+    intent: Intent
+    choices: tuple[Intent, ...] = ()
+
+
+def _mask_app_titles(text: str, app_titles: Iterable[str]) -> str:
+    masked = normalize_text(text)
+    for title in app_titles:
+        masked = masked.replace(normalize_text(title), APP_PLACEHOLDER)
+    return masked
+
+
+def classify_text(model: IntentModel, text: str, app_titles: Iterable[str] = ()) -> Classification:
+    """Classify `text`. `app_titles` are the distributed apps, which training cannot know."""
+    prepared = prepare_text(_mask_app_titles(text, app_titles))
+    if not has_workplace_vocabulary(prepared):
+        return Classification(Intent.SHOW_HELP)
+    probabilities = model.predict_probabilities(prepared)
+    ranking = sorted(probabilities, key=probabilities.__getitem__, reverse=True)
+    if ranking[0] is Intent.SHOW_HELP or probabilities[ranking[0]] >= _MINIMUM_CONFIDENCE:
+        return Classification(ranking[0])
+    first, second, third, *_ = (intent for intent in ranking if intent is not Intent.SHOW_HELP)
+    has_third = probabilities[third] >= _MINIMUM_THIRD_CHOICE_PROBABILITY
+    return Classification(
+        Intent.CLARIFY_INTENT, (first, second, third) if has_third else (first, second)
+    )

@@ -1,0 +1,55 @@
+"""Trains the intent model. Usage: python -m shiftline.assistant.intents.training OUTPUT_PATH"""
+
+import os
+import sys
+from pathlib import Path
+
+import numpy as np
+from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.linear_model import LogisticRegression
+from sklearn.pipeline import FeatureUnion, Pipeline, make_pipeline
+
+from shiftline.assistant.intents.features import TERM_EXTRACTORS, prepare_text
+from shiftline.assistant.intents.labels import Intent, LabelledSentence, read_training_sentences
+from shiftline.assistant.intents.model import IntentModel, write_model
+
+# Chosen by cross-validation on the training sentences.
+_INVERSE_REGULARIZATION = 60
+
+
+def fit_pipeline(sentences: list[LabelledSentence]) -> Pipeline:
+    vectorizers = [
+        (name, TfidfVectorizer(analyzer=extract_terms, binary=True))
+        for name, extract_terms in TERM_EXTRACTORS.items()
+    ]
+    classifier = LogisticRegression(C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300)
+    return make_pipeline(FeatureUnion(vectorizers), classifier).fit(
+        [prepare_text(sentence.text) for sentence in sentences],
+        [sentence.intent.value for sentence in sentences],
+    )
+
+
+def export_model(pipeline: Pipeline) -> IntentModel:
+    union, classifier = pipeline[0], pipeline[1]
+    idf = np.concatenate([vectorizer.idf_ for _, vectorizer in union.transformer_list])
+    return IntentModel(
+        intents=[Intent(value) for value in classifier.classes_],
+        term_indexes={term: index for index, term in enumerate(union.get_feature_names_out())},
+        idf=idf.astype(np.float32),
+        weights=classifier.coef_.T.astype(np.float32),
+        intercepts=classifier.intercept_.astype(np.float32),
+    )
+
+
+def train_model(output_path: Path) -> None:
+    """Write the model to `output_path` atomically, so that no worker reads a partial file."""
+    model = export_model(fit_pipeline(read_training_sentences()))
+    output_path.parent.mkdir(parents=True, exist_ok=True)
+    partial_path = output_path.with_suffix(f".{os.getpid()}.partial")
+    with partial_path.open("wb") as file:
+        write_model(model, file)
+    partial_path.replace(output_path)
+
+
+if __name__ == "__main__":
+    train_model(Path(sys.argv[1]))
