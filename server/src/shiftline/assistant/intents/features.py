@@ -3,9 +3,9 @@
 import re
 import tomllib
 from collections import Counter
-from collections.abc import Callable
+from collections.abc import Callable, Iterable, Set
 from difflib import get_close_matches
-from functools import cache, lru_cache
+from functools import lru_cache, partial
 from itertools import combinations, pairwise
 
 from shiftline.assistant.dates.scanner import scan_tokens
@@ -20,7 +20,7 @@ from shiftline.assistant.dates.tokens import (
     Week,
     Weekday,
 )
-from shiftline.assistant.intents.labels import DATA_DIRECTORY, Intent, read_training_sentences
+from shiftline.assistant.intents.labels import DATA_DIRECTORY, Intent, LabelledSentence
 from shiftline.assistant.text import compile_words, normalize_text, split_reason
 
 APP_PLACEHOLDER = "appname"
@@ -74,6 +74,7 @@ def _get_placeholder(token: Token) -> str | None:
     return "_period" if isinstance(token, PeriodToken) else None
 
 
+# The extractors call this in turn with the same text.
 @lru_cache(maxsize=1)
 def _mask_dates(text: str) -> str:
     """Replace dates and times by their class, so that "Friday" and "July 3" are one term."""
@@ -100,19 +101,18 @@ def _split_words(text: str) -> list[str]:
     return _WORD_PATTERN.findall(_mask_dates(text))
 
 
-@cache
-def _load_domain_vocabulary() -> frozenset[str]:
-    """Return the words that occur in two or more training sentences of a supported intent."""
+def build_domain_vocabulary(sentences: Iterable[LabelledSentence]) -> frozenset[str]:
+    """Return the words that occur in two or more sentences of a supported intent."""
     counts = Counter(
         word
-        for sentence in read_training_sentences()
+        for sentence in sentences
         if sentence.intent is not Intent.SHOW_HELP
         for word in set(_split_words(prepare_text(sentence.text)))
     )
     return frozenset(word for word, count in counts.items() if count >= 2)
 
 
-def _mask_other_words(text: str) -> list[str]:
+def _mask_other_words(text: str, vocabulary: Set[str]) -> list[str]:
     """Return the words of `text`, with one placeholder for each word outside the domain.
 
     TF-IDF ignores a word that it has not seen, so "cancel my kayak" would equal "cancel my".
@@ -125,38 +125,38 @@ def _mask_other_words(text: str) -> list[str]:
         for match in pattern.finditer(text)
         for word in _WORD_PATTERN.findall(match[0])
     }
-    vocabulary = _load_domain_vocabulary()
     return [
         word if word in vocabulary or word in keywords or word.isdigit() else _OTHER_WORD
         for word in _split_words(text)
     ]
 
 
-def extract_word_terms(text: str) -> list[str]:
+def _extract_word_terms(text: str, vocabulary: Set[str]) -> list[str]:
     """Return word unigrams and bigrams."""
-    words = _mask_other_words(text)
+    words = _mask_other_words(text, vocabulary)
     return words + [f"{first} {second}" for first, second in pairwise(["^", *words, "$"])]
 
 
-def extract_character_terms(text: str) -> list[str]:
+def _extract_character_terms(text: str) -> list[str]:
     padded = f" {text} "
     sizes = (3, 4, 5) if text.isascii() else (2, 3)
     return [padded[i : i + size] for size in sizes for i in range(len(padded) - size + 1)]
 
 
-def extract_keyword_terms(text: str) -> list[str]:
+def _extract_keyword_terms(text: str, vocabulary: Set[str]) -> list[str]:
     """Return the keyword groups and date classes in `text`, alone and in pairs."""
     groups = _find_keyword_groups(text) + sorted(set(re.findall(r"_\w+", _mask_dates(text))))
     if not has_workplace_vocabulary(text):
         groups.append("no_workplace")
-    other_count = _mask_other_words(text).count(_OTHER_WORD)
+    other_count = _mask_other_words(text, vocabulary).count(_OTHER_WORD)
     groups += [f"other_words_{count}" for count in (1, 2, 3) if other_count >= count]
     return groups + [f"{first} {second}" for first, second in combinations(groups, 2)]
 
 
-# Each extractor takes the result of `prepare_text` and has its own TF-IDF vector.
-TERM_EXTRACTORS: dict[str, Callable[[str], list[str]]] = {
-    "word": extract_word_terms,
-    "character": extract_character_terms,
-    "keyword": extract_keyword_terms,
-}
+def create_term_extractors(vocabulary: Set[str]) -> dict[str, Callable[[str], list[str]]]:
+    """Each extractor takes the result of `prepare_text` and has its own TF-IDF vector."""
+    return {
+        "word": partial(_extract_word_terms, vocabulary=vocabulary),
+        "character": _extract_character_terms,
+        "keyword": partial(_extract_keyword_terms, vocabulary=vocabulary),
+    }

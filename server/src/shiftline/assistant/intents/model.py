@@ -7,7 +7,7 @@ from typing import BinaryIO
 import numpy as np
 from numpy.typing import NDArray
 
-from shiftline.assistant.intents.features import TERM_EXTRACTORS
+from shiftline.assistant.intents.features import create_term_extractors
 from shiftline.assistant.intents.labels import Intent
 
 
@@ -16,6 +16,7 @@ class IntentModel:
     """`term_indexes` maps "extractor__term" to its index in `idf` and its row in `weights`."""
 
     intents: list[Intent]
+    vocabulary: frozenset[str]
     term_indexes: dict[str, int]
     idf: NDArray[np.float32]
     weights: NDArray[np.float32]
@@ -24,7 +25,7 @@ class IntentModel:
     def predict_probabilities(self, prepared_text: str) -> dict[Intent, float]:
         """Compute what the pipeline's `predict_proba` does: binary TF-IDF, L2 norm, softmax."""
         scores = self.intercepts.astype(np.float64)
-        for name, extract_terms in TERM_EXTRACTORS.items():
+        for name, extract_terms in create_term_extractors(self.vocabulary).items():
             terms = {f"{name}__{term}" for term in extract_terms(prepared_text)}
             indexes = [self.term_indexes[term] for term in terms if term in self.term_indexes]
             if indexes:
@@ -38,6 +39,7 @@ def write_model(model: IntentModel, file: BinaryIO) -> None:
     np.savez(
         file,
         intents=np.array(model.intents),
+        vocabulary=np.array(sorted(model.vocabulary)),
         terms=np.array("\n".join(model.term_indexes)),
         idf=model.idf,
         weights=model.weights,
@@ -50,6 +52,7 @@ def read_model(path: Path) -> IntentModel:
         terms = str(arrays["terms"]).split("\n")
         return IntentModel(
             intents=[Intent(value) for value in arrays["intents"]],
+            vocabulary=frozenset(arrays["vocabulary"].tolist()),
             term_indexes={term: index for index, term in enumerate(terms)},
             idf=arrays["idf"],
             weights=arrays["weights"],

@@ -9,7 +9,7 @@ from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import FeatureUnion, Pipeline, make_pipeline
 
-from shiftline.assistant.intents.features import TERM_EXTRACTORS, prepare_text
+from shiftline.assistant.intents.features import build_domain_vocabulary, create_term_extractors, prepare_text
 from shiftline.assistant.intents.labels import Intent, LabelledSentence, read_training_sentences
 from shiftline.assistant.intents.model import IntentModel, write_model
 
@@ -17,10 +17,10 @@ from shiftline.assistant.intents.model import IntentModel, write_model
 _INVERSE_REGULARIZATION = 60
 
 
-def fit_pipeline(sentences: list[LabelledSentence]) -> Pipeline:
+def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) -> Pipeline:
     vectorizers = [
         (name, TfidfVectorizer(analyzer=extract_terms, binary=True))
-        for name, extract_terms in TERM_EXTRACTORS.items()
+        for name, extract_terms in create_term_extractors(vocabulary).items()
     ]
     classifier = LogisticRegression(C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300)
     return make_pipeline(FeatureUnion(vectorizers), classifier).fit(
@@ -29,11 +29,12 @@ def fit_pipeline(sentences: list[LabelledSentence]) -> Pipeline:
     )
 
 
-def export_model(pipeline: Pipeline) -> IntentModel:
+def export_model(pipeline: Pipeline, vocabulary: frozenset[str]) -> IntentModel:
     union, classifier = pipeline[0], pipeline[1]
     idf = np.concatenate([vectorizer.idf_ for _, vectorizer in union.transformer_list])
     return IntentModel(
         intents=[Intent(value) for value in classifier.classes_],
+        vocabulary=vocabulary,
         term_indexes={term: index for index, term in enumerate(union.get_feature_names_out())},
         idf=idf.astype(np.float32),
         weights=classifier.coef_.T.astype(np.float32),
@@ -41,9 +42,14 @@ def export_model(pipeline: Pipeline) -> IntentModel:
     )
 
 
-def train_model(output_path: Path) -> None:
+def train_model(sentences: list[LabelledSentence]) -> IntentModel:
+    vocabulary = build_domain_vocabulary(sentences)
+    return export_model(fit_pipeline(sentences, vocabulary), vocabulary)
+
+
+def create_model_file(output_path: Path) -> None:
     """Write the model to `output_path` atomically, so that no worker reads a partial file."""
-    model = export_model(fit_pipeline(read_training_sentences()))
+    model = train_model(read_training_sentences())
     output_path.parent.mkdir(parents=True, exist_ok=True)
     partial_path = output_path.with_suffix(f".{os.getpid()}.partial")
     with partial_path.open("wb") as file:
@@ -52,4 +58,4 @@ def train_model(output_path: Path) -> None:
 
 
 if __name__ == "__main__":
-    train_model(Path(sys.argv[1]))
+    create_model_file(Path(sys.argv[1]))
