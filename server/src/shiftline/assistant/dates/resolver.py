@@ -20,6 +20,7 @@ from shiftline.assistant.dates.tokens import (
     DayToken,
     HalfDay,
     MinuteCount,
+    PeriodToken,
     Token,
     Unsupported,
 )
@@ -48,6 +49,10 @@ class DatePhrase:
     day_count: DayCount | None = None
     duration: timedelta | None = None
     is_half_day: bool = False
+    # The week, month or year that `dates` spans, when the sentence names no day.
+    period: PeriodToken | None = None
+    # Whether the times apply to each day, as in "Monday to Friday from 9 to 12".
+    repeats_daily: bool = False
     is_unresolved: bool = False
 
 
@@ -128,6 +133,13 @@ def _apply_day_count(dates: DateRange | None, length: DayCount) -> DateRange | N
     return DateRange(dates.first, dates.first + timedelta(days=length.count - 1))
 
 
+def _has_time_per_day(tokens: list[Token]) -> bool:
+    """Report whether the first of two days has its own time, as in "Monday noon to Friday"."""
+    day_indexes = [index for index, token in enumerate(tokens) if isinstance(token, DayToken)]
+    between_days = tokens[day_indexes[0] : day_indexes[-1]] if day_indexes else []
+    return any(isinstance(token, ClockTime | DayPart) for token in between_days)
+
+
 def _resolve_tokens(
     scanned: list[ScannedToken], text: str, today: date, direction: Direction
 ) -> DatePhrase:
@@ -138,12 +150,16 @@ def _resolve_tokens(
     named_dates = resolve_dates(scanned, today, direction)
     dates = _apply_day_count(named_dates, lengths[0]) if lengths else named_dates
     minute_count = sum(token.count for token in tokens if isinstance(token, MinuteCount))
+    periods = [token for token in tokens if isinstance(token, PeriodToken)]
+    names_day = any(isinstance(token, DayToken) for token in tokens)
     return replace(
         _resolve_times(scanned, text),
         dates=dates,
         day_count=lengths[0] if dates != named_dates else None,
         duration=timedelta(minutes=minute_count) if minute_count else None,
         is_half_day=HalfDay() in tokens,
+        period=periods[0] if periods and not names_day else None,
+        repeats_daily=dates is not None and dates.day_count > 1 and not _has_time_per_day(tokens),
     )
 
 

@@ -40,7 +40,7 @@ _SPELLING_TARGETS = (
 _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 
 
-def _correct_spelling(match: re.Match[str]) -> str:
+def _correct_word(match: re.Match[str]) -> str:
     word = match[0]
     targets = [target for target in _SPELLING_TARGETS if target[0] == word[0]]
     if any(word.startswith(target.removesuffix("e")) for target in targets):
@@ -48,11 +48,15 @@ def _correct_spelling(match: re.Match[str]) -> str:
     return next(iter(get_close_matches(word, targets, n=1, cutoff=0.82)), word)
 
 
+def correct_spelling(normalized_text: str) -> str:
+    """Correct near misses of the words that decide an intent."""
+    return re.sub(r"[a-z]{4,}", _correct_word, normalized_text)
+
+
 def prepare_text(text: str) -> str:
-    """Normalize `text`, drop its reason clause and correct near misses of decisive words."""
+    """Return the main clause of `text` in the form that the extractors expect."""
     normalized = normalize_text(split_reason(text)[0])
-    normalized = normalized.replace("'ll ", " will ").replace("'", "").strip(" ?!.。")
-    return re.sub(r"[a-z]{4,}", _correct_spelling, normalized)
+    return correct_spelling(normalized.replace("'ll ", " will ").replace("'", "").strip(" ?!.。"))
 
 
 def _get_placeholder(token: Token) -> str | None:

@@ -1,0 +1,72 @@
+"""draftOvertime."""
+
+from datetime import date, datetime
+
+from shiftline.approvals.models import RequestType
+from shiftline.assistant.dates.days import Direction
+from shiftline.assistant.dates.resolver import DatePhrase
+from shiftline.assistant.dates.times import (
+    Interval,
+    resolve_time_after,
+    resolve_time_near,
+    resolve_time_range,
+)
+from shiftline.assistant.dates.tokens import DayPart
+from shiftline.assistant.replies.drafts import (
+    create_draft_reply,
+    create_empty_draft,
+    to_instant,
+    to_local_interval,
+)
+from shiftline.assistant.replies.question import Question, Reply
+from shiftline.assistant.text import compile_words
+from shiftline.core.dates import ONE_MINUTE
+
+REPORTS_PAST_WORK = compile_words(r"claim|log|record|report|補|申報")
+PRECEDES_SHIFT = compile_words(r"early|before (?:my |the )?(?:shift|work)|提[早前]|上班前")
+
+
+def resolve_interval(
+    phrase: DatePhrase, day: date, shift: Interval | None, *, precedes_shift: bool
+) -> tuple[datetime | None, datetime | None]:
+    """Return local times. An end that the phrase leaves out adjoins the shift."""
+    edge = shift and (shift.start if precedes_shift else shift.end)
+    # Either side of a night shift can be meant, so the whole shift is the target.
+    target = shift if shift is None or edge is None or edge.date() > day else Interval(edge, edge)
+    if phrase.start_time and phrase.end_time:
+        interval = resolve_time_range(phrase.start_time, phrase.end_time, day, target)
+        return interval.start, interval.end
+    if phrase.start_time:
+        start = resolve_time_near(phrase.start_time, day, target)
+        if phrase.duration:
+            return start, start + phrase.duration
+        return start, shift.start if shift and start < shift.start else None
+    if phrase.end_time:
+        if edge and not precedes_shift:
+            end = resolve_time_after(phrase.end_time, edge)
+        else:
+            end = resolve_time_near(phrase.end_time, day, target)
+        return (end - phrase.duration if phrase.duration else None if precedes_shift else edge), end
+    if edge and phrase.duration:
+        return (edge - phrase.duration, edge) if precedes_shift else (edge, edge + phrase.duration)
+    return (None, edge) if precedes_shift else (edge, None)
+
+
+def draft_overtime(question: Question) -> Reply:
+    draft = create_empty_draft(question, RequestType.OVERTIME)
+    direction = Direction.PAST if question.mentions(REPORTS_PAST_WORK) else Direction.FUTURE
+    phrase = question.resolve_phrase(direction)
+    if phrase.is_unresolved or (phrase.dates and phrase.dates.day_count > 1):
+        return create_draft_reply(question, draft)
+
+    zone = question.actor.company.zone
+    draft.work_date = phrase.dates.first if phrase.dates else question.today
+    shift = to_local_interval(question.load_day(draft.work_date).shift, zone)
+    is_before_day_shift = phrase.start_part is DayPart.MORNING and shift and shift.start.hour < 12
+    precedes_shift = question.mentions(PRECEDES_SHIFT) or bool(is_before_day_shift)
+    start, end = resolve_interval(phrase, draft.work_date, shift, precedes_shift=precedes_shift)
+    draft.start = start and to_instant(start, zone)
+    draft.end = end and to_instant(end, zone)
+    if draft.start and draft.end:
+        draft.duration_minutes = (draft.end - draft.start) // ONE_MINUTE
+    return create_draft_reply(question, draft)
