@@ -10,7 +10,9 @@ from shiftline.assistant.dates.times import Interval, resolve_time_near, resolve
 from shiftline.assistant.dates.tokens import ClockTime, DayPart
 
 WEDNESDAY = date(2026, 6, 10)
-NIGHT_SHIFT = Interval(datetime(2026, 6, 10, 22), datetime(2026, 6, 11, 6))
+NIGHT_SHIFT = Interval(
+    datetime.fromisoformat("2026-06-10T22:00"), datetime.fromisoformat("2026-06-11T06:00")
+)
 
 
 def resolve(text: str, direction: Direction = Direction.FUTURE) -> DatePhrase:
@@ -19,7 +21,9 @@ def resolve(text: str, direction: Direction = Direction.FUTURE) -> DatePhrase:
 
 def parse_range(text: str) -> DateRange:
     """Parse "06-11" or "06-11 06-12" in 2026; a full ISO date is taken as it is."""
-    days = [date.fromisoformat(part if len(part) == 10 else f"2026-{part}") for part in text.split()]
+    days = [
+        date.fromisoformat(part if len(part) == 10 else f"2026-{part}") for part in text.split()
+    ]
     return DateRange(days[0], days[-1])
 
 
@@ -164,13 +168,58 @@ def test_each_end_of_a_range_has_its_own_day_part() -> None:
 
 
 def test_hour_without_meridiem_takes_the_reading_inside_a_night_shift() -> None:
-    assert resolve_time_near(ClockTime(3), WEDNESDAY, NIGHT_SHIFT) == datetime(2026, 6, 11, 3)
+    assert (
+        resolve_time_near(ClockTime(3), WEDNESDAY, NIGHT_SHIFT).isoformat() == "2026-06-11T03:00:00"
+    )
 
 
-FRAGMENTS = (
-    "from to and until at in for the next last week month 0 1 12 31 99 999 2026 may feb friday "
-    "tomorrow pm : / - days weeks hours ago half morning 下 週 五 十 月 號 點 半 到 天 前 零"
-).split()
+FRAGMENTS = [
+    "from",
+    "to",
+    "and",
+    "until",
+    "at",
+    "in",
+    "for",
+    "the",
+    "next",
+    "last",
+    "week",
+    "month",
+    "0",
+    "1",
+    "12",
+    "31",
+    "99",
+    "999",
+    "2026",
+    "may",
+    "feb",
+    "friday",
+    "tomorrow",
+    "pm",
+    ":",
+    "/",
+    "-",
+    "days",
+    "weeks",
+    "hours",
+    "ago",
+    "half",
+    "morning",
+    "下",
+    "週",
+    "五",
+    "十",
+    "月",
+    "號",
+    "點",
+    "半",
+    "到",
+    "天",
+    "前",
+    "零",
+]
 
 
 @settings(derandomize=True, max_examples=400, deadline=None)

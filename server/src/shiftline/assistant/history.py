@@ -88,7 +88,7 @@ def load_punch_times(messages: Sequence[AssistantMessage]) -> dict[UUID, datetim
         )
         .group_by(AssistantMessage.id)
     )
-    return {message_id: server_time for message_id, server_time in rows}
+    return dict(rows.all())
 
 
 def build_messages(

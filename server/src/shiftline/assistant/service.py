@@ -68,9 +68,13 @@ def build_reply(
 def answer_question(
     actor: Employee, body: AssistantQuestion, model: IntentModel, now: datetime
 ) -> AssistantReply:
-    intent, reply = build_reply(Question(actor, body.text, now, list_apps(actor)), body.intent, model)
+    intent, reply = build_reply(
+        Question(actor, body.text, now, list_apps(actor)), body.intent, model
+    )
     messages = [
-        AssistantMessage(employee_id=actor.id, role=MessageRole.USER, text=body.text, created_at=now),
+        AssistantMessage(
+            employee_id=actor.id, role=MessageRole.USER, text=body.text, created_at=now
+        ),
         AssistantMessage(
             employee_id=actor.id,
             role=MessageRole.ASSISTANT,

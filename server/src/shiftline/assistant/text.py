@@ -6,10 +6,11 @@ import unicodedata
 HAN_PATTERN = re.compile(r"[\u4e00-\u9fff]")
 
 _REASON_PATTERN = re.compile(
-    r"(?:\b(?:because(?: of)?|due to|cuz)\b|\breason:|因為|原因[:\uff1a]|事由[:\uff1a])", re.IGNORECASE
+    r"(?:\b(?:because(?: of)?|due to|cuz)\b|\breason:|因為|原因[:：]|事由[:：])",
+    re.IGNORECASE,
 )
-_CLAUSE_PUNCTUATION = " ,.;:!\uff0c\u3002\uff01"
-_CHARACTER_VARIANTS = str.maketrans("\u2019\u2018\u2013\u2014周臺", "''--週台")
+_CLAUSE_PUNCTUATION = " ,.;:!，。！"
+_CHARACTER_VARIANTS = str.maketrans("’‘–—周臺", "''--週台")
 
 
 def normalize_text(text: str) -> str:

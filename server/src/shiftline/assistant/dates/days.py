@@ -107,7 +107,9 @@ def _resolve_period(token: PeriodToken, today: date, direction: Direction) -> Da
                     raise UnresolvedPhraseError(f"month={number} is outside 1 to 12")
                 offset = (number - today.month) * direction % 12 * direction
             first = _add_months(today, offset)
-            return DateRange(first, first.replace(day=calendar.monthrange(first.year, first.month)[1]))
+            return DateRange(
+                first, first.replace(day=calendar.monthrange(first.year, first.month)[1])
+            )
         case Year(number, offset):
             year = number or today.year + offset
             return DateRange(date(year, 1, 1), date(year, 12, 31))
@@ -153,9 +155,7 @@ def _inherit_month(first: DayToken, last: DayToken) -> DayToken:
     return first
 
 
-def _resolve_days(
-    groups: list[list[DayToken]], today: date, direction: Direction
-) -> list[date]:
+def _resolve_days(groups: list[list[DayToken]], today: date, direction: Direction) -> list[date]:
     dates = [_resolve_day(_inherit_month(groups[0][0], groups[-1][0]), today, direction)]
     for group in groups[1:]:
         dates.append(_resolve_range_end(group[0], dates[-1], today, direction))
@@ -208,8 +208,15 @@ def resolve_dates(
     is_list = Link.AND in links[1:] and "between" not in days[0].preceding_text
     if result.day_count < 1 or (is_list and result.day_count != len(dates)):
         raise UnresolvedPhraseError(f"dates={dates} are not one consecutive range")
-    if abs(result.first - today) > _MAXIMUM_DISTANCE or abs(result.last - today) > _MAXIMUM_DISTANCE:
+    if (
+        abs(result.first - today) > _MAXIMUM_DISTANCE
+        or abs(result.last - today) > _MAXIMUM_DISTANCE
+    ):
         raise UnresolvedPhraseError(f"dates={dates} are over {_MAXIMUM_DISTANCE.days} days away")
-    if len(dates) == 1 and _OPEN_START_PATTERN.search(days[0].preceding_text) and today < result.last:
+    if (
+        len(dates) == 1
+        and _OPEN_START_PATTERN.search(days[0].preceding_text)
+        and today < result.last
+    ):
         return DateRange(today, result.last)
     return result

@@ -21,13 +21,45 @@ from shiftline.assistant.dates.tokens import (
     Year,
 )
 
-_NUMBER_WORDS = (
-    "one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen"
-).split()
-_ORDINAL_WORDS = (
-    "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth "
-    "thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth"
-).split()
+_NUMBER_WORDS = [
+    "one",
+    "two",
+    "three",
+    "four",
+    "five",
+    "six",
+    "seven",
+    "eight",
+    "nine",
+    "ten",
+    "eleven",
+    "twelve",
+    "thirteen",
+    "fourteen",
+    "fifteen",
+]
+_ORDINAL_WORDS = [
+    "first",
+    "second",
+    "third",
+    "fourth",
+    "fifth",
+    "sixth",
+    "seventh",
+    "eighth",
+    "ninth",
+    "tenth",
+    "eleventh",
+    "twelfth",
+    "thirteenth",
+    "fourteenth",
+    "fifteenth",
+    "sixteenth",
+    "seventeenth",
+    "eighteenth",
+    "nineteenth",
+    "twentieth",
+]
 _NUMBER_VALUES = {
     **{word: index + 1 for index, word in enumerate(_NUMBER_WORDS)},
     **{word: index + 1 for index, word in enumerate(_ORDINAL_WORDS)},
@@ -35,8 +67,21 @@ _NUMBER_VALUES = {
     **{"a": 1, "an": 1, "a couple of": 2, "a couple": 2, "twenty": 20, "thirty": 30},
     **{"thirtieth": 30, "thirty first": 31, "forty five": 45},
 }
-_MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec".split()
-_WEEKDAY_PREFIXES = "mo tu we th fr sa su".split()
+_MONTH_PREFIXES = [
+    "jan",
+    "feb",
+    "mar",
+    "apr",
+    "may",
+    "jun",
+    "jul",
+    "aug",
+    "sep",
+    "oct",
+    "nov",
+    "dec",
+]
+_WEEKDAY_PREFIXES = ["mo", "tu", "we", "th", "fr", "sa", "su"]
 _PERIOD_OFFSETS = {"this": 0, "current": 0, "next": 1, "nxt": 1, "last": -1, "previous": -1}
 
 _NUMBER_WORD = "|".join(_NUMBER_WORDS)
@@ -110,7 +155,10 @@ def _parse_hours(match: re.Match[str]) -> list[Token]:
 
 RULES: list[Rule] = [
     # Words that look temporal and are not.
-    (r"good (?:morning|afternoon|evening)|(?:morning|evening|night|afternoon) shifts?", lambda _: []),
+    (
+        r"good (?:morning|afternoon|evening)|(?:morning|evening|night|afternoon) shifts?",
+        lambda _: [],
+    ),
     (r"may (?:i|we|be|have|need|not)|i may|i sat|the sun|(?:full|whole|all)[ -]day", lambda _: []),
     (r"(?:this|that|the|last|latest|which|pending) one|the first one", lambda _: []),
     # Days.
@@ -133,7 +181,10 @@ RULES: list[Rule] = [
     (rf"{_MONTH} ?(?:the )?{_DAY}{_YEAR}{_NOT_A_TIME}", lambda m: _parse_day(m[2], m[1], m[3])),
     (rf"(?:the )?{_DAY} ?(?:of )?{_MONTH}{_YEAR}", lambda m: _parse_day(m[1], m[2], m[3])),
     (r"(?:the )?(\d{1,2})(?:st|nd|rd|th)", lambda m: [CalendarDay(int(m[1]))]),
-    (rf"the (\d{{1,2}}|{_ORDINAL_WORD}){_NOT_A_TIME}", lambda m: [CalendarDay(_parse_integer(m[1]))]),
+    (
+        rf"the (\d{{1,2}}|{_ORDINAL_WORD}){_NOT_A_TIME}",
+        lambda m: [CalendarDay(_parse_integer(m[1]))],
+    ),
     (r"(20\d\d)[-/.](\d{1,2})[-/.](\d{1,2})", lambda m: _parse_day(m[3], m[2], m[1])),
     (r"(\d{1,2})/(\d{1,2})(?:/((?:20)?\d\d))?", _parse_slash_date),
     # Periods.
@@ -149,7 +200,10 @@ RULES: list[Rule] = [
     # Times.
     (rf"{_HOUR}(?:[:.]?(\d\d))? ?{_MERIDIEM}", lambda m: _parse_time(m[1], m[2], m[3])),
     (r"(\d{1,2}):(\d\d)", lambda m: _parse_time(m[1], m[2])),
-    (rf"{_HOUR} (thirty|fifteen|forty[ -]five)(?: {_MERIDIEM})?", lambda m: _parse_time(*m.groups())),
+    (
+        rf"{_HOUR} (thirty|fifteen|forty[ -]five)(?: {_MERIDIEM})?",
+        lambda m: _parse_time(*m.groups()),
+    ),
     (rf"{_HOUR} ?o'? ?clock", lambda m: _parse_time(m[1], None)),
     (rf"half past {_HOUR}(?: ?{_MERIDIEM})?", lambda m: _parse_time(m[1], "30", m[2])),
     (r"(?:12 )?(?:noon|midday)", lambda _: [ClockTime(12, 0, "pm")]),

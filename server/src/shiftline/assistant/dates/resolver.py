@@ -28,7 +28,8 @@ from shiftline.assistant.text import compile_words, normalize_text
 
 _MAXIMUM_DAY_COUNT = 366
 _PAST_TENSE_PATTERN = compile_words(
-    r"was(?! wondering| hoping| thinking)|were|did|worked|stayed|took|(?:this )?past|forgot|missed|補請|請過|請了|加了"
+    r"was(?! wondering| hoping| thinking)|were|did|worked|stayed|took"
+    r"|(?:this )?past|forgot|missed|補請|請過|請了|加了"
 )
 _FUTURE_TENSE_PATTERN = compile_words(r"will|i'll|going to|gonna|(?:up)?coming (?!in)")
 _END_TIME_SUFFIX_PATTERN = re.compile(r" ?[之以]?前")
@@ -92,10 +93,14 @@ def _apply_day_part(time: ClockTime, part: DayPart | None) -> ClockTime:
 
 def _split_at_range_end(scanned: list[ScannedToken]) -> int:
     """Return the index of the first token that describes the end, or the token count."""
-    time_indexes = [i for i, item in enumerate(scanned) if isinstance(item.token, ClockTime | DayPart)]
+    time_indexes = [
+        i for i, item in enumerate(scanned) if isinstance(item.token, ClockTime | DayPart)
+    ]
     connectors = [i for i, item in enumerate(scanned) if item.link in (Link.UNTIL, Link.AND)]
     # In "Monday to Friday 9 to 12" the connector between the times decides.
-    between_times = [i for i in connectors if time_indexes and time_indexes[0] < i <= time_indexes[-1]]
+    between_times = [
+        i for i in connectors if time_indexes and time_indexes[0] < i <= time_indexes[-1]
+    ]
     return next(iter(between_times or connectors), len(scanned))
 
 

@@ -36,7 +36,9 @@ def resolve_time_near(clock_time: ClockTime, day: date, target: Interval | None)
     The following day counts too when `target` reaches into it, as a night shift does.
     """
     if target is None:
-        target = Interval(datetime.combine(day, _DEFAULT_START), datetime.combine(day, _DEFAULT_END))
+        target = Interval(
+            datetime.combine(day, _DEFAULT_START), datetime.combine(day, _DEFAULT_END)
+        )
     readings = _list_readings(clock_time, day)
     if target.end.date() > day:
         readings += _list_readings(clock_time, day + timedelta(days=1))

@@ -33,10 +33,29 @@ _KEYWORD_PATTERNS = {
     for section in _KEYWORDS.values()
     for group, patterns in section.items()
 }
-_SPELLING_TARGETS = (
-    "vacation holiday leave request approve approved overtime attendance schedule shift clock "
-    "clocked punch balance cancel withdraw forgot pending tomorrow yesterday remaining"
-).split()
+_SPELLING_TARGETS = [
+    "vacation",
+    "holiday",
+    "leave",
+    "request",
+    "approve",
+    "approved",
+    "overtime",
+    "attendance",
+    "schedule",
+    "shift",
+    "clock",
+    "clocked",
+    "punch",
+    "balance",
+    "cancel",
+    "withdraw",
+    "forgot",
+    "pending",
+    "tomorrow",
+    "yesterday",
+    "remaining",
+]
 _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 
 

@@ -9,7 +9,11 @@ from sklearn.feature_extraction.text import TfidfVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import FeatureUnion, Pipeline, make_pipeline
 
-from shiftline.assistant.intents.features import build_domain_vocabulary, create_term_extractors, prepare_text
+from shiftline.assistant.intents.features import (
+    build_domain_vocabulary,
+    create_term_extractors,
+    prepare_text,
+)
 from shiftline.assistant.intents.labels import Intent, LabelledSentence, read_training_sentences
 from shiftline.assistant.intents.model import IntentModel, write_model
 
@@ -22,7 +26,9 @@ def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) 
         (name, TfidfVectorizer(analyzer=extract_terms, binary=True))
         for name, extract_terms in create_term_extractors(vocabulary).items()
     ]
-    classifier = LogisticRegression(C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300)
+    classifier = LogisticRegression(
+        C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300
+    )
     return make_pipeline(FeatureUnion(vectorizers), classifier).fit(
         [prepare_text(sentence.text) for sentence in sentences],
         [sentence.intent.value for sentence in sentences],

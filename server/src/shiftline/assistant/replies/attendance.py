@@ -19,15 +19,19 @@ NO_PUNCH = Text("You have no punch {day}.", "你{day}沒有打卡紀錄。")
 CLOCKED_IN = Text("You clocked in at {time} {day}.", "你{day} {time} 打了上班卡。")
 NO_IN_PUNCH = Text("You have no clock-in {day}.", "你{day}沒有上班卡。")
 LATE = Text("That was {duration} late.", "遲到 {duration}。")
-STILL_IN = Text("You are still clocked in, with {duration} worked.", "目前上班中，已工作 {duration}。")
+STILL_IN = Text(
+    "You are still clocked in, with {duration} worked.", "目前上班中，已工作 {duration}。"
+)
 CLOCKED_OUT = Text("You clocked out at {time}.", "{time} 打了下班卡。")
 NO_OUT_PUNCH = Text("There is no clock-out.", "沒有下班卡。")
-CONFIRM_PUNCH = Text(
-    "Nothing is recorded until you confirm the time.", "確認時間後才會記錄打卡。"
-)
+CONFIRM_PUNCH = Text("Nothing is recorded until you confirm the time.", "確認時間後才會記錄打卡。")
 
-SUMMARY = Text("{dates}: you worked {days}, {duration} in all.", "{dates}：你出勤 {days}，共 {duration}。")
-NO_ANOMALIES = Text("No late arrivals, early departures or missing punches.", "沒有遲到、早退或缺卡。")
+SUMMARY = Text(
+    "{dates}: you worked {days}, {duration} in all.", "{dates}：你出勤 {days}，共 {duration}。"
+)
+NO_ANOMALIES = Text(
+    "No late arrivals, early departures or missing punches.", "沒有遲到、早退或缺卡。"
+)
 ANOMALY_LINE = Text("{label}: {days} ({dates})", "{label}：{days}，{dates}")
 NEVER_LATE = Text("Late: never", "遲到：無")
 ANOMALY_GROUPS = [
@@ -76,7 +80,9 @@ def answer_clock_status(question: Question) -> Reply:
 
 
 def draft_punch(question: Question) -> Reply:
-    kind: PunchKind = find_punch_kind(question.normalized_text) or question.clock_state.suggested_kind
+    kind: PunchKind = (
+        find_punch_kind(question.normalized_text) or question.clock_state.suggested_kind
+    )
     return Reply(question.wording.render(CONFIRM_PUNCH), PunchAction(type="punch", punch_kind=kind))
 
 
@@ -123,4 +129,6 @@ def answer_attendance_summary(question: Question) -> Reply:
     for text, minutes in ((OVERTIME, summary.overtime_minutes), (LEAVE, summary.leave_minutes)):
         if minutes:
             lines.append(wording.render(text, duration=wording.format_duration(minutes)))
-    return Reply("\n".join(lines), highlights=[worked_time], links=[question.create_link("attendance")])
+    return Reply(
+        "\n".join(lines), highlights=[worked_time], links=[question.create_link("attendance")]
+    )

@@ -64,7 +64,9 @@ def list_missing_fields(draft: RequestDraft) -> list[DraftField]:
     return [field for field, missing in is_missing.items() if missing]
 
 
-def create_draft_reply(question: Question, draft: RequestDraft, problem: str | None = None) -> Reply:
+def create_draft_reply(
+    question: Question, draft: RequestDraft, problem: str | None = None
+) -> Reply:
     """`problem` explains an incomplete draft in place of the list of its missing fields."""
     wording = question.wording
     missing_fields = list_missing_fields(draft)

@@ -17,7 +17,11 @@ from shiftline.assistant.replies.drafts import (
     to_local_interval,
     to_local_time,
 )
-from shiftline.assistant.replies.keywords import ANNUAL_LEAVE_PATTERN, SICK_LEAVE_PATTERN, filter_leave_kinds
+from shiftline.assistant.replies.keywords import (
+    ANNUAL_LEAVE_PATTERN,
+    SICK_LEAVE_PATTERN,
+    filter_leave_kinds,
+)
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text
 from shiftline.assistant.text import compile_words
@@ -67,7 +71,9 @@ def skip_rest_days(roster: Roster, dates: DateRange) -> DateRange:
     return DateRange(dates.first, plan.charges[dates.day_count - 1].work_date)
 
 
-def choose_span(question: Question, phrase: DatePhrase, dates: DateRange, roster: Roster) -> LeaveSpan | None:
+def choose_span(
+    question: Question, phrase: DatePhrase, dates: DateRange, roster: Roster
+) -> LeaveSpan | None:
     """Return None when the sentence asks for part of a day without saying which part."""
     if phrase.start_time or phrase.end_time or phrase.duration or question.mentions(REST_OF_DAY):
         return LeaveSpan.EXACT_TIMES
@@ -120,7 +126,9 @@ def resolve_across_days(
         return None
     is_late_start = phrase.start_part in (DayPart.AFTERNOON, DayPart.EVENING)
     first_span = LeaveSpan.SECOND_HALF if is_late_start else LeaveSpan.WHOLE_SHIFTS
-    last_span = LeaveSpan.FIRST_HALF if phrase.end_part is DayPart.MORNING else LeaveSpan.WHOLE_SHIFTS
+    last_span = (
+        LeaveSpan.FIRST_HALF if phrase.end_part is DayPart.MORNING else LeaveSpan.WHOLE_SHIFTS
+    )
     first_day = plan_shift_leave(roster, first_span, dates.first, dates.first)
     last_day = plan_shift_leave(roster, last_span, dates.last, dates.last)
     if first_day is None or last_day is None:

@@ -27,7 +27,9 @@ def list_missing_kinds(day: DayResult) -> list[PunchKind]:
     return [MISSING_KINDS[anomaly] for anomaly in day.anomalies if anomaly in MISSING_KINDS]
 
 
-def find_latest_gap(question: Question, kind: PunchKind | None, dates: DateRange) -> DayResult | None:
+def find_latest_gap(
+    question: Question, kind: PunchKind | None, dates: DateRange
+) -> DayResult | None:
     """Return the last of `dates` that lacks a punch of `kind`, or of either kind for None."""
     for day in reversed(question.load_days(dates)):
         missing_kinds = list_missing_kinds(day)
@@ -40,7 +42,9 @@ def find_day_ending_on(question: Question, morning: date) -> DayResult:
     """Return the night shift's day if one ends on `morning`, and otherwise that date's own."""
     previous, day = question.load_days(DateRange(morning - ONE_DAY, morning))
     zone = question.actor.company.zone
-    return previous if previous.shift and get_local_date(previous.shift.end, zone) == morning else day
+    return (
+        previous if previous.shift and get_local_date(previous.shift.end, zone) == morning else day
+    )
 
 
 def find_day(question: Question, phrase: DatePhrase, kind: PunchKind | None) -> DayResult | None:
@@ -50,10 +54,14 @@ def find_day(question: Question, phrase: DatePhrase, kind: PunchKind | None) -> 
     if phrase.dates is None:
         return find_latest_gap(question, kind, DateRange(today - SEARCH_RANGE, today))
     if phrase.dates.day_count > 1:
-        return find_latest_gap(question, kind, phrase.dates) if phrase.dates.day_count <= 7 else None
+        return (
+            find_latest_gap(question, kind, phrase.dates) if phrase.dates.day_count <= 7 else None
+        )
     named_date = phrase.dates.first
     if kind is PunchKind.OUT and phrase.start_part is DayPart.MORNING:
-        return find_day_ending_on(question, question.calendar_date if named_date == today else named_date)
+        return find_day_ending_on(
+            question, question.calendar_date if named_date == today else named_date
+        )
     return question.load_day(named_date)
 
 
@@ -66,8 +74,9 @@ def find_punch_time(
     times = [time for time in (phrase.start_time, phrase.end_time) if time]
     if not times:
         return boundary
-    local_boundary = boundary and to_local_time(boundary, zone)
-    target = local_boundary and Interval(local_boundary, local_boundary)
+    target = None
+    if boundary:
+        target = Interval(to_local_time(boundary, zone), to_local_time(boundary, zone))
     stated_time = times[-1] if kind is PunchKind.OUT else times[0]
     return to_instant(resolve_time_near(stated_time, day.date, target), zone)
 

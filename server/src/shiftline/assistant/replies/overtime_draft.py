@@ -26,30 +26,41 @@ REPORTS_PAST_WORK = compile_words(r"claim|log|record|report|補|申報")
 PRECEDES_SHIFT = compile_words(r"early|before (?:my |the )?(?:shift|work)|提[早前]|上班前")
 
 
+def get_target(shift: Interval | None, edge: datetime | None, day: date) -> Interval | None:
+    """Return what a stated hour should be near. Either side of a night shift can be meant."""
+    if edge is None or edge.date() > day:
+        return shift
+    return Interval(edge, edge)
+
+
 def resolve_interval(
     phrase: DatePhrase, day: date, shift: Interval | None, *, precedes_shift: bool
 ) -> tuple[datetime | None, datetime | None]:
     """Return local times. An end that the phrase leaves out adjoins the shift."""
-    edge = shift and (shift.start if precedes_shift else shift.end)
-    # Either side of a night shift can be meant, so the whole shift is the target.
-    target = shift if shift is None or edge is None or edge.date() > day else Interval(edge, edge)
+    default_start = shift.end if shift and not precedes_shift else None
+    default_end = shift.start if shift and precedes_shift else None
+    target = get_target(shift, default_start or default_end, day)
+    duration = phrase.duration
+
     if phrase.start_time and phrase.end_time:
         interval = resolve_time_range(phrase.start_time, phrase.end_time, day, target)
         return interval.start, interval.end
     if phrase.start_time:
         start = resolve_time_near(phrase.start_time, day, target)
-        if phrase.duration:
-            return start, start + phrase.duration
+        if duration:
+            return start, start + duration
         return start, shift.start if shift and start < shift.start else None
     if phrase.end_time:
-        if edge and not precedes_shift:
-            end = resolve_time_after(phrase.end_time, edge)
+        if default_start:
+            end = resolve_time_after(phrase.end_time, default_start)
         else:
             end = resolve_time_near(phrase.end_time, day, target)
-        return (end - phrase.duration if phrase.duration else None if precedes_shift else edge), end
-    if edge and phrase.duration:
-        return (edge - phrase.duration, edge) if precedes_shift else (edge, edge + phrase.duration)
-    return (None, edge) if precedes_shift else (edge, None)
+        return end - duration if duration else default_start, end
+    if duration and default_start:
+        return default_start, default_start + duration
+    if duration and default_end:
+        return default_end - duration, default_end
+    return default_start, default_end
 
 
 def draft_overtime(question: Question) -> Reply:

@@ -75,13 +75,18 @@ def get_request_name(wording: Wording, request: EmployeeRequest) -> str:
 
 def filter_by_date(question: Question, requests: list[EmployeeRequest]) -> list[EmployeeRequest]:
     """A request can be for a past or a future day, so "Friday" matches both readings."""
-    readings = [dates for direction in Direction if (dates := question.resolve_phrase(direction).dates)]
+    readings = [
+        dates for direction in Direction if (dates := question.resolve_phrase(direction).dates)
+    ]
     if not readings:
         return requests
     matches = [
         request
         for request in requests
-        if any(request.work_date <= dates.last and request.last_work_date >= dates.first for dates in readings)
+        if any(
+            request.work_date <= dates.last and request.last_work_date >= dates.first
+            for dates in readings
+        )
     ]
     if matches or not question.mentions(NAMES_SUBMISSION_DATE):
         return matches
@@ -93,7 +98,9 @@ def filter_by_date(question: Question, requests: list[EmployeeRequest]) -> list[
     ]
 
 
-def filter_by_leave_kind(question: Question, requests: list[EmployeeRequest]) -> list[EmployeeRequest]:
+def filter_by_leave_kind(
+    question: Question, requests: list[EmployeeRequest]
+) -> list[EmployeeRequest]:
     """Narrow only if something is left, since "vacation" can mean leave of any kind."""
     names = [request.leave_kind.name for request in requests if request.leave_kind]
     named = filter_leave_kinds(question.normalized_text, names) or []
@@ -125,7 +132,9 @@ def describe_status(wording: Wording, request: EmployeeRequest) -> str:
     )
 
 
-def create_request_links(question: Question, requests: Sequence[EmployeeRequest]) -> list[AssistantLink]:
+def create_request_links(
+    question: Question, requests: Sequence[EmployeeRequest]
+) -> list[AssistantLink]:
     if len(requests) == 1:
         return [question.create_link("request", requests[0].id)]
     wording = question.wording

@@ -47,7 +47,9 @@ def describe_next_shift(question: Question) -> Reply:
 def describe_day(question: Question, day: DayResult, shift: ScheduledShift) -> Reply:
     wording = question.wording
     description = format_shift(wording, shift)
-    sentences = [wording.render(SHIFT_ON_DATE, date=wording.format_date(day.date), shift=description)]
+    sentences = [
+        wording.render(SHIFT_ON_DATE, date=wording.format_date(day.date), shift=description)
+    ]
     if shift.break_start and shift.break_end and question.mentions(ASKS_FOR_BREAK):
         times = wording.format_times(shift.break_start, shift.break_end)
         sentences.append(wording.render(BREAK, times=times))

@@ -57,7 +57,7 @@ class Wording:
         return f"{instant.astimezone(self.company.zone):%H:%M}"
 
     def format_times(self, start: datetime, end: datetime) -> str:
-        return f"{self.format_time(start)}\N{EN DASH}{self.format_time(end)}"
+        return f"{self.format_time(start)}–{self.format_time(end)}"
 
     def format_days(self, count: int) -> str:
         return self.render(ONE_DAY if count == 1 else DAYS, count=count)
