@@ -9,6 +9,7 @@ from shiftline.approvals import attachment_routes
 from shiftline.approvals import routes as approval_routes
 from shiftline.approvals.tasks import delete_expired_request_data
 from shiftline.apps import routes as app_routes
+from shiftline.assistant import routes as assistant_routes
 from shiftline.attendance import routes as attendance_routes
 from shiftline.attendance import team_routes
 from shiftline.auth import routes as auth_routes
@@ -47,6 +48,7 @@ BLUEPRINTS = [
     order_routes.blueprint,
     scheduling_routes.blueprint,
     print_template_routes.blueprint,
+    assistant_routes.blueprint,
 ]
 
 

@@ -17,6 +17,8 @@ class Settings(BaseSettings):
     # Without Redis, tasks run inline and live updates reach only this process's sockets.
     redis_url: str | None = None
     upload_directory: Path = Path("uploads")
+    # Holds the assistant's trained model, which is rebuilt when it is missing.
+    cache_directory: Path = Path(".cache")
     # Without a mail server, no mail is sent and "Forgot password" refers to the administrator.
     mail_server: str | None = None
     mail_port: int = Field(default=587, ge=1, le=65535)
