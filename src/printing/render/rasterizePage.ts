@@ -123,27 +123,34 @@ function drawText(canvas: Canvas, run: TextRun): void {
   }
 }
 
+/** This loop runs for most of a page's ink without a JIT compiler, so it uses integers only. */
 function drawMask(
   canvas: Canvas,
-  { coverage, width, height, ...bearing }: GlyphMask,
+  mask: GlyphMask,
   penX: number,
   baseline: number,
   gray: number,
 ): void {
-  const { data, pixels } = canvas;
-  const left = penX + bearing.left;
-  const top = baseline + bearing.top;
-  const clip = clipToCanvas(canvas, { left, top, width, height });
-  const { startX, endX } = clip;
-  for (let y = clip.startY; y < clip.endY; y++) {
+  const { pixels } = canvas;
+  const { coverage, width, height } = mask;
+  const left = penX + mask.left;
+  const top = baseline + mask.top;
+  const { startX, endX, startY, endY } = clipToCanvas(canvas, { left, top, width, height });
+  const inkPixel = GRAY_PIXELS[gray];
+  for (let y = startY; y < endY; y++) {
     const maskRow = (y - top) * width - left;
-    const canvasRow = y * canvas.width;
-    for (let x = startX; x < endX; x++) {
-      const alpha = coverage[maskRow + x];
-      if (alpha !== 0) {
-        const background = data[(canvasRow + x) * 4];
-        const blended = background + ((gray - background) * alpha) / 255;
-        pixels[canvasRow + x] = GRAY_PIXELS[Math.round(blended)];
+    const canvasOffset = y * canvas.width - maskRow;
+    for (let index = maskRow + startX, end = maskRow + endX; index < end; index++) {
+      const alpha = coverage[index];
+      if (alpha === 0) {
+        continue;
+      }
+      const pixelIndex = canvasOffset + index;
+      if (alpha === 255) {
+        pixels[pixelIndex] = inkPixel;
+      } else {
+        const background = pixels[pixelIndex] & 0xff;
+        pixels[pixelIndex] = GRAY_PIXELS[background + (((gray - background) * alpha + 128) >> 8)];
       }
     }
   }
