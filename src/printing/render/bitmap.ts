@@ -12,3 +12,11 @@ export type RgbaImage = {
   height: number;
   data: Uint8Array;
 };
+
+/** An image with one byte a pixel, 0 for black. Rows are padded with white to a multiple of 8 bytes. */
+export type GrayImage = {
+  width: number;
+  height: number;
+  bytesPerRow: number;
+  data: Uint8Array;
+};

@@ -9,35 +9,29 @@ import type {
 } from '../layout/page';
 import { convertMmToDots, MM_PER_INCH } from '../layout/units';
 import { alignPageToDots, type DotGrid } from './alignPageToDots';
-import type { RgbaImage } from './bitmap';
+import type { GrayImage } from './bitmap';
 import { decodePng } from './decodePng';
 import { rasterizeGlyph, type GlyphMask } from './rasterizeGlyph';
+import { getLuminance } from './thresholdImage';
 
-/** One little-endian RGBA pixel for each gray level. */
-const GRAY_PIXELS = Int32Array.from(
-  { length: 256 },
-  (_, gray) => 0xff000000 + gray * 0x010101,
-);
-
-type Canvas = RgbaImage & {
+type Canvas = GrayImage & {
   dpi: number;
-  /** `data`, viewed one pixel an element. */
-  pixels: Int32Array;
   masksByFontSize: Map<number, Map<Glyph, GlyphMask>>;
 };
 
 /** Draws an anti-aliased page on white. Throws when the page needs a system font. */
-export function rasterizePage(page: Page, grid: DotGrid): RgbaImage {
+export function rasterizePage(page: Page, grid: DotGrid): GrayImage {
   const { widthMm, heightMm, primitives } = alignPageToDots(page, grid);
   const width = convertMmToDots(widthMm, grid.dpi);
   const height = convertMmToDots(heightMm, grid.dpi);
-  const data = new Uint8Array(width * height * 4).fill(255);
+  const bytesPerRow = Math.ceil(width / 8) * 8;
+  const data = new Uint8Array(bytesPerRow * height).fill(255);
   const canvas: Canvas = {
     width,
     height,
     data,
     dpi: grid.dpi,
-    pixels: new Int32Array(data.buffer),
+    bytesPerRow,
     masksByFontSize: new Map(),
   };
 
@@ -50,7 +44,7 @@ export function rasterizePage(page: Page, grid: DotGrid): RgbaImage {
       drawImage(canvas, primitive);
     }
   }
-  return { width, height, data };
+  return { width, height, bytesPerRow, data };
 }
 
 function convertBoundsToDots(bounds: Bounds, dpi: number) {
@@ -76,14 +70,13 @@ function clipToCanvas(canvas: Canvas, area: Omit<GlyphMask, 'coverage'>) {
 function drawRectangle(canvas: Canvas, rectangle: Rectangle): void {
   const area = convertBoundsToDots(rectangle, canvas.dpi);
   const { startX, endX, startY, endY } = clipToCanvas(canvas, area);
-  const pixel = GRAY_PIXELS[rectangle.gray];
   for (let y = startY; y < endY; y++) {
-    const rowIndex = y * canvas.width;
-    canvas.pixels.fill(pixel, rowIndex + startX, rowIndex + endX);
+    const rowIndex = y * canvas.bytesPerRow;
+    canvas.data.fill(rectangle.gray, rowIndex + startX, rowIndex + endX);
   }
 }
 
-/** Samples the nearest pixel. The server has already flattened the logo onto white. */
+/** Samples the nearest pixel. */
 function drawImage(canvas: Canvas, image: PageImage): void {
   const source = decodePng(Buffer.from(image.logo.pngBase64, 'base64'));
   const sourcePixels = new Int32Array(source.data.buffer);
@@ -95,7 +88,9 @@ function drawImage(canvas: Canvas, image: PageImage): void {
     const sourceRow = Math.floor((y - area.top + 0.5) * scaleY) * source.width;
     for (let x = startX; x < endX; x++) {
       const sourceX = Math.floor((x - area.left + 0.5) * scaleX);
-      canvas.pixels[y * canvas.width + x] = sourcePixels[sourceRow + sourceX];
+      canvas.data[y * canvas.bytesPerRow + x] = getLuminance(
+        sourcePixels[sourceRow + sourceX],
+      );
     }
   }
 }
@@ -131,26 +126,35 @@ function drawMask(
   baseline: number,
   gray: number,
 ): void {
-  const { pixels } = canvas;
+  const { data } = canvas;
   const { coverage, width, height } = mask;
   const left = penX + mask.left;
   const top = baseline + mask.top;
-  const { startX, endX, startY, endY } = clipToCanvas(canvas, { left, top, width, height });
-  const inkPixel = GRAY_PIXELS[gray];
+  const { startX, endX, startY, endY } = clipToCanvas(canvas, {
+    left,
+    top,
+    width,
+    height,
+  });
   for (let y = startY; y < endY; y++) {
     const maskRow = (y - top) * width - left;
-    const canvasOffset = y * canvas.width - maskRow;
-    for (let index = maskRow + startX, end = maskRow + endX; index < end; index++) {
+    const canvasOffset = y * canvas.bytesPerRow - maskRow;
+    for (
+      let index = maskRow + startX, end = maskRow + endX;
+      index < end;
+      index++
+    ) {
       const alpha = coverage[index];
       if (alpha === 0) {
         continue;
       }
       const pixelIndex = canvasOffset + index;
       if (alpha === 255) {
-        pixels[pixelIndex] = inkPixel;
+        data[pixelIndex] = gray;
       } else {
-        const background = pixels[pixelIndex] & 0xff;
-        pixels[pixelIndex] = GRAY_PIXELS[background + (((gray - background) * alpha + 128) >> 8)];
+        const background = data[pixelIndex];
+        data[pixelIndex] =
+          background + (((gray - background) * alpha + 128) >> 8);
       }
     }
   }

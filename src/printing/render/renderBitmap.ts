@@ -1,31 +1,63 @@
 import { needsSystemFont, type Page } from '../layout/page';
 import { alignPageToDots, type DotGrid } from './alignPageToDots';
-import type { MonochromeBitmap, RgbaImage } from './bitmap';
+import type { GrayImage, MonochromeBitmap } from './bitmap';
 import type { CapturePage } from './capturePage';
 import { decodePng } from './decodePng';
 import { rasterizePage } from './rasterizePage';
 import { thresholdImage } from './thresholdImage';
 
-export type ImageOptions = DotGrid & { capturePage: CapturePage };
+/** Four white pixels of a GrayImage, read as a signed 32-bit integer. */
+const WHITE_WORD = -1;
+
+export type BitmapOptions = DotGrid & {
+  bwThreshold: number;
+  capturePage: CapturePage;
+};
 
 /** Rasterises a page, or captures it when it has a character that the bundled fonts lack. */
-export async function renderImage(
-  page: Page,
-  options: ImageOptions,
-): Promise<RgbaImage> {
-  if (!needsSystemFont(page)) {
-    return rasterizePage(page, options);
-  }
-  const png = await options.capturePage(alignPageToDots(page, options), {
-    dpi: options.dpi,
-    format: 'png',
-  });
-  return decodePng(png);
-}
-
 export async function renderBitmap(
   page: Page,
-  options: ImageOptions & { bwThreshold: number },
+  options: BitmapOptions,
 ): Promise<MonochromeBitmap> {
-  return thresholdImage(await renderImage(page, options), options.bwThreshold);
+  const { dpi, bwThreshold, capturePage } = options;
+  if (!needsSystemFont(page)) {
+    return thresholdGrayImage(rasterizePage(page, options), bwThreshold);
+  }
+  const png = await capturePage(alignPageToDots(page, options), {
+    dpi,
+    format: 'png',
+  });
+  return thresholdImage(decodePng(png), bwThreshold);
+}
+
+/** A pixel is black when it is below `bwThreshold`. Eight white pixels are skipped at once. */
+function thresholdGrayImage(
+  image: GrayImage,
+  bwThreshold: number,
+): MonochromeBitmap {
+  const pixels = image.data;
+  const words = new Int32Array(pixels.buffer);
+  const byteCount = pixels.length / 8;
+  const data = new Uint8Array(byteCount);
+  for (let byteIndex = 0; byteIndex < byteCount; byteIndex++) {
+    if ((words[2 * byteIndex] & words[2 * byteIndex + 1]) !== WHITE_WORD) {
+      let byte = 0;
+      for (
+        let index = 8 * byteIndex, mask = 0x80;
+        mask > 0;
+        index++, mask >>= 1
+      ) {
+        if (pixels[index] < bwThreshold) {
+          byte |= mask;
+        }
+      }
+      data[byteIndex] = byte;
+    }
+  }
+  return {
+    widthDots: image.width,
+    heightDots: image.height,
+    bytesPerRow: image.bytesPerRow / 8,
+    data,
+  };
 }

@@ -8,6 +8,7 @@ import {
   CHINESE_ORDER,
   DEFAULT_TEMPLATE_KEYS,
   layoutWithFonts,
+  rasterizeToRgba,
   readDefaultTemplate,
   TEST_LOGO,
   type DefaultTemplateKey,
@@ -16,7 +17,6 @@ import type { DocumentLayout } from '../layout/page';
 import type { RgbaImage } from './bitmap';
 import type { CapturePage } from './capturePage';
 import { decodePng } from './decodePng';
-import { rasterizePage } from './rasterizePage';
 import { renderBitmap } from './renderBitmap';
 import { renderImagePdf, renderVectorPdf } from './renderPdf';
 
@@ -83,7 +83,9 @@ async function compareRenderers(
   const pdfImage = decodePng(
     convertPdf(await renderVectorPdf(pdfLayout, 'Test'), 'png'),
   );
-  const image = rasterizePage(bitmapLayout.getPage(0), { dpi: COMPARISON_DPI });
+  const image = rasterizeToRgba(bitmapLayout.getPage(0), {
+    dpi: COMPARISON_DPI,
+  });
   return (
     countUnmatchedPixels(pdfImage, image) +
     countUnmatchedPixels(image, pdfImage)

@@ -71,7 +71,7 @@ function packPixels(
 }
 
 /** ITU-R BT.601 luminance, with weights in 256ths, composited on white. */
-function getLuminance(pixel: number): number {
+export function getLuminance(pixel: number): number {
   const luminance =
     (77 * (pixel & 0xff) +
       150 * ((pixel >> 8) & 0xff) +
