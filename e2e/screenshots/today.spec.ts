@@ -1,0 +1,90 @@
+import {
+  buildPunch,
+  buildShift,
+  confirmPunch,
+  openClockConfirmation,
+  overrideResponseFields,
+  signInAt,
+  toTaipeiTime,
+} from '../support/attendance';
+import {
+  abortApiCalls,
+  restoreApiCalls,
+  signIn,
+  stallApiCalls,
+  updatePhoneSettings,
+} from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+import { getSeedLogin, setServerTime } from '../support/server';
+import { expect, test } from '../support/test';
+
+test('supervisor and app browser', async ({ page }) => {
+  await signIn(page, getSeedLogin('supervisor'));
+  await expect(page.getByText('Team present')).toBeVisible();
+  await captureScreen(page, 'today/today-supervisor');
+
+  await page.getByRole('button', { name: 'Canteen' }).click();
+  await page.getByRole('button', { name: 'Open an HTTPS link' }).click();
+  await captureScreen(page, 'today/browser-loaded');
+
+  await updatePhoneSettings(page, { isOffline: true });
+  await page.getByRole('button', { name: 'Reload' }).click();
+  await captureScreen(page, 'today/browser-error');
+});
+
+test('clocking in', async ({ page }) => {
+  await signInAt(page, '08:56');
+  await openClockConfirmation(page);
+  await captureScreen(page, 'today/clock-confirmation');
+
+  await setServerTime(toTaipeiTime('09:07'));
+  await confirmPunch(page);
+  await expect(page.getByText('In 09:07, late')).toBeVisible();
+  await captureScreen(page, 'today/today-recorded');
+
+  await openClockConfirmation(page);
+  await confirmPunch(page);
+  await captureScreen(page, 'today/clock-rejected');
+
+  await stallApiCalls(page, '/punches');
+  await confirmPunch(page);
+  await captureScreen(page, 'today/clock-submitting');
+});
+
+test('long names, then offline', async ({ page }) => {
+  await signInAt(page, '11:15', {
+    employees: [
+      { account: 'ana', name: 'Anastasia-Wilhelmina Reyes de la Cruz' },
+    ],
+    shifts: [
+      buildShift(undefined, {
+        name: 'Weekday surface treatment and packing shift',
+      }),
+    ],
+    punches: [buildPunch('in', '09:07')],
+  });
+  await expect(page.getByText('In 09:07, late')).toBeVisible();
+  await captureScreen(page, 'today/today-long-names');
+
+  await updatePhoneSettings(page, { isOffline: true });
+  await openClockConfirmation(page);
+  await captureScreen(page, 'today/today-offline');
+});
+
+test('loading', async ({ page }) => {
+  await stallApiCalls(page, '/home/today');
+  await signInAt(page, '08:56');
+  await captureScreen(page, 'today/today-loading');
+});
+
+test('error, then empty', async ({ page }) => {
+  await abortApiCalls(page, '/home/today');
+  await signInAt(page, '08:56', { shifts: [buildShift('2026-06-12')] });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'today/today-error');
+
+  await restoreApiCalls(page);
+  await overrideResponseFields(page, '/home/today', { apps: [] });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await captureScreen(page, 'today/today-empty');
+});
