@@ -1,3 +1,6 @@
+import gc
+import weakref
+
 import pytest
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import aliased
@@ -57,3 +60,15 @@ def test_insert_defaults_to_the_scope(company):
     )
 
     assert employee.company_id == company.id
+
+
+def test_scoped_copy_does_not_keep_its_statement_alive(outsider):
+    statement = select(Employee).where(Employee.account == "temporary")
+    db.session.execute(statement)
+    db.session.execute(statement.where(Employee.active))
+    reference = weakref.ref(statement)
+
+    del statement
+    gc.collect()
+
+    assert reference() is None

@@ -7,8 +7,9 @@ objects are not filtered. Authentication sets the scope; a command or task sets 
 
 from typing import TypeVar
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
-from sqlalchemy import ForeignKey, event
+from sqlalchemy import Executable, ForeignKey, Uuid, bindparam, event
 from sqlalchemy.orm import Mapped, ORMExecuteState, mapped_column, with_loader_criteria
 
 from shiftline.core.database import Base, UuidPrimaryKey, db
@@ -40,16 +41,23 @@ class CompanyModel(UuidPrimaryKey, CompanyScoped, Base):
     __abstract__ = True
 
 
+SCOPE_PARAMETER = bindparam("scope_company_id", type_=Uuid, callable_=get_company_scope)
+SCOPE_CRITERIA = with_loader_criteria(
+    CompanyScoped, lambda model: model.company_id == SCOPE_PARAMETER, include_aliases=True
+)
+
+# SQLAlchemy computes a cache key once per statement object. Reusing the scoped copy of a
+# module-level statement avoids computing that key on every request.
+scoped_statements = WeakKeyDictionary[Executable, Executable]()
+
+
 @event.listens_for(db.session, "do_orm_execute")
 def apply_company_scope(state: ORMExecuteState) -> None:
-    company_id = state.session.info.get(SCOPE_KEY)
-    if company_id is None or state.is_insert or state.is_column_load:
+    if SCOPE_KEY not in state.session.info or state.is_insert or state.is_column_load:
         return
-    state.statement = state.statement.options(
-        with_loader_criteria(
-            CompanyScoped, lambda model: model.company_id == company_id, include_aliases=True
-        )
-    )
+    if state.statement not in scoped_statements:
+        scoped_statements[state.statement] = state.statement.options(SCOPE_CRITERIA)
+    state.statement = scoped_statements[state.statement]
 
 
 ModelT = TypeVar("ModelT", bound=CompanyModel)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from shiftline.attendance.rules.days import DayResult, calculate_days
+from shiftline.attendance.rules.days import DayResult, build_days
 from shiftline.attendance.rules.records import PunchKind, PunchRecord, ScheduledShift, Timesheet
 from shiftline.attendance.rules.work_dates import (
     BOUNDARY_MARGIN,
@@ -64,16 +64,15 @@ def get_clock_status(day: DayResult) -> ClockStatus:
 
 
 def get_clock_state(timesheet: Timesheet, now: datetime) -> ClockState:
+    dated_punches = assign_work_dates(timesheet)
     # The margin includes a punch from a server whose clock is slightly ahead of this one.
     past_punches = [
-        dated
-        for dated in assign_work_dates(timesheet)
-        if dated.punch.server_time < now + PUNCH_COOLDOWN
+        dated for dated in dated_punches if dated.punch.server_time < now + PUNCH_COOLDOWN
     ]
     last = past_punches[-1] if past_punches else None
     suggested_kind = suggest_kind(timesheet, last, now)
     work_date = find_work_date(timesheet, suggested_kind, now, last)
-    [day] = calculate_days(timesheet, work_date, work_date, now)
+    [day] = build_days(timesheet, dated_punches, [work_date], now)
 
     cooldown_ends_at = last.punch.server_time + PUNCH_COOLDOWN if last else now
     later_dates = [

@@ -18,7 +18,12 @@ from shiftline.attendance.rules.shifts import (
     get_paid_overlap,
     subtract_break,
 )
-from shiftline.attendance.rules.work_dates import assign_work_dates, find_work_date, is_open_in
+from shiftline.attendance.rules.work_dates import (
+    DatedPunch,
+    assign_work_dates,
+    find_work_date,
+    is_open_in,
+)
 from shiftline.core.dates import (
     ONE_DAY,
     ONE_MINUTE,
@@ -186,15 +191,12 @@ def complete_day(day: DayResult, timesheet: Timesheet, now: datetime) -> None:
         add_anomalies(day, now)
 
 
-def calculate_days(
-    timesheet: Timesheet, first_date: date, last_date: date, now: datetime
+def build_days(
+    timesheet: Timesheet, dated_punches: list[DatedPunch], dates: list[date], now: datetime
 ) -> list[DayResult]:
-    """Return a result for every date from `first_date` to `last_date` inclusive."""
-    dates = list_dates(first_date, last_date)
     leaves_by_date = group_leaves(timesheet, dates)
     overtimes_by_date = group_overtimes(timesheet)
 
-    dated_punches = assign_work_dates(timesheet)
     punches_by_date = defaultdict(list)
     for punch, work_date in dated_punches:
         punches_by_date[work_date].append(punch)
@@ -216,3 +218,12 @@ def calculate_days(
     for result in days:
         complete_day(result, timesheet, now)
     return days
+
+
+def calculate_days(
+    timesheet: Timesheet, first_date: date, last_date: date, now: datetime
+) -> list[DayResult]:
+    """Return a result for every date from `first_date` to `last_date` inclusive."""
+    return build_days(
+        timesheet, assign_work_dates(timesheet), list_dates(first_date, last_date), now
+    )
