@@ -9,6 +9,7 @@ import argparse
 import os
 import secrets
 import sys
+import threading
 from contextlib import suppress
 from pathlib import Path
 
@@ -24,9 +25,11 @@ from databases import get_database_url, prepare_database
 from preview_origin import allow_preview_origin
 from seed import seed_database
 from shiftline.app import create_app
+from shiftline.assistant.intents.cache import get_intent_model
 from shiftline.core.config import Settings
 
 DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
+CACHE_DIRECTORY = DATA_DIRECTORY / "cache"
 HOST = "127.0.0.1"
 
 
@@ -44,6 +47,7 @@ def create_dev_app(database_url: str, port: int) -> Flask:
         database_url=database_url,
         secret_key=load_secret_key(),
         upload_directory=DATA_DIRECTORY / "uploads",
+        cache_directory=CACHE_DIRECTORY,
         mail_server=HOST,
         mail_port=mail_inbox.start_mail_server(HOST),
         mail_encryption="none",
@@ -70,6 +74,8 @@ def main() -> None:
         reason = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is not available (start it, or set DATABASE_URL): {reason}")
 
+    # Train while the seed runs, so that the first question does not wait.
+    threading.Thread(target=get_intent_model, args=[CACHE_DIRECTORY], daemon=True).start()
     app = create_dev_app(database_url, port)
     with app.app_context():
         flask_migrate.upgrade()

@@ -11,6 +11,7 @@ from shiftline.assistant.replies.wording import Text, Wording
 from shiftline.assistant.schemas import AssistantLink, WithdrawRequestAction
 from shiftline.assistant.text import compile_words
 from shiftline.core.database import db
+from shiftline.employees.models import Language
 
 MAX_LISTED_COUNT = 3
 # Only the newest requests are searched; the Requests tab has the rest.
@@ -121,10 +122,11 @@ def find_requests(question: Question, status: RequestStatus | None) -> list[Empl
 
 def describe_status(wording: Wording, request: EmployeeRequest) -> str:
     name = get_request_name(wording, request)
+    is_english = wording.language is Language.ENGLISH
     return wording.render(
         STATUS_SENTENCES[request.status],
         # "Annual leave" reads "your annual leave"; an abbreviation such as "PTO" stays.
-        name=name.lower() if name[1:].islower() else name,
+        name=name.lower() if is_english and name[1:].islower() else name,
         dates=wording.format_dates(DateRange(request.work_date, request.last_work_date)),
         status=wording.render(STATUS_NAMES[request.status]),
         approver=request.approver.display_name,

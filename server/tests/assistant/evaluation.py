@@ -1,0 +1,93 @@
+"""Measures the intent classifier. Usage: python -m tests.assistant.evaluation [--held-out]
+
+Without the option, it cross-validates on the training sentences and lists the misses: tune with
+that. The held-out figures are for reporting, so their misses are never listed.
+"""
+
+import sys
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+
+from sklearn.model_selection import StratifiedKFold
+
+from shiftline.assistant.intents.classifier import classify_text
+from shiftline.assistant.intents.labels import (
+    Intent,
+    LabelledSentence,
+    read_sentences,
+    read_training_sentences,
+)
+from shiftline.assistant.intents.model import IntentModel
+from shiftline.assistant.intents.training import train_model
+from shiftline.assistant.text import HAN_PATTERN
+
+HELD_OUT_DIRECTORY = Path(__file__).parent / "held_out"
+HELD_OUT_APP_TITLES = ["Canteen menu", "Safety handbook", "員工餐廳菜單", "安全手冊"]
+FOLD_COUNT = 8
+
+
+@dataclass(frozen=True)
+class Prediction:
+    sentence: LabelledSentence
+    intent: Intent
+
+    @property
+    def is_unrelated(self) -> bool:
+        return self.sentence.intent is Intent.SHOW_HELP
+
+    @property
+    def is_correct(self) -> bool:
+        """`clarifyIntent` is correct for an unrelated sentence, and a miss for any other."""
+        is_rejected = self.is_unrelated and self.intent is Intent.CLARIFY_INTENT
+        return is_rejected or self.intent is self.sentence.intent
+
+
+def predict_intents(model: IntentModel, sentences: Sequence[LabelledSentence]) -> list[Prediction]:
+    return [
+        Prediction(sentence, classify_text(model, sentence.text, HELD_OUT_APP_TITLES).intent)
+        for sentence in sentences
+    ]
+
+
+def predict_held_out(model: IntentModel, file_name: str) -> list[Prediction]:
+    return predict_intents(model, read_sentences(HELD_OUT_DIRECTORY / file_name))
+
+
+def list_outcomes(predictions: Sequence[Prediction], *, unrelated: bool) -> list[bool]:
+    return [item.is_correct for item in predictions if item.is_unrelated is unrelated]
+
+
+def cross_validate() -> list[Prediction]:
+    sentences = read_training_sentences()
+    folds = StratifiedKFold(FOLD_COUNT, shuffle=True, random_state=0)
+    predictions = []
+    for training_indexes, test_indexes in folds.split(sentences, [s.intent for s in sentences]):
+        model = train_model([sentences[index] for index in training_indexes])
+        predictions += predict_intents(model, [sentences[index] for index in test_indexes])
+    return predictions
+
+
+def print_rates(name: str, predictions: Sequence[Prediction]) -> None:
+    for label, unrelated in (("intents right", False), ("unrelated rejected", True)):
+        outcomes = list_outcomes(predictions, unrelated=unrelated)
+        rate = sum(outcomes) / len(outcomes)
+        print(f"{name:<12}{label:<20}{rate:>7.1%}  {sum(outcomes)}/{len(outcomes)}")
+
+
+def main() -> None:
+    if "--held-out" in sys.argv:
+        model = train_model(read_training_sentences())
+        for path in sorted(HELD_OUT_DIRECTORY.glob("*.txt")):
+            print_rates(path.stem, predict_held_out(model, path.name))
+        return
+    predictions = cross_validate()
+    for item in predictions:
+        if not item.is_correct:
+            print(f"{item.sentence.intent} -> {item.intent}: {item.sentence.text}")
+    print_rates("en", [p for p in predictions if not HAN_PATTERN.search(p.sentence.text)])
+    print_rates("zh-Hant", [p for p in predictions if HAN_PATTERN.search(p.sentence.text)])
+
+
+if __name__ == "__main__":
+    main()

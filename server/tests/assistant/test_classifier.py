@@ -1,0 +1,70 @@
+import subprocess
+import sys
+from dataclasses import replace
+from statistics import mean
+
+import numpy as np
+import pytest
+
+from shiftline.assistant.intents.classifier import classify_text
+from shiftline.assistant.intents.features import build_domain_vocabulary, prepare_text
+from shiftline.assistant.intents.labels import Intent, read_sentences, read_training_sentences
+from shiftline.assistant.intents.model import IntentModel
+from shiftline.assistant.intents.training import export_model, fit_pipeline
+from tests.assistant.evaluation import HELD_OUT_DIRECTORY, list_outcomes, predict_held_out
+
+for_each_language = pytest.mark.parametrize("file_name", ["en.txt", "zh-Hant.txt"])
+
+
+@for_each_language
+def test_held_out_accuracy_is_at_least_93_percent(model: IntentModel, file_name: str) -> None:
+    assert mean(list_outcomes(predict_held_out(model, file_name), unrelated=False)) >= 0.93
+
+
+@for_each_language
+def test_held_out_rejection_is_at_least_97_percent(model: IntentModel, file_name: str) -> None:
+    assert mean(list_outcomes(predict_held_out(model, file_name), unrelated=True)) >= 0.97
+
+
+@for_each_language
+def test_held_out_set_covers_every_intent(file_name: str) -> None:
+    intents = {sentence.intent for sentence in read_sentences(HELD_OUT_DIRECTORY / file_name)}
+
+    assert intents == set(Intent) - {Intent.CLARIFY_INTENT}
+
+
+@for_each_language
+def test_no_held_out_sentence_is_in_the_training_data(file_name: str) -> None:
+    held_out = read_sentences(HELD_OUT_DIRECTORY / file_name)
+    training_texts = {prepare_text(sentence.text) for sentence in read_training_sentences()}
+
+    assert training_texts.isdisjoint(prepare_text(sentence.text) for sentence in held_out)
+
+
+def test_exported_model_predicts_the_probabilities_of_the_pipeline() -> None:
+    sentences = read_training_sentences()[::10]
+    vocabulary = build_domain_vocabulary(sentences)
+    pipeline = fit_pipeline(sentences, vocabulary)
+    text = prepare_text("Can I take Friday off for a kayak trip?")
+
+    probabilities = export_model(pipeline, vocabulary).predict_probabilities(text)
+
+    assert list(probabilities.values()) == pytest.approx(
+        pipeline.predict_proba([text])[0], abs=1e-5
+    )
+
+
+def test_low_confidence_gives_choices(model: IntentModel) -> None:
+    intercepts = np.array([intent is not Intent.SHOW_HELP for intent in model.intents], np.float32)
+    undecided_model = replace(model, weights=model.weights * 0, intercepts=intercepts)
+
+    classification = classify_text(undecided_model, "my leave")
+
+    assert classification.intent is Intent.CLARIFY_INTENT
+    assert len(classification.choices) == 2
+
+
+def test_application_does_not_import_scikit_learn() -> None:
+    script = "import sys, shiftline.app; sys.exit('sklearn' in sys.modules)"
+
+    assert subprocess.run([sys.executable, "-c", script], check=False).returncode == 0
