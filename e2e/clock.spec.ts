@@ -46,7 +46,7 @@ test('acceptance 3: a second Clock in within 30 seconds is rejected', async ({
   await setServerTime(toTaipeiTime('08:56'));
   await confirmPunch(page);
   await expect(page.getByTestId('clockButton')).toContainText(
-    'In recorded 08:56',
+    'Recorded at 08:56',
   );
 
   await submitPunch(page);

@@ -120,6 +120,7 @@ function CalendarDay(props: DayProps) {
         <View
           style={[
             styles.dot,
+            isSelected && mark?.tone && styles.selectedDot,
             mark?.tone && { backgroundColor: tones[mark.tone].strip },
           ]}
         />
@@ -140,5 +141,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: cornerRadii.cell,
   },
   selected: { backgroundColor: colors.brand },
+  selectedDot: {
+    outlineWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineColor: colors.onBrand,
+  },
   dot: { width: 6, height: 6, borderRadius: cornerRadii.pill },
 }));

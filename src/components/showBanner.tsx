@@ -1,10 +1,11 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { Icon } from '../ui/Icon';
 import { toneIcons } from '../ui/Notice';
-import { elevations, spacingScale, type Tone } from '../ui/tokens';
+import { Typography } from '../ui/Typography';
+import { useTheme } from '../ui/theme';
+import { cornerRadii, elevations, spacingScale, type Tone } from '../ui/tokens';
 
 type Banner = {
   tone: Tone;
@@ -33,23 +34,46 @@ export function showBanner({ tone, title, message, onPress }: Banner): void {
 type Props = { tone: Tone; title: string; description?: string };
 
 function BannerCard({ tone, title, description }: Props) {
+  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fill, strip } = tones[tone];
   return (
     <View
       role="status"
-      style={{
-        padding: spacingScale.md,
-        paddingTop: insets.top + spacingScale.sm,
-      }}
+      style={[
+        styles.banner,
+        {
+          marginTop: insets.top + spacingScale.sm,
+          borderColor: strip,
+          backgroundColor: fill,
+        },
+      ]}
     >
-      <Card style={elevations.raised}>
-        <ListRow
-          icon={toneIcons[tone]}
-          iconTone={tone}
-          title={title}
-          subtitle={description}
-        />
-      </Card>
+      <Icon name={toneIcons[tone]} color={tone} />
+      <View style={styles.text}>
+        <Typography variant="bodyStrong" color={tone}>
+          {title}
+        </Typography>
+        {description ? (
+          <Typography variant="footnote" color={tone} numberOfLines={3}>
+            {description}
+          </Typography>
+        ) : null}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    margin: spacingScale.md,
+    padding: spacingScale.lg,
+    borderRadius: cornerRadii.card,
+    borderWidth: 1,
+    ...elevations.raised,
+  },
+  text: { flex: 1 },
+});

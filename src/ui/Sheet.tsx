@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
@@ -98,6 +98,7 @@ function PresentedSheet({
       accessibilityLabel=""
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       enablePanDownToClose={dismissible}
       keyboardBlurBehavior="restore"
@@ -133,6 +134,15 @@ function PresentedSheet({
   );
 }
 
+// VoiceOver ignores the siblings of this view, which are the screens behind the sheet.
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 // The library's background and handle announce fixed English labels.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
@@ -143,6 +153,7 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   backdrop: { backgroundColor: palette.backdrop },
   background: {
     pointerEvents: 'none',

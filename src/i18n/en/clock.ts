@@ -9,7 +9,7 @@ export const clock = {
     unavailable: 'Not attached',
   },
   recorded: { in: 'Clocked in at {{time}}', out: 'Clocked out at {{time}}' },
-  recordedShort: { in: 'In recorded {{time}}', out: 'Out recorded {{time}}' },
+  recordedAt: 'Recorded at {{time}}',
   alreadyRecorded: {
     in: 'You already clocked in at {{time}}. A repeat within a minute is rejected.',
     out: 'You already clocked out at {{time}}. A repeat within a minute is rejected.',

@@ -14,7 +14,7 @@ export const clock: typeof english = {
     unavailable: '未附上',
   },
   recorded: { in: '已於 {{time}} 上班打卡', out: '已於 {{time}} 下班打卡' },
-  recordedShort: { in: '上班已記錄 {{time}}', out: '下班已記錄 {{time}}' },
+  recordedAt: '已於 {{time}} 記錄',
   alreadyRecorded: {
     in: '您已於 {{time}} 上班打卡，一分鐘內無法重複打卡。',
     out: '您已於 {{time}} 下班打卡，一分鐘內無法重複打卡。',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { MINUTE_MS } from '../../config/time';
 import { useRemoteQuery } from '../../context/useRemoteQuery';
 import { useServerTime } from '../../context/useServerTime';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -7,8 +8,6 @@ import type { AttendanceDay } from '../../models/attendance';
 import type { RootNavigation } from '../../navigation/routes';
 import { getAttendanceMonth } from '../../services/attendanceService';
 import { listMissingKinds } from './describeDay';
-
-const MINUTE_MS = 60_000;
 
 export type AttendanceViewModel = ReturnType<typeof useAttendanceViewModel>;
 

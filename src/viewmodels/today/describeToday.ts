@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '../../config/time';
 import type { Formatter } from '../../i18n/format';
 import type { AttendanceDay } from '../../models/attendance';
 import type { Today } from '../../models/today';
 import type { Status } from '../attendance/describeDay';
-
-const MINUTE_MS = 60_000;
 
 export function getDayPeriod(
   hour: number,
@@ -16,7 +15,7 @@ export function getDayPeriod(
 }
 
 export function describeClockStatus(
-  { clockStatus, day }: Today,
+  { clockStatus, day }: Pick<Today, 'clockStatus' | 'day'>,
   t: TFunction,
   { formatTime }: Formatter,
 ): Status {

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { MINUTE_MS } from '../../config/time';
 import { useProfile } from '../../context/ProfileProvider';
 import { useIsOnline } from '../../context/useConnectivity';
 import { useServerTime } from '../../context/useServerTime';
@@ -11,8 +12,6 @@ import type { Today } from '../../models/today';
 import type { RootNavigation } from '../../navigation/routes';
 import { useClockViewModel } from '../clock/useClockViewModel';
 import { getDayPeriod } from './describeToday';
-
-const MINUTE_MS = 60_000;
 
 /** Worked time, anomalies and the suggested kind change with time alone, which sends no live update. */
 function usePeriodicRefetch({ data, updatedAt }: RemoteState<Today>): void {

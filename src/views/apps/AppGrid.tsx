@@ -18,7 +18,7 @@ type Props = {
   badgeCounts?: Partial<Record<AppRoute, number>>;
 };
 
-const ICON_SIZE = 54;
+const ICON_SIZE = 50;
 const SKELETON_TILE_COUNT = 8;
 
 const BUILT_IN_GRADIENTS: Record<AppRoute, string[]> = {

@@ -63,7 +63,7 @@ export function ClockButton({
           <Icon name="check-circle" size={24} color="success" />
         </Animated.View>
         <Typography variant="subheading" color="success" style={styles.label}>
-          {t(`clock.recordedShort.${recentPunch.kind}`, {
+          {t('clock.recordedAt', {
             time: formatTime(recentPunch.serverTime),
           })}
         </Typography>
