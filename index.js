@@ -7,7 +7,9 @@ import { defaultServerUrl, name as appName } from './app.json';
 import { NativeDateTimePicker } from './src/device/native/NativeDateTimePicker';
 import { NativeWebView } from './src/device/native/NativeWebView';
 import { keychainTokenStore } from './src/device/native/keychainTokenStore';
+import { nativeFilePicker } from './src/device/native/nativeFilePicker';
 import { nativeFileSharer } from './src/device/native/nativeFileSharer';
+import { nativeFileViewer } from './src/device/native/nativeFileViewer';
 import { nativeFontLoader } from './src/device/native/nativeFontLoader';
 import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
 import { nativeTcpConnector } from './src/device/native/nativeTcpConnector';
@@ -20,7 +22,9 @@ const dependencies = {
   defaultServerUrl,
   allowsHttp: __DEV__,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  filePicker: nativeFilePicker,
   fileSharer: nativeFileSharer,
+  fileViewer: nativeFileViewer,
   fontLoader: nativeFontLoader,
   pageCapturer: viewShotPageCapturer,
   keyValueStore: createAsyncStorage('shiftline'),

@@ -7,6 +7,8 @@ import { updatePhoneSettings } from './phoneSettings';
 import { CssGradientView } from './standIns/CssGradientView';
 import { HtmlDateTimePicker } from './standIns/HtmlDateTimePicker';
 import { SamplePageWebView } from './standIns/SamplePageWebView';
+import { browserFilePicker } from './standIns/browserFilePicker';
+import { browserFileViewer } from './standIns/browserFileViewer';
 import { browserKeyValueStore } from './standIns/browserKeyValueStore';
 import { canvasPageCapturer } from './standIns/canvasPageCapturer';
 import { downloadFileSharer } from './standIns/downloadFileSharer';
@@ -24,7 +26,9 @@ const dependencies: Dependencies = {
   defaultServerUrl: API_URL,
   allowsHttp: true,
   getLanguageTags: () => [...navigator.languages],
+  filePicker: browserFilePicker,
   fileSharer: downloadFileSharer,
+  fileViewer: browserFileViewer,
   fontLoader: httpFontLoader,
   pageCapturer: canvasPageCapturer,
   keyValueStore: browserKeyValueStore,

@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
 import type { GradientViewProps } from '../ui/Gradient';
 import type { DateTimePickerView } from './dateTimePicker';
+import type { FilePicker } from './filePicker';
 import type { FileSharer } from './fileSharer';
+import type { FileViewer } from './fileViewer';
 import type { FontLoader } from './fontLoader';
 import type { KeyValueStore } from './keyValueStore';
 import type { LocationProvider } from './locationProvider';
@@ -19,7 +21,9 @@ export type Dependencies = {
   allowsHttp: boolean;
   /** Returns the phone's preferred languages as BCP 47 tags, in order. */
   getLanguageTags: () => string[];
+  filePicker: FilePicker;
   fileSharer: FileSharer;
+  fileViewer: FileViewer;
   fontLoader: FontLoader;
   pageCapturer: PageCapturer;
   keyValueStore: KeyValueStore;

@@ -21,6 +21,8 @@ export function createFakeDependencies(overrides = {}) {
       },
       getLocalNetwork: async () => null,
     },
+    filePicker: { pickFiles: async () => ({ files: [] }) },
+    fileViewer: { viewFile: async () => undefined },
     locationProvider: { getCoordinates: async () => null },
     tcpConnector: new InMemoryNetwork([]),
     udpSocketFactory: new InMemoryNetwork([]),

@@ -86,6 +86,12 @@ def test_file_name_keeps_its_letters_but_no_directory(employee_client, name, exp
     assert upload_file(employee_client, name=name).json["fileName"] == expected_name
 
 
+def test_file_name_field_replaces_the_name_of_the_part(employee_client):
+    form = {"file": (BytesIO(PDF), "%E5%81%87.pdf"), "fileName": "假.pdf"}
+
+    assert employee_client.post("/attachments", data=form).json["fileName"] == "假.pdf"
+
+
 def test_sixth_attachment_is_refused(employee_client):
     attachment_ids = [upload_file(employee_client).json["id"] for _ in range(6)]
 

@@ -1,6 +1,8 @@
 import { clockErrors } from './clock';
+import { requestErrors } from './requests';
 
 export const errors = {
+  ...requestErrors,
   ...clockErrors,
   unknown: 'Something went wrong. Please try again.',
   offline:

@@ -1,7 +1,9 @@
 import type { errors as english } from '../en/errors';
 import { clockErrors } from './clock';
+import { requestErrors } from './requests';
 
 export const errors: typeof english = {
+  ...requestErrors,
   ...clockErrors,
   unknown: '發生問題，請再試一次。',
   offline: '沒有網路連線，資料並未送出。請在恢復連線後再試一次。',

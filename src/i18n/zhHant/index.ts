@@ -6,10 +6,14 @@ import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
+import { notifications } from './notifications';
+import { passwordReset } from './passwordReset';
 import { printers } from './printers';
+import { requests } from './requests';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
+import { team } from './team';
 import { today } from './today';
 
 export const zhHant: typeof en = {
@@ -21,8 +25,12 @@ export const zhHant: typeof en = {
   errors,
   formats,
   printers,
+  notifications,
+  passwordReset,
+  requests,
   session,
   settings,
   tabs,
+  team,
   today,
 };

@@ -31,6 +31,7 @@ def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
 @route(blueprint, "POST", "/attachments", status=201)
 def upload_attachment(actor: Employee, form: AttachmentForm) -> AttachmentItem:
     """Store an image or PDF of up to 10 MB, whose ID then goes into `attachmentIds`."""
+    form.file.filename = form.file_name or form.file.filename
     attachment = attachments.upload_attachment(actor, form.file, get_current_time())
     return AttachmentItem.model_validate(attachment)
 

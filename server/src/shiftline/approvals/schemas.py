@@ -55,6 +55,9 @@ class DecisionBody(Schema):
 
 class AttachmentForm(Schema):
     file: UploadFile
+    file_name: Annotated[str, StringConstraints(max_length=1000), NoNul] | None = Field(
+        default=None, description="Replaces the part's own file name"
+    )
 
 
 class RequestListQuery(PageQuery):

@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+import type { RequestSummary } from '../models/employeeRequest';
+import type { Formatter } from './format';
+
+type Period = Pick<RequestSummary, 'start' | 'end'>;
+
+type Cell = { label: string; value: string };
+
+export type RequestFormatter = ReturnType<typeof createRequestFormatter>;
+
+/** Creates the functions that describe requests. Leave is counted in days of `standardDayMinutes`. */
+export function createRequestFormatter(
+  {
+    formatDate,
+    formatDateTime,
+    formatDuration,
+    formatTime,
+    toIsoDate,
+  }: Formatter,
+  t: TFunction,
+  standardDayMinutes: number,
+) {
+  /** `2 days`, `1 day 4 h` or `1 h 30 min` */
+  function formatLeave(minutes: number): string {
+    const dayCount = Math.floor(minutes / standardDayMinutes);
+    const extraMinutes = minutes % standardDayMinutes;
+    const days = t('requests.days', { count: dayCount });
+    if (extraMinutes === 0) {
+      return days;
+    }
+    const extraTime = formatDuration(extraMinutes);
+    return dayCount === 0 ? extraTime : `${days} ${extraTime}`;
+  }
+
+  /** Omits the date when it is the start's. */
+  function formatEnd({ start, end }: Period): string {
+    const isSameDate = toIsoDate(start) === toIsoDate(end);
+    return isSameDate ? formatTime(end) : formatDateTime(end);
+  }
+
+  function formatPeriod(period: Period): string {
+    const start = formatDateTime(period.start);
+    return period.start === period.end
+      ? start
+      : `${start} – ${formatEnd(period)}`;
+  }
+
+  function formatDateRange(firstDate: string, lastDate: string): string {
+    const first = formatDate(firstDate);
+    return firstDate === lastDate
+      ? first
+      : `${first} – ${formatDate(lastDate)}`;
+  }
+
+  /** `Today, 08:41` or `Fri 8 Jan, 08:41` */
+  function formatEventTime(time: string, now: number): string {
+    return toIsoDate(time) === toIsoDate(now)
+      ? t('requests.todayAt', { time: formatTime(time) })
+      : formatDateTime(time);
+  }
+
+  /** `Annual leave`, `Missed punch` or `Overtime` */
+  function getName({ leaveKind, type }: RequestSummary): string {
+    return leaveKind ?? t(`requests.types.${type}`);
+  }
+
+  /** `2 days`, `Clock out` or `3 h` */
+  function getAmount({
+    type,
+    punchKind,
+    durationMinutes,
+  }: RequestSummary): string {
+    if (punchKind) {
+      return t(`requests.punchKinds.${punchKind}`);
+    }
+    return type === 'leave'
+      ? formatLeave(durationMinutes)
+      : formatDuration(durationMinutes);
+  }
+
+  function createRangeCells(from: string, to: string): Cell[] {
+    return [
+      { label: t('requests.from'), value: from },
+      { label: t('requests.to'), value: to },
+    ];
+  }
+
+  function createDayCells(workDate: string, time: string): Cell[] {
+    return [
+      { label: t('requests.day'), value: formatDate(workDate) },
+      { label: t('requests.time'), value: time },
+    ];
+  }
+
+  /** Returns the two cells that say when. `isBrief` leaves out the times of whole shifts. */
+  function listTimeCells(request: RequestSummary, isBrief: boolean): Cell[] {
+    const { leaveSpan, workDate, isProvisional, start } = request;
+    if (request.type === 'missedPunch') {
+      return createDayCells(
+        workDate,
+        formatEnd({ start: workDate, end: start }),
+      );
+    }
+    // Provisional leave has no shift to take its times from.
+    if (leaveSpan === 'wholeShifts' && (isBrief || isProvisional)) {
+      return createRangeCells(
+        formatDate(workDate),
+        formatDate(request.lastWorkDate),
+      );
+    }
+    if (
+      isProvisional &&
+      (leaveSpan === 'firstHalf' || leaveSpan === 'secondHalf')
+    ) {
+      return createDayCells(workDate, t(`requests.form.halves.${leaveSpan}`));
+    }
+    return createRangeCells(formatDateTime(start), formatEnd(request));
+  }
+
+  return {
+    formatLeave,
+    formatPeriod,
+    formatDateRange,
+    formatEventTime,
+    getName,
+    getAmount,
+    listTimeCells,
+  };
+}

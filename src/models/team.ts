@@ -1,0 +1,7 @@
+import type { Schemas } from './schemas';
+
+export type Team = Schemas['Team'];
+
+export type TeamMember = Schemas['TeamMemberItem'];
+
+export type MemberStatus = TeamMember['status'];
