@@ -92,8 +92,9 @@ export class InMemoryNetwork implements TcpConnector, UdpSocketFactory {
       this.openSocketCount -= isOpen ? 1 : 0;
       isOpen = false;
     };
-    const deliver = (event: () => void) =>
+    const deliver = (event: () => void) => {
       setTimeout(() => isOpen && event(), this.latencyMs);
+    };
     const closeFromHost = (error?: Error) =>
       deliver(() => {
         close();

@@ -42,7 +42,7 @@ export function sendLpd(
     );
     await connection.writeJob(chunks);
     await sendStep(connection, 'dataFile', toBytes(NUL));
-    return 'sent';
+    return 'sent' as const;
   });
 }
 

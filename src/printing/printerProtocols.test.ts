@@ -1,0 +1,37 @@
+import { buildPrinter, PRINTER_SETTINGS } from '../../test/printers/builders';
+import { readDefaultTemplate } from '../../test/printing';
+import { isTemplateSuitable, suggestProtocol } from './printerProtocols';
+
+test.each([
+  ['receipt', null, [9100], null],
+  ['receipt', 'starGraphic', [9100], 'starGraphic'],
+  ['dotMatrix', 'escP', [515, 9100], 'escP'],
+  ['dotMatrix', 'escP', [515], 'escPLpd'],
+  ['label', 'escP', [9100], null],
+  ['a4', null, [631, 9100], 'ipp'],
+  ['a4', 'pdf', [9100], 'pdf'],
+  ['a4', null, [9100], null],
+])(
+  'type %s with language %s and ports %j suggests %s',
+  (type, commandLanguage, openPorts, expectedProtocol) => {
+    expect(
+      suggestProtocol(type, { guess: { commandLanguage }, openPorts }),
+    ).toBe(expectedProtocol);
+  },
+);
+
+test.each([
+  ['orderReceipt80', PRINTER_SETTINGS.receipt, true],
+  ['orderReceipt58', PRINTER_SETTINGS.receipt, true],
+  ['orderReceipt58', { printableWidthMm: 48 }, true],
+  ['orderReceipt80', { printableWidthMm: 48 }, false],
+  ['orderReport', PRINTER_SETTINGS.dotMatrix, true],
+  ['orderLabel', PRINTER_SETTINGS.a4, false],
+])('%s on %j is suitable: %s', (templateKey, settings, isSuitable) => {
+  expect(
+    isTemplateSuitable(
+      readDefaultTemplate(templateKey),
+      buildPrinter(settings),
+    ),
+  ).toBe(isSuitable);
+});
