@@ -9,6 +9,8 @@ from shiftline.assistant.dates.tokens import Token
 from shiftline.assistant.text import compile_words
 
 _RULES = [(compile_words(pattern), parse) for pattern, parse in english.RULES + chinese.RULES]
+# One search skips the many positions at which no rule matches.
+_ANY_RULE_PATTERN = re.compile("|".join(pattern.pattern for pattern, _ in _RULES))
 # A match can start at a Latin word, a number or a Han character.
 _START_PATTERN = re.compile(r"[a-z0-9]+|[\u4e00-\u9fff]")
 
@@ -59,15 +61,13 @@ def scan_tokens(text: str) -> list[ScannedToken]:
     scanned: list[ScannedToken] = []
     position = 0
     for word in _START_PATTERN.finditer(text):
-        if word.start() < position:
+        if word.start() < position or not _ANY_RULE_PATTERN.match(text, word.start()):
             continue
         matches = [
             (match, parse)
             for pattern, parse in _RULES
             if (match := pattern.match(text, word.start()))
         ]
-        if not matches:
-            continue
         match, parse = max(matches, key=lambda candidate: candidate[0].end())
         position = match.end()
         for token in parse(match):

@@ -21,7 +21,7 @@ from shiftline.assistant.dates.tokens import (
     Weekday,
 )
 from shiftline.assistant.intents.labels import DATA_DIRECTORY, Intent, LabelledSentence
-from shiftline.assistant.text import compile_words, normalize_text, split_reason
+from shiftline.assistant.text import HAN_PATTERN, compile_words, normalize_text, split_reason
 
 APP_PLACEHOLDER = "appname"
 _OTHER_WORD = "_other"
@@ -172,6 +172,8 @@ def _extract_keyword_terms(text: str, vocabulary: Set[str]) -> list[str]:
     if not has_workplace_vocabulary(text):
         groups.append("no_workplace")
     other_count = _mask_other_words(text, vocabulary).count(_OTHER_WORD)
+    # A Chinese word is usually two characters.
+    other_count //= 2 if HAN_PATTERN.search(text) else 1
     groups += [f"other_words_{count}" for count in (1, 2, 3) if other_count >= count]
     return groups + [f"{first} {second}" for first, second in combinations(groups, 2)]
 
