@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DependenciesContext } from './src/context/DependenciesContext';
+import { PendingLinkProvider } from './src/context/PendingLinkProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
 import { SessionProvider } from './src/context/SessionProvider';
 import { SignedInProviders } from './src/context/SignedInProviders';
@@ -24,11 +25,13 @@ export function App({ dependencies }: Props) {
         <DependenciesContext value={dependencies}>
           <GradientViewContext value={dependencies.GradientView}>
             <PreferencesProvider fallback={<StartupScreen />}>
-              <SessionProvider>
-                <SignedInProviders>
-                  <RootNavigator />
-                </SignedInProviders>
-              </SessionProvider>
+              <PendingLinkProvider>
+                <SessionProvider>
+                  <SignedInProviders>
+                    <RootNavigator />
+                  </SignedInProviders>
+                </SessionProvider>
+              </PendingLinkProvider>
             </PreferencesProvider>
             <NotifierRoot />
           </GradientViewContext>

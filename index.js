@@ -11,6 +11,7 @@ import { nativeFilePicker } from './src/device/native/nativeFilePicker';
 import { nativeFileSharer } from './src/device/native/nativeFileSharer';
 import { nativeFileViewer } from './src/device/native/nativeFileViewer';
 import { nativeFontLoader } from './src/device/native/nativeFontLoader';
+import { nativeLinkSource } from './src/device/native/nativeLinkSource';
 import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
 import { nativeTcpConnector } from './src/device/native/nativeTcpConnector';
 import { nativeUdpSocketFactory } from './src/device/native/nativeUdpSocketFactory';
@@ -28,6 +29,7 @@ const dependencies = {
   fontLoader: nativeFontLoader,
   pageCapturer: viewShotPageCapturer,
   keyValueStore: createAsyncStorage('shiftline'),
+  linkSource: nativeLinkSource,
   locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),
   secureTokenStore: keychainTokenStore,

@@ -18,6 +18,7 @@ import {
   simulatedLan,
   simulatedPrinters,
 } from './standIns/simulatedLan';
+import { openLink, simulatedLinkSource } from './standIns/simulatedLinkSource';
 import { simulatedLocationProvider } from './standIns/simulatedLocationProvider';
 import { simulatedNetworkMonitor } from './standIns/simulatedNetworkMonitor';
 import { simulatedTokenStore } from './standIns/simulatedTokenStore';
@@ -32,6 +33,7 @@ const dependencies: Dependencies = {
   fontLoader: httpFontLoader,
   pageCapturer: canvasPageCapturer,
   keyValueStore: browserKeyValueStore,
+  linkSource: simulatedLinkSource,
   locationProvider: simulatedLocationProvider,
   networkMonitor: simulatedNetworkMonitor,
   secureTokenStore: simulatedTokenStore,
@@ -45,6 +47,7 @@ const dependencies: Dependencies = {
 // Playwright operates the stand-ins through this object.
 Object.assign(window, {
   preview: {
+    openLink,
     updatePhoneSettings,
     setWifiState,
     simulatedLan,

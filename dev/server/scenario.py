@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from seed.accounts import DEV_PASSWORD, get_dev_password_hash
+from seed.orders import seed_lines
 from shiftline.attendance.models import Punch, Shift
 from shiftline.attendance.roster import RosterEntry, assign_shifts
 from shiftline.attendance.rules.records import PunchKind, PunchSource
@@ -50,6 +51,7 @@ class Scenario(Schema):
     employees: list[ScenarioEmployee]
     shifts: list[ScenarioShift] = Field(default_factory=list)
     punches: list[ScenarioPunch] = Field(default_factory=list)
+    lines: list[str] = Field(default_factory=list)
 
 
 class ScenarioResponse(Schema):
@@ -103,6 +105,7 @@ def create_scenario(scenario: Scenario) -> ScenarioResponse:
     company = provision_company(f"T{secrets.token_hex(4)}", scenario.name, scenario.timezone)
     employee_ids = create_employees(scenario.employees)
     create_roster(company, scenario.shifts, employee_ids)
+    seed_lines(scenario.lines)
     db.session.add_all(
         Punch(
             employee_id=employee_ids[punch.account],

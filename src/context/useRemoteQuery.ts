@@ -99,6 +99,7 @@ export function usePagedQuery<Item>(
 
   return {
     ...useRemoteState(query, items),
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetchingNextPage) {

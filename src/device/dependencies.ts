@@ -6,6 +6,7 @@ import type { FileSharer } from './fileSharer';
 import type { FileViewer } from './fileViewer';
 import type { FontLoader } from './fontLoader';
 import type { KeyValueStore } from './keyValueStore';
+import type { LinkSource } from './linkSource';
 import type { LocationProvider } from './locationProvider';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PageCapturer } from './pageCapturer';
@@ -27,6 +28,7 @@ export type Dependencies = {
   fontLoader: FontLoader;
   pageCapturer: PageCapturer;
   keyValueStore: KeyValueStore;
+  linkSource: LinkSource;
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   secureTokenStore: SecureTokenStore;

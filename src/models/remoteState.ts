@@ -15,6 +15,7 @@ export type RemoteState<Data> = {
 };
 
 export type PagedState<Item> = RemoteState<Item[]> & {
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
 };

@@ -4,7 +4,14 @@ import { PrintCatalogSync } from '../components/PrintCatalogSync';
 import { useProfile } from '../context/ProfileProvider';
 import { AppBrowserScreen } from '../views/apps/AppBrowserScreen';
 import { MemberAttendanceScreen } from '../views/attendance/MemberAttendanceScreen';
+import { OrderDetailScreen } from '../views/orders/OrderDetailScreen';
+import { OrderFormScreen } from '../views/orders/OrderFormScreen';
+import { OrderJobsScreen } from '../views/orders/OrderJobsScreen';
+import { OrderProgressScreen } from '../views/orders/OrderProgressScreen';
+import { OrdersScreen } from '../views/orders/OrdersScreen';
 import { PrintersScreen } from '../views/printers/PrintersScreen';
+import { JobFormScreen } from '../views/schedule/JobFormScreen';
+import { ScheduleScreen } from '../views/schedule/ScheduleScreen';
 import { ChangePasswordScreen } from '../views/session/ChangePasswordScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RouteParams } from './routes';
@@ -36,6 +43,16 @@ export function SignedInNavigator() {
               component={ChangePasswordScreen}
             />
             <Stack.Screen name="Printers" component={PrintersScreen} />
+            <Stack.Screen name="Orders" component={OrdersScreen} />
+            <Stack.Screen name="OrderForm" component={OrderFormScreen} />
+            <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+            <Stack.Screen name="OrderJobs" component={OrderJobsScreen} />
+            <Stack.Screen
+              name="OrderProgress"
+              component={OrderProgressScreen}
+            />
+            <Stack.Screen name="Schedule" component={ScheduleScreen} />
+            <Stack.Screen name="JobForm" component={JobFormScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -13,6 +13,7 @@ import { QuickSignInOffer } from '../views/session/QuickSignInOffer';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
 import { TodayScreen } from '../views/today/TodayScreen';
 import type { TabParams } from './routes';
+import { useOpenPendingLink } from './useOpenPendingLink';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -40,6 +41,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useOpenPendingLink();
 
   function getOptions(routeName: keyof TabParams): BottomTabNavigationOptions {
     return {

@@ -29,7 +29,19 @@ export type RouteParams = {
   Orders: undefined;
   OrderForm: { orderId?: string } | undefined;
   OrderDetail: { orderId: string };
-  Schedule: { date?: string; orderId?: string } | undefined;
+  OrderJobs: { orderId: string };
+  OrderProgress: { orderId: string };
+  /** `jobId` is scrolled into view. */
+  Schedule: { date?: string; jobId?: string } | undefined;
+  /** Edits `jobId`. A new job starts at `line`, `start` and `end`, or at the first free interval from `date`. */
+  JobForm: {
+    orderId?: string;
+    jobId?: string;
+    date?: string;
+    line?: string;
+    start?: string;
+    end?: string;
+  };
   Print: {
     documentType: 'order' | 'request' | 'attendance';
     /** The record's ID, or `YYYY-MM` for an attendance month. */

@@ -3,10 +3,16 @@ import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 import { cornerRadii, palette, spacingScale } from './tokens';
 
-type Props = { value: string | number; label: string; onPress?: () => void };
+type Props = {
+  value: string | number;
+  label: string;
+  /** Marks a pressable cell as the active filter. */
+  selected?: boolean;
+  onPress?: () => void;
+};
 
 /** A translucent figure on a gradient header. Cells in one Row share its width. */
-export function SummaryCell({ value, label, onPress }: Props) {
+export function SummaryCell({ value, label, selected, onPress }: Props) {
   const content = (
     <>
       <Typography
@@ -19,7 +25,7 @@ export function SummaryCell({ value, label, onPress }: Props) {
       </Typography>
       <Typography
         variant="caption"
-        color="onBrandSecondary"
+        color={selected ? 'onBrand' : 'onBrandSecondary'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -30,7 +36,12 @@ export function SummaryCell({ value, label, onPress }: Props) {
 
   if (onPress) {
     return (
-      <Touchable onPress={() => onPress()} style={styles.cell}>
+      <Touchable
+        role={selected === undefined ? 'button' : 'switch'}
+        aria-checked={selected}
+        onPress={() => onPress()}
+        style={[styles.cell, selected && styles.selected]}
+      >
         {content}
       </Touchable>
     );
@@ -53,4 +64,5 @@ const styles = StyleSheet.create({
     borderColor: palette.headerBorder,
     backgroundColor: palette.headerFill,
   },
+  selected: { borderColor: palette.blue400, backgroundColor: palette.blue600 },
 });

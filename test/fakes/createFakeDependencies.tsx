@@ -23,6 +23,10 @@ export function createFakeDependencies(overrides = {}) {
     },
     filePicker: { pickFiles: async () => ({ files: [] }) },
     fileViewer: { viewFile: async () => undefined },
+    linkSource: {
+      getInitialUrl: async () => null,
+      subscribe: () => () => undefined,
+    },
     locationProvider: { getCoordinates: async () => null },
     tcpConnector: new InMemoryNetwork([]),
     udpSocketFactory: new InMemoryNetwork([]),

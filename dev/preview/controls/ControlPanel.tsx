@@ -1,3 +1,4 @@
+import { LinkControls } from './LinkControls';
 import { PhoneControls } from './PhoneControls';
 import { PrinterControls } from './PrinterControls';
 import { ServerClockControls } from './ServerClockControls';
@@ -9,6 +10,7 @@ export function ControlPanel() {
       <TestLogins />
       <PhoneControls />
       <ServerClockControls />
+      <LinkControls />
       <PrinterControls />
     </>
   );

@@ -1,9 +1,13 @@
 import { clockErrors } from './clock';
+import { orderErrors } from './orders';
 import { requestErrors } from './requests';
+import { scheduleErrors } from './schedule';
 
 export const errors = {
   ...requestErrors,
   ...clockErrors,
+  ...orderErrors,
+  ...scheduleErrors,
   unknown: 'Something went wrong. Please try again.',
   offline:
     'No connection. Nothing was sent. Try again when you are back online.',

@@ -1,10 +1,14 @@
 import type { errors as english } from '../en/errors';
 import { clockErrors } from './clock';
+import { orderErrors } from './orders';
 import { requestErrors } from './requests';
+import { scheduleErrors } from './schedule';
 
 export const errors: typeof english = {
   ...requestErrors,
   ...clockErrors,
+  ...orderErrors,
+  ...scheduleErrors,
   unknown: '發生問題，請再試一次。',
   offline: '沒有網路連線，資料並未送出。請在恢復連線後再試一次。',
   timeout: '伺服器太久沒有回應，請再試一次。',

@@ -7,9 +7,11 @@ import { components } from './components';
 import { errors } from './errors';
 import { formats } from './formats';
 import { notifications } from './notifications';
+import { orders } from './orders';
 import { passwordReset } from './passwordReset';
 import { printers } from './printers';
 import { requests } from './requests';
+import { schedule } from './schedule';
 import { session } from './session';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -28,6 +30,8 @@ export const zhHant: typeof en = {
   notifications,
   passwordReset,
   requests,
+  orders,
+  schedule,
   session,
   settings,
   tabs,

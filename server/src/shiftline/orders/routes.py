@@ -5,6 +5,7 @@ from apiflask import APIBlueprint
 
 from shiftline.auth.routing import route
 from shiftline.core.clock import get_current_time
+from shiftline.core.dates import get_local_date
 from shiftline.core.pagination import PageQuery
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee
@@ -31,7 +32,7 @@ ORDER_PATH = "/orders/<uuid:order_id>"
 
 
 def get_company_date(actor: Employee) -> date:
-    return get_current_time().astimezone(actor.company.zone).date()
+    return get_local_date(get_current_time(), actor.company.zone)
 
 
 def describe_order(actor: Employee, order: Order) -> OrderDetail:

@@ -5,6 +5,7 @@ from datetime import date, datetime
 from typing import Literal
 from zoneinfo import ZoneInfo
 
+from shiftline.core.dates import get_local_date
 from shiftline.orders.models import JobStatus, Order, OrderStatus, ScheduleJob
 
 RiskKind = Literal["overdue", "endsAfterDueDate"]
@@ -58,7 +59,7 @@ def find_last_job_date(order: Order, zone: ZoneInfo) -> date | None:
     if not order.jobs:
         return None
     last_end = max(job.ends_at for job in order.jobs)
-    return (last_end - datetime.resolution).astimezone(zone).date()
+    return get_local_date(last_end - datetime.resolution, zone)
 
 
 def update_derived_fields(order: Order, zone: ZoneInfo) -> None:

@@ -1,6 +1,6 @@
 """Reads of the schedule: one day, a conflicting job, and the next free interval."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -8,6 +8,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from shiftline.core.database import db
+from shiftline.core.dates import ONE_DAY, get_day_start, get_overlap
 from shiftline.core.errors import ConflictError
 from shiftline.orders.models import ProductionLine, ScheduleJob
 from shiftline.orders.schemas import JobSummary
@@ -32,18 +33,14 @@ def select_overlapping_jobs(start: datetime, end: datetime) -> Select[ScheduleJo
     )
 
 
-def get_day_start(day: date, zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time.min, zone).astimezone(UTC)
-
-
 def calculate_load(jobs: list[ScheduleJob], start: datetime, end: datetime) -> float:
-    durations = (min(job.ends_at, end) - max(job.starts_at, start) for job in jobs)
+    durations = (get_overlap(job.starts_at, job.ends_at, start, end) for job in jobs)
     return sum(durations, timedelta()) / (end - start)
 
 
 def get_day_schedule(day: date, zone: ZoneInfo) -> DaySchedule:
     """Return the jobs that overlap `day`. A removed line appears only if it has one of them."""
-    start, end = get_day_start(day, zone), get_day_start(day + timedelta(days=1), zone)
+    start, end = get_day_start(day, zone), get_day_start(day + ONE_DAY, zone)
     jobs = db.session.scalars(select_overlapping_jobs(start, end)).all()
     lines = {*list_lines(), *(job.line for job in jobs)}
     line_loads = [

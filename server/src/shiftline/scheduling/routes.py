@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from shiftline.auth.routing import route
 from shiftline.core.clock import get_current_time
+from shiftline.core.dates import get_local_date
 from shiftline.employees.models import Employee
 from shiftline.orders.access import WRITER_ROLES, require_read_access
 from shiftline.orders.schemas import JobSummary
@@ -35,7 +36,7 @@ def get_day_schedule(actor: Employee, query: DayScheduleQuery) -> DaySchedule:
     """List the jobs that overlap a date (default: today), with each line's load."""
     require_read_access(actor)
     zone = actor.company.zone
-    return queries.get_day_schedule(query.date or get_current_time().astimezone(zone).date(), zone)
+    return queries.get_day_schedule(query.date or get_local_date(get_current_time(), zone), zone)
 
 
 @route(blueprint, "GET", "/schedule-jobs/free-interval", roles=WRITER_ROLES, errors=[409])

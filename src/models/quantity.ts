@@ -1,0 +1,26 @@
+export const MAX_QTY = 1_000_000;
+
+export type QuantityFault =
+  'missing' | 'notWhole' | 'negative' | 'zero' | 'tooLarge';
+
+/** Returns why typed `text` is not a quantity, or undefined if it is one. */
+export function findQuantityFault(
+  text: string,
+  allowsZero = false,
+): QuantityFault | undefined {
+  const trimmedText = text.trim();
+  if (trimmedText === '') {
+    return 'missing';
+  }
+  if (/^-\d/.test(trimmedText)) {
+    return 'negative';
+  }
+  if (!/^\d+$/.test(trimmedText)) {
+    return 'notWhole';
+  }
+  const quantity = Number(trimmedText);
+  if (quantity === 0 && !allowsZero) {
+    return 'zero';
+  }
+  return quantity > MAX_QTY ? 'tooLarge' : undefined;
+}

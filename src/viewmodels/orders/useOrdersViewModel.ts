@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type {
+  OrderCriteria,
+  OrderFilter,
+  OrderStatus,
+} from '../../models/order';
+import type { RootNavigation } from '../../navigation/routes';
+import {
+  useCanPlan,
+  useOrderCountsQuery,
+  useOrderListQuery,
+} from './orderQueries';
+
+export function useOrdersViewModel() {
+  const navigation = useNavigation<RootNavigation>();
+  const canPlan = useCanPlan();
+  const [criteria, setCriteria] = useState<OrderCriteria>({});
+  const [searchText, setSearchText] = useState('');
+  const counts = useOrderCountsQuery();
+  const list = useOrderListQuery(criteria, searchText);
+
+  function refresh(): void {
+    counts.refresh();
+    list.refresh();
+  }
+
+  function clearCriteria(): void {
+    setCriteria({});
+    setSearchText('');
+  }
+
+  return {
+    canPlan,
+    counts: counts.data,
+    orders: { ...list, refresh },
+    criteria,
+    isNarrowed: Boolean(criteria.filter || criteria.status || searchText),
+    searchText,
+    setSearchText,
+    clearCriteria,
+    toggleFilter: (filter: OrderFilter) =>
+      setCriteria(criteria.filter === filter ? {} : { filter }),
+    selectStatus: (status: OrderStatus | 'all') =>
+      setCriteria(status === 'all' ? {} : { status }),
+    openOrder: (orderId: string) =>
+      navigation.navigate('OrderDetail', { orderId }),
+    openOrderForm: () => navigation.navigate('OrderForm'),
+    openSchedule: () => navigation.navigate('Schedule'),
+    goBack: navigation.goBack,
+  };
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useRemoteQuery } from '../../context/useRemoteQuery';
+import { useServerTime } from '../../context/useServerTime';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { Placement } from '../../models/schedule';
+import { MINUTE_MS } from '../../models/timeline';
+import type { RootNavigation, RouteParams } from '../../navigation/routes';
+import { getDaySchedule } from '../../services/scheduleService';
+import { useCanPlan, useOrderCountsQuery } from '../orders/orderQueries';
+import { useJobMove } from './useJobMove';
+
+export function useScheduleViewModel(params: RouteParams['Schedule']) {
+  const navigation = useNavigation<RootNavigation>();
+  const { toIsoDate } = useFormatter();
+  const now = useServerTime(MINUTE_MS);
+  const today = toIsoDate(now);
+  const [initialDate] = useState(today);
+  const date = params?.date ?? initialDate;
+  const queryKey = ['schedule', 'day', date] as const;
+  const query = useRemoteQuery({
+    queryKey,
+    load: api => getDaySchedule(api, date),
+  });
+  const counts = useOrderCountsQuery().data;
+  const canPlan = useCanPlan();
+  const jobMove = useJobMove(queryKey);
+  const [selectedJobId, selectJob] = useState<string>();
+  const lacksLines = query.data?.lines.every(line => !line.active) ?? false;
+  // Stable, so that a drag does not render the memoized hour cells.
+  const addJobAt = useCallback(
+    (placement: Placement) => navigation.navigate('JobForm', placement),
+    [navigation],
+  );
+
+  return {
+    query,
+    counts,
+    canPlan: canPlan && !lacksLines,
+    now,
+    today,
+    date,
+    selectDate: (nextDate: string) =>
+      navigation.setParams({ date: nextDate, jobId: undefined }),
+    selectedJob: query.data?.items.find(job => job.id === selectedJobId),
+    selectJob,
+    jobMove,
+    addJob: (orderId?: string) =>
+      navigation.navigate('JobForm', { orderId, date }),
+    addJobAt,
+    goBack: navigation.goBack,
+  };
+}

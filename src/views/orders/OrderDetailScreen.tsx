@@ -1,0 +1,96 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { RemoteContent } from '../../components/RemoteContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useTranslation } from '../../i18n';
+import type { RouteParams } from '../../navigation/routes';
+import { ActionBar } from '../../ui/ActionBar';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
+import { IconButton } from '../../ui/IconButton';
+import { SkeletonCards } from '../../ui/SkeletonCards';
+import { useOrderDetailViewModel } from '../../viewmodels/orders/useOrderDetailViewModel';
+import { OrderDetailContent } from './OrderDetailContent';
+import { OrderOverview, OrderOverviewSkeleton } from './OrderOverview';
+import { OutputSheet } from './OutputSheet';
+
+type Props = NativeStackScreenProps<RouteParams, 'OrderDetail'>;
+
+export function OrderDetailScreen({ route }: Props) {
+  const { t } = useTranslation();
+  const viewModel = useOrderDetailViewModel(route.params.orderId);
+  const { query, overlay, closeOverlay } = viewModel;
+  const order = query.data;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        variant="detail"
+        title={t('orders.detail.title')}
+        onBack={viewModel.goBack}
+        actions={
+          order && (
+            <IconButton
+              icon="printer"
+              label={t('common.print')}
+              onPress={viewModel.openPrint}
+            />
+          )
+        }
+      >
+        {order && (
+          <Card testID="orderSummary">
+            <OrderOverview order={order} large />
+          </Card>
+        )}
+        {query.isLoading && (
+          <Card>
+            <OrderOverviewSkeleton />
+          </Card>
+        )}
+      </ScreenHeader>
+      <RemoteContent
+        query={query}
+        skeleton={<SkeletonCards count={2} withInfoCells />}
+      >
+        {data => <OrderDetailContent order={data} viewModel={viewModel} />}
+      </RemoteContent>
+      {order && viewModel.canChange && (
+        <>
+          <ActionBar>
+            {order.isOpen && (
+              <Button
+                variant="secondary"
+                label={t('schedule.addJob')}
+                onPress={viewModel.openJobForm}
+              />
+            )}
+            <Button
+              variant={order.isOpen ? 'primary' : 'secondary'}
+              label={t(`orders.output.${order.isOpen ? 'title' : 'correct'}`)}
+              onPress={() => viewModel.openOverlay('output')}
+            />
+          </ActionBar>
+          <OutputSheet
+            visible={overlay === 'output'}
+            order={order}
+            onClose={closeOverlay}
+          />
+          <ConfirmationDialog
+            visible={overlay === 'cancellation'}
+            icon="slash"
+            title={t('orders.detail.cancelTitle', { number: order.number })}
+            message={t('orders.detail.cancelMessage')}
+            confirmLabel={t('orders.detail.cancel')}
+            cancelLabel={t('orders.detail.keep')}
+            destructive
+            busy={viewModel.isCancelling}
+            onConfirm={viewModel.confirmCancellation}
+            onCancel={closeOverlay}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

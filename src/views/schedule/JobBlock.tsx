@@ -1,0 +1,147 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useTranslation } from '../../i18n';
+import { useFormatter } from '../../i18n/useFormatter';
+import { shortenOrderNumber } from '../../models/order';
+import type { Job } from '../../models/schedule';
+import { Touchable } from '../../ui/Touchable';
+import { Typography } from '../../ui/Typography';
+import { useTheme } from '../../ui/theme';
+import { cornerRadii, elevations, MIN_TOUCH_TARGET } from '../../ui/tokens';
+import { useIntervalFormatter } from '../../viewmodels/schedule/useIntervalFormatter';
+import type { JobMove } from '../../viewmodels/schedule/useJobMove';
+import { jobTones } from './JobStatusPill';
+import type { Frame } from './timelineLayout';
+
+const TEXT_LINE_HEIGHT = 16;
+const PADDING = 6;
+
+type Props = {
+  job: Job;
+  frame: Frame;
+  dragGesture: PanGesture;
+  isHighlighted: boolean;
+  /** The job is being dragged or saved, and its preview shows the target. */
+  isMoving: boolean;
+  onPress: () => void;
+};
+
+/** A job on the timeline. A short one shows only the text lines that fit. */
+export function JobBlock({
+  job,
+  frame,
+  dragGesture,
+  isHighlighted,
+  isMoving,
+  onPress,
+}: Props) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const formatInterval = useIntervalFormatter();
+  const { fill, strip } = useTheme().tones[jobTones[job.status]];
+  const status = t(`schedule.statuses.${job.status}`);
+  const lineCount = Math.floor((frame.height - PADDING) / TEXT_LINE_HEIGHT);
+  const slop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
+
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} style={[styles.frame, frame]}>
+        <Touchable
+          aria-label={[
+            job.orderNumber,
+            job.line,
+            formatInterval(job),
+            job.product,
+            status,
+          ].join(', ')}
+          disabled={isMoving}
+          hitSlop={{ top: slop, bottom: slop }}
+          onPress={onPress}
+          style={[
+            styles.block,
+            { backgroundColor: fill, borderColor: strip },
+            lineCount < 2 && styles.short,
+            isHighlighted && styles.highlighted,
+            isMoving && styles.moving,
+          ]}
+        >
+          <Typography
+            variant="captionStrong"
+            color="textPrimary"
+            numberOfLines={1}
+          >
+            {shortenOrderNumber(job.orderNumber)}
+          </Typography>
+          {lineCount >= 3 && (
+            <Typography
+              variant="caption"
+              color="textBody"
+              numberOfLines={lineCount >= 5 ? 2 : 1}
+            >
+              {job.product}
+            </Typography>
+          )}
+          {lineCount >= 2 && (
+            <Typography
+              variant="caption"
+              color="textBody"
+              numberOfLines={lineCount >= 5 ? 2 : 1}
+            >
+              {`${formatNumber(job.qty)} · ${status}`}
+            </Typography>
+          )}
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Shows where a dragged job will land. */
+export function MovePreview({ move, frame }: { move: JobMove; frame: Frame }) {
+  const { formatTime } = useFormatter();
+  const { colors } = useTheme();
+  const { start, end } = move.placement;
+
+  return (
+    <View
+      testID="movePreview"
+      style={[
+        styles.frame,
+        frame,
+        styles.preview,
+        { backgroundColor: colors.brand },
+      ]}
+    >
+      <Typography variant="captionStrong" color="onBrand">
+        {`${formatTime(start)}–${formatTime(end)}`}
+      </Typography>
+      <Typography variant="caption" color="onBrand" numberOfLines={1}>
+        {shortenOrderNumber(move.job.orderNumber)}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', minHeight: TEXT_LINE_HEIGHT },
+  block: {
+    flex: 1,
+    marginVertical: 1,
+    paddingLeft: PADDING,
+    paddingRight: 2,
+    paddingTop: PADDING - 2,
+    borderLeftWidth: 3,
+    borderRadius: cornerRadii.cell - 2,
+    overflow: 'hidden',
+  },
+  short: { paddingTop: 0, justifyContent: 'center' },
+  highlighted: { borderWidth: 1.5 },
+  moving: { opacity: 0.35 },
+  preview: {
+    minHeight: MIN_TOUCH_TARGET,
+    padding: PADDING,
+    borderRadius: cornerRadii.cell - 2,
+    pointerEvents: 'none',
+    ...elevations.raised,
+  },
+});

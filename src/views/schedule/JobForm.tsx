@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { OptionField } from '../../components/OptionField';
+import { useTranslation } from '../../i18n';
+import { useFormatter } from '../../i18n/useFormatter';
+import { getDurationMs, MINUTE_MS } from '../../models/timeline';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { SelectField } from '../../ui/SelectField';
+import type { JobDraft } from '../../viewmodels/schedule/useJobDraft';
+import { useJobFormViewModel } from '../../viewmodels/schedule/useJobFormViewModel';
+import { QuantityField } from '../orders/QuantityField';
+import { LineBusyDialog } from './LineBusyDialog';
+import { OrderPickerSheet } from './OrderPickerSheet';
+import { TimestampFields } from './TimestampFields';
+
+export function JobForm({ draft }: { draft: JobDraft }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration, formatNumber, toIsoDate } =
+    useFormatter();
+  const viewModel = useJobFormViewModel(draft);
+  const { values, errors, order, conflict } = viewModel;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const durationMinutes = getDurationMs(values) / MINUTE_MS;
+
+  return (
+    <>
+      <Card>
+        {draft.order ? (
+          <ListRow
+            icon="package"
+            caption={draft.order.number}
+            title={draft.order.product}
+            subtitle={t('orders.due', {
+              date: formatDate(draft.order.dueDate),
+            })}
+          />
+        ) : (
+          <SelectField
+            label={t('schedule.form.order')}
+            icon="package"
+            placeholder={t('schedule.form.chooseOrder')}
+            value={order && `${order.number} · ${order.product}`}
+            error={errors.orderId?.message}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+        <OptionField
+          label={t('schedule.job.line')}
+          icon="columns"
+          options={draft.lines.map(({ name }) => ({
+            value: name,
+            label: name,
+          }))}
+          selectedValue={values.line}
+          onSelect={viewModel.setLine}
+          error={errors.line?.message}
+        />
+        <TimestampFields
+          dateLabel={t('schedule.form.startDate')}
+          timeLabel={t('schedule.form.startTime')}
+          value={values.start}
+          onChange={viewModel.setStart}
+          error={errors.start?.message}
+        />
+        <TimestampFields
+          dateLabel={t('schedule.form.endDate')}
+          timeLabel={t('schedule.form.endTime')}
+          value={values.end}
+          onChange={viewModel.setEnd}
+          error={errors.end?.message}
+          hint={t('schedule.form.duration', {
+            duration: formatDuration(durationMinutes),
+          })}
+        />
+        <QuantityField
+          control={viewModel.control}
+          name="qty"
+          rules={viewModel.qtyRules}
+          label={t('schedule.job.qty')}
+          hint={
+            order &&
+            t('schedule.tray.unscheduledQty', {
+              qty: formatNumber(order.unscheduledQty),
+            })
+          }
+        />
+      </Card>
+      {order && viewModel.endsAfterDueDate && (
+        <Notice
+          tone="warning"
+          text={t('schedule.form.endsAfterDueDate', {
+            date: formatDate(order.dueDate),
+          })}
+        />
+      )}
+      {errors.root && <Notice tone="danger" text={errors.root.message} />}
+      <Button
+        label={t('schedule.form.save')}
+        icon="check"
+        busy={viewModel.isSubmitting}
+        onPress={viewModel.submit}
+      />
+      <OrderPickerSheet
+        visible={isPickerOpen}
+        onSelect={viewModel.selectOrder}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      {conflict && (
+        <LineBusyDialog
+          conflict={conflict}
+          date={toIsoDate(values.start)}
+          onAcceptOffer={viewModel.acceptOffer}
+          onDismiss={viewModel.dismissConflict}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={viewModel.hasChanges} />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { RemoteStatus } from '../../components/RemoteStatus';
+import { useTranslation } from '../../i18n';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { OrderSummary } from '../../models/order';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyList } from '../../ui/EmptyList';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { SkeletonCards } from '../../ui/SkeletonCards';
+import { StatusPill } from '../../ui/StatusPill';
+import { useOrderListQuery } from '../../viewmodels/orders/orderQueries';
+import { OrderSearchField } from '../orders/OrderSearchField';
+
+type ListProps = { onSelect: (order: OrderSummary) => void };
+type Props = ListProps & { visible: boolean; onClose: () => void };
+
+/** Lists the orders that have an unscheduled quantity, earliest due date first. */
+export function OrderPickerSheet({ visible, onSelect, onClose }: Props) {
+  const { t } = useTranslation();
+
+  function selectOrder(order: OrderSummary): void {
+    onClose();
+    onSelect(order);
+  }
+
+  return (
+    <Sheet visible={visible} title={t('schedule.tray.title')} onClose={onClose}>
+      <UnscheduledOrders onSelect={selectOrder} />
+    </Sheet>
+  );
+}
+
+function UnscheduledOrders({ onSelect }: ListProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatter();
+  const [searchText, setSearchText] = useState('');
+  const query = useOrderListQuery({ filter: 'unscheduled' }, searchText);
+  const orders = query.data;
+
+  return (
+    <>
+      <OrderSearchField value={searchText} onChangeText={setSearchText} />
+      <RemoteStatus query={query} skeleton={<SkeletonCards count={3} />} />
+      {orders?.map(order => (
+        <Card
+          key={order.id}
+          tone={order.risk ? 'danger' : 'neutral'}
+          onPress={() => onSelect(order)}
+        >
+          <ListRow
+            caption={order.number}
+            title={order.product}
+            subtitle={`${order.customer}\n${t('orders.due', {
+              date: formatDate(order.dueDate),
+            })}`}
+            trailing={
+              <StatusPill
+                tone="warning"
+                label={t('schedule.tray.unscheduledQty', {
+                  qty: formatNumber(order.unscheduledQty),
+                })}
+              />
+            }
+          />
+        </Card>
+      ))}
+      {orders?.length === 0 && (
+        <EmptyList
+          compact
+          icon={searchText ? 'search' : 'check-circle'}
+          title={t(
+            searchText
+              ? 'orders.empty.noMatchTitle'
+              : 'schedule.tray.emptyTitle',
+          )}
+          message={t('schedule.tray.emptyMessage')}
+        />
+      )}
+      {query.hasMore && (
+        <Button
+          variant="text"
+          label={t('schedule.tray.showMore')}
+          busy={query.isLoadingMore}
+          onPress={query.loadMore}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '../../components/DateField';
+import { TimeField } from '../../components/TimeField';
+import { useFormatter } from '../../i18n/useFormatter';
+import { Row } from '../../ui/Row';
+import { Typography } from '../../ui/Typography';
+import { spacingScale } from '../../ui/tokens';
+
+type Props = {
+  dateLabel: string;
+  timeLabel: string;
+  /** An ISO 8601 timestamp. */
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  hint?: string;
+};
+
+export function TimestampFields({
+  dateLabel,
+  timeLabel,
+  value,
+  onChange,
+  error,
+  hint,
+}: Props) {
+  const { toIsoDate, formatTime, toTimestamp } = useFormatter();
+  const date = toIsoDate(value);
+  const time = formatTime(value);
+
+  return (
+    <View style={styles.container}>
+      <Row align="flex-start">
+        <DateField
+          label={dateLabel}
+          value={date}
+          onChange={nextDate => onChange(toTimestamp(nextDate, time))}
+          containerStyle={styles.date}
+        />
+        <TimeField
+          label={timeLabel}
+          value={time}
+          onChange={nextTime => onChange(toTimestamp(date, nextTime))}
+          containerStyle={styles.time}
+        />
+      </Row>
+      {error ? (
+        <Typography role="alert" variant="label" color="danger">
+          {error}
+        </Typography>
+      ) : (
+        hint && <Typography variant="caption">{hint}</Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacingScale.xs },
+  date: { flex: 4 },
+  time: { flex: 3 },
+});
