@@ -1,7 +1,7 @@
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BannerHost } from './src/components/BannerHost';
 import { DependenciesContext } from './src/context/DependenciesContext';
 import { PendingLinkProvider } from './src/context/PendingLinkProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
@@ -33,7 +33,7 @@ export function App({ dependencies }: Props) {
                 </SessionProvider>
               </PendingLinkProvider>
             </PreferencesProvider>
-            <NotifierRoot />
+            <BannerHost />
           </GradientViewContext>
         </DependenciesContext>
       </SafeAreaProvider>

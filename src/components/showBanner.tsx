@@ -16,8 +16,27 @@ type Banner = {
 
 const DISPLAY_DURATION_MS = 4000;
 
+const listeners = new Set<() => void>();
+let activeBanner: Banner | null = null;
+
+function setActiveBanner(banner: Banner | null): void {
+  activeBanner = banner;
+  listeners.forEach(listener => listener());
+}
+
+export function hasActiveBanner(): boolean {
+  return activeBanner !== null;
+}
+
+export function subscribeToBanner(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 /** Shows a temporary banner above the current screen and announces it to screen readers. */
-export function showBanner({ tone, title, message, onPress }: Banner): void {
+export function showBanner(banner: Banner): void {
+  const { tone, title, message, onPress } = banner;
+  setActiveBanner(banner);
   AccessibilityInfo.announceForAccessibility(
     message ? `${title}. ${message}` : title,
   );
@@ -28,6 +47,11 @@ export function showBanner({ tone, title, message, onPress }: Banner): void {
     Component: BannerCard,
     componentProps: { tone },
     onPress,
+    onHidden() {
+      if (activeBanner === banner) {
+        setActiveBanner(null);
+      }
+    },
   });
 }
 
