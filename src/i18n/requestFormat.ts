@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { RequestSummary } from '../models/employeeRequest';
 import type { Formatter } from './format';
 
+const MINUTES_PER_DAY = 24 * 60;
+
 type Period = Pick<RequestSummary, 'start' | 'end'>;
 
 type Cell = { label: string; value: string };
@@ -30,6 +32,12 @@ export function createRequestFormatter(
     }
     const extraTime = formatDuration(extraMinutes);
     return dayCount === 0 ? extraTime : `${days} ${extraTime}`;
+  }
+
+  /** `2 h 34 min`, or `3 days` from one day on */
+  function formatElapsedTime(minutes: number): string {
+    const count = Math.floor(minutes / MINUTES_PER_DAY);
+    return count > 0 ? t('requests.days', { count }) : formatDuration(minutes);
   }
 
   /** Omits the date when it is the start's. */
@@ -119,6 +127,7 @@ export function createRequestFormatter(
 
   return {
     formatLeave,
+    formatElapsedTime,
     formatPeriod,
     formatDateRange,
     formatEventTime,

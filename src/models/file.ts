@@ -1,3 +1,6 @@
+export const BYTES_PER_KILOBYTE = 1024;
+export const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
+
 export type FileSource = 'camera' | 'photos' | 'files';
 
 export type PickedFile = {

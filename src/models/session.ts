@@ -9,3 +9,5 @@ export type AccountName = { companyCode: string; account: string };
 export type Credentials = AccountName & { password: string };
 
 export type PasswordChange = { currentPassword: string; newPassword: string };
+
+export type ResetAccount = Schemas['PasswordResetBody'];

@@ -4,15 +4,19 @@ import { PrintCatalogSync } from '../components/PrintCatalogSync';
 import { useProfile } from '../context/ProfileProvider';
 import { AppBrowserScreen } from '../views/apps/AppBrowserScreen';
 import { MemberAttendanceScreen } from '../views/attendance/MemberAttendanceScreen';
+import { NotificationsScreen } from '../views/notifications/NotificationsScreen';
 import { OrderDetailScreen } from '../views/orders/OrderDetailScreen';
 import { OrderFormScreen } from '../views/orders/OrderFormScreen';
 import { OrderJobsScreen } from '../views/orders/OrderJobsScreen';
 import { OrderProgressScreen } from '../views/orders/OrderProgressScreen';
 import { OrdersScreen } from '../views/orders/OrdersScreen';
 import { PrintersScreen } from '../views/printers/PrintersScreen';
+import { RequestDetailScreen } from '../views/requests/RequestDetailScreen';
+import { RequestFormScreen } from '../views/requests/RequestFormScreen';
 import { JobFormScreen } from '../views/schedule/JobFormScreen';
 import { ScheduleScreen } from '../views/schedule/ScheduleScreen';
 import { ChangePasswordScreen } from '../views/session/ChangePasswordScreen';
+import { TeamScreen } from '../views/team/TeamScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RouteParams } from './routes';
 
@@ -34,6 +38,17 @@ export function SignedInNavigator() {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="AppBrowser" component={AppBrowserScreen} />
+            <Stack.Screen
+              name="Notifications"
+              component={NotificationsScreen}
+            />
+            <Stack.Screen name="RequestForm" component={RequestFormScreen} />
+            <Stack.Screen
+              name="RequestDetail"
+              component={RequestDetailScreen}
+              getId={({ params }) => params.requestId}
+            />
+            <Stack.Screen name="Team" component={TeamScreen} />
             <Stack.Screen
               name="MemberAttendance"
               component={MemberAttendanceScreen}

@@ -8,7 +8,10 @@ import { useTranslation } from '../i18n';
 import { Icon, type IconName } from '../ui/Icon';
 import { useTheme } from '../ui/theme';
 import { fontFamilies, palette } from '../ui/tokens';
+import { useNotificationBanners } from '../viewmodels/notifications/useNotificationBanners';
+import { useRequestBadgeCount } from '../viewmodels/requests/useRequestsViewModel';
 import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
+import { RequestsScreen } from '../views/requests/RequestsScreen';
 import { QuickSignInOffer } from '../views/session/QuickSignInOffer';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
 import { TodayScreen } from '../views/today/TodayScreen';
@@ -41,6 +44,8 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const requestBadgeCount = useRequestBadgeCount();
+  useNotificationBanners();
   useOpenPendingLink();
 
   function getOptions(routeName: keyof TabParams): BottomTabNavigationOptions {
@@ -64,6 +69,11 @@ export function TabNavigator() {
       <Tab.Navigator screenOptions={({ route }) => getOptions(route.name)}>
         <Tab.Screen name="Today" component={TodayScreen} />
         <Tab.Screen name="Attendance" component={AttendanceScreen} />
+        <Tab.Screen
+          name="Requests"
+          component={RequestsScreen}
+          options={{ tabBarBadge: requestBadgeCount }}
+        />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <QuickSignInOffer />

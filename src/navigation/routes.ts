@@ -20,6 +20,7 @@ export type RouteParams = {
   RequestForm:
     | {
         type?: 'leave' | 'missedPunch' | 'overtime';
+        leaveKind?: string;
         workDate?: string;
         punchKind?: 'in' | 'out';
         assistantMessageId?: string;

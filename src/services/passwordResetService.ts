@@ -1,7 +1,5 @@
-import type { Schemas } from '../models/schemas';
+import type { ResetAccount } from '../models/session';
 import type { ApiClient } from './apiClient';
-
-export type ResetAccount = Schemas['PasswordResetBody'];
 
 /** Succeeds whether or not the account exists. */
 export async function requestResetLink(

@@ -64,6 +64,10 @@ export function useSignInViewModel() {
   return {
     control: form.control,
     focusField: form.setFocus,
+    getTypedAccount: () => ({
+      companyCode: form.getValues('companyCode'),
+      account: form.getValues('account'),
+    }),
     errorMessage: errors.root?.message,
     hasSessionExpired: hasExpired || hasStoredSessionExpired,
     /** Null hides the biometric button. */

@@ -8,6 +8,7 @@ import { Notice } from '../../ui/Notice';
 import { Typography } from '../../ui/Typography';
 import { cornerRadii, elevations, spacingScale } from '../../ui/tokens';
 import { useSignInViewModel } from '../../viewmodels/session/useSignInViewModel';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 type Props = { style: StyleProp<ViewStyle> };
 
@@ -76,6 +77,7 @@ export function SignInCard({ style }: Props) {
           onPress={signIn.unlock}
         />
       )}
+      <ForgotPasswordButton getTypedAccount={signIn.getTypedAccount} />
     </Card>
   );
 }

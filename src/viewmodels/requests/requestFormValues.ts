@@ -1,0 +1,205 @@
+import type { Formatter } from '../../i18n/format';
+import type { DayShift, PunchKind } from '../../models/attendance';
+import type {
+  Attachment,
+  LeavePeriod,
+  LeaveSpan,
+  RequestInput,
+  RequestType,
+} from '../../models/employeeRequest';
+
+/** `YYYY-MM-DD` and `HH:mm` in the company's time zone. An empty string is not chosen yet. */
+export type LocalTime = { date: string; time: string };
+
+/** The keys are the API's field names, so that its errors appear at their fields. */
+export type RequestFormValues = {
+  type: RequestType;
+  leaveKind: string;
+  leaveSpan: LeaveSpan;
+  workDate: string;
+  lastWorkDate: string;
+  punchKind: PunchKind;
+  start: LocalTime;
+  end: LocalTime;
+  reason: string;
+  attachmentIds: Attachment['id'][];
+};
+
+/** Values that a link or the assistant supplies. A null value is left for the user to choose. */
+export type RequestDraft = {
+  [Key in keyof RequestInput]?: RequestInput[Key] | null;
+};
+
+export type FormDefaults = {
+  workDate: string;
+  shift?: DayShift | null;
+};
+
+const DEFAULT_OVERTIME_HOURS = 2;
+
+export function toLocalTime(
+  timestamp: string,
+  { toIsoDate, formatTime }: Formatter,
+): LocalTime {
+  return { date: toIsoDate(timestamp), time: formatTime(timestamp) };
+}
+
+function toTimestamp(
+  { date, time }: LocalTime,
+  formatter: Formatter,
+): string | undefined {
+  return date && time ? formatter.toTimestamp(date, time) : undefined;
+}
+
+/** Leave starts as the shift, and overtime as the hours after it. */
+export function getDefaultTimes(
+  type: RequestType,
+  { workDate, shift }: FormDefaults,
+  formatter: Formatter,
+): Pick<RequestFormValues, 'start' | 'end'> {
+  if (!shift || type === 'missedPunch') {
+    return {
+      start: { date: workDate, time: '' },
+      end: { date: workDate, time: '' },
+    };
+  }
+  const overtimeEnd = formatter
+    .toMoment(shift.end)
+    .add(DEFAULT_OVERTIME_HOURS, 'hours');
+  const [start, end] =
+    type === 'leave'
+      ? [shift.start, shift.end]
+      : [shift.end, overtimeEnd.format()];
+  return {
+    start: toLocalTime(start, formatter),
+    end: toLocalTime(end, formatter),
+  };
+}
+
+export function createFormValues(
+  draft: RequestDraft,
+  defaults: FormDefaults,
+  formatter: Formatter,
+): RequestFormValues {
+  const type = draft.type ?? 'leave';
+  const workDate =
+    draft.workDate === null ? '' : (draft.workDate ?? defaults.workDate);
+  const defaultTimes = getDefaultTimes(type, defaults, formatter);
+
+  function getTime(name: 'start' | 'end'): LocalTime {
+    const timestamp = draft[name];
+    if (timestamp) {
+      return toLocalTime(timestamp, formatter);
+    }
+    return timestamp === null
+      ? { date: workDate, time: '' }
+      : defaultTimes[name];
+  }
+
+  return {
+    type,
+    leaveKind: draft.leaveKind ?? '',
+    leaveSpan: draft.leaveSpan ?? 'wholeShifts',
+    workDate,
+    lastWorkDate: draft.lastWorkDate ?? workDate,
+    punchKind: draft.punchKind ?? 'in',
+    start: getTime('start'),
+    end: getTime('end'),
+    reason: draft.reason ?? '',
+    attachmentIds: [],
+  };
+}
+
+/**
+ * Returns the claimed time of a missed punch. `time` defaults to the shift's
+ * boundary, and takes the date that is nearest to it, so that 06:05 after a
+ * night shift is on the next day.
+ */
+export function resolvePunchTime(
+  { workDate, punchKind, start: { time } }: RequestFormValues,
+  shift: DayShift | null | undefined,
+  formatter: Formatter,
+): LocalTime {
+  if (!shift) {
+    return { date: workDate, time };
+  }
+  const boundary = punchKind === 'in' ? shift.start : shift.end;
+  const boundaryTime = toLocalTime(boundary, formatter);
+  if (!time) {
+    return boundaryTime;
+  }
+  const sameDay = formatter.toMoment(
+    formatter.toTimestamp(boundaryTime.date, time),
+  );
+  const dayOffset = Math.round(
+    formatter.toMoment(boundary).diff(sameDay, 'hours', true) / 24,
+  );
+  return toLocalTime(sameDay.add(dayOffset, 'days').format(), formatter);
+}
+
+/** Returns `end` moved by as many days as the start moves, so that the length is kept. */
+export function moveEndDate(
+  { start, end }: Pick<RequestFormValues, 'start' | 'end'>,
+  startDate: string,
+  { toMoment }: Formatter,
+): LocalTime {
+  const dayCount =
+    start.date && end.date
+      ? toMoment(end.date).diff(toMoment(start.date), 'days')
+      : 0;
+  const date = toMoment(startDate)
+    .add(Math.max(dayCount, 0), 'days')
+    .format('YYYY-MM-DD');
+  return { date, time: end.time };
+}
+
+/** A value that is not chosen yet is undefined. */
+export function toLeavePeriod(
+  values: RequestFormValues,
+  formatter: Formatter,
+): LeavePeriod {
+  const { leaveSpan } = values;
+  if (leaveSpan === 'exactTimes') {
+    const start = toTimestamp(values.start, formatter);
+    return { leaveSpan, start, end: toTimestamp(values.end, formatter) };
+  }
+  const workDate = values.workDate || undefined;
+  return leaveSpan === 'wholeShifts'
+    ? { leaveSpan, workDate, lastWorkDate: values.lastWorkDate || undefined }
+    : { leaveSpan, workDate };
+}
+
+/** Holds only the fields of the chosen type. A value that is not chosen yet is undefined. */
+export function toRequestInput(
+  values: RequestFormValues,
+  formatter: Formatter,
+): RequestInput {
+  const { type, reason, attachmentIds, punchKind } = values;
+  const common = { type, reason, attachmentIds };
+  const start = toTimestamp(values.start, formatter);
+  switch (type) {
+    case 'leave':
+      return {
+        ...common,
+        leaveKind: values.leaveKind || undefined,
+        ...toLeavePeriod(values, formatter),
+      };
+    case 'missedPunch':
+      return {
+        ...common,
+        punchKind,
+        workDate: values.workDate || undefined,
+        start,
+      };
+    case 'overtime':
+      return { ...common, start, end: toTimestamp(values.end, formatter) };
+  }
+}
+
+export function listMissingFields(
+  input: Partial<RequestInput>,
+): (keyof RequestFormValues)[] {
+  return Object.entries(input)
+    .filter(([, value]) => value === undefined)
+    .map(([name]) => name as keyof RequestFormValues);
+}

@@ -1,0 +1,137 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionProvider';
+import { useRemoteMutation } from '../../context/useRemoteMutation';
+import { useRemoteQuery } from '../../context/useRemoteQuery';
+import { useTranslation } from '../../i18n';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { ApiError } from '../../models/apiError';
+import type {
+  Attachment,
+  RequestDecision,
+  RequestDetail,
+} from '../../models/employeeRequest';
+import type { RootNavigation } from '../../navigation/routes';
+import type { ApiClient } from '../../services/apiClient';
+import { downloadAttachment } from '../../services/attachmentService';
+import {
+  decideRequest,
+  getRequest,
+  markRequestRead,
+  withdrawRequest,
+} from '../../services/requestService';
+
+export type RequestDetailViewModel = ReturnType<
+  typeof useRequestDetailViewModel
+>;
+
+type Transition = RequestDecision | { status: 'withdrawn' };
+
+type Prompt = 'approve' | 'reject' | 'withdraw';
+
+type Failure = { title: string; message: string };
+
+export function getRequestKey(requestId: string) {
+  return ['requests', 'detail', requestId] as const;
+}
+
+/** Marks the request read while it is on screen, and again when its status changes there. */
+function useReadReceipt(
+  requestId: string,
+  status: string | undefined,
+  isOffline: boolean,
+): void {
+  const { api } = useSession();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (status && isFocused && !isOffline) {
+      // After a failure the mark stays, and the next visit tries again.
+      markRequestRead(api, requestId).catch(() => undefined);
+    }
+  }, [api, requestId, status, isFocused, isOffline]);
+}
+
+export function useRequestDetailViewModel(requestId: string) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const queryClient = useQueryClient();
+  const { fileViewer } = useDependencies();
+  const [prompt, setPrompt] = useState<Prompt>();
+  const [failure, setFailure] = useState<Failure>();
+  const [openingAttachmentId, setOpeningAttachmentId] = useState<string>();
+  const request = useRemoteQuery({
+    queryKey: getRequestKey(requestId),
+    load: api => getRequest(api, requestId),
+  });
+  useReadReceipt(requestId, request.data?.status, request.isOffline);
+
+  const transition = useRemoteMutation<Transition, RequestDetail>({
+    send: (api, change) =>
+      change.status === 'withdrawn'
+        ? withdrawRequest(api, requestId)
+        : decideRequest(api, requestId, change),
+    invalidates: ['requests', 'today', 'notifications'],
+    onSuccess(changedRequest) {
+      queryClient.setQueryData(getRequestKey(requestId), changedRequest);
+      setPrompt(undefined);
+    },
+    onError(error, { status }) {
+      // The reject sheet shows its own error, and keeps the typed reason.
+      if (status !== 'rejected') {
+        setPrompt(undefined);
+        setFailure({
+          title: t('requests.detail.notChanged'),
+          message: getErrorMessage(error),
+        });
+      }
+    },
+  });
+
+  const viewing = useRemoteMutation({
+    async send(api: ApiClient, attachment: Attachment) {
+      setOpeningAttachmentId(attachment.id);
+      await fileViewer.viewFile(await downloadAttachment(api, attachment));
+    },
+    invalidates: [],
+    onError: error =>
+      setFailure({
+        title: t('requests.attachments.cannotOpen'),
+        message:
+          error instanceof ApiError
+            ? getErrorMessage(error)
+            : t('requests.attachments.noViewer'),
+      }),
+  });
+
+  function openPrompt(newPrompt: Prompt): void {
+    transition.clearError();
+    setPrompt(newPrompt);
+  }
+
+  return {
+    request,
+    prompt,
+    failure,
+    transitionErrorMessage: transition.errorMessage,
+    clearTransitionError: transition.clearError,
+    isSubmitting: transition.isSubmitting,
+    openingAttachmentId: viewing.isSubmitting ? openingAttachmentId : undefined,
+    openPrompt,
+    closePrompt: () => setPrompt(undefined),
+    closeFailure: () => setFailure(undefined),
+    approve: () => transition.submit({ status: 'approved' }),
+    reject: (rejectReason: string) =>
+      transition.submit({ status: 'rejected', rejectReason }),
+    withdraw: () => transition.submit({ status: 'withdrawn' }),
+    openAttachment: viewing.submit,
+    print: () =>
+      navigation.navigate('Print', {
+        documentType: 'request',
+        documentId: requestId,
+      }),
+    goBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useProfile } from '../../context/ProfileProvider';
+import { usePagedQuery } from '../../context/useRemoteQuery';
+import type {
+  RequestFilter,
+  RequestScope,
+  RequestStatus,
+} from '../../models/employeeRequest';
+import type { RootNavigation } from '../../navigation/routes';
+import { listRequests } from '../../services/requestService';
+import { useToday } from '../today/useToday';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { useLeaveBalances } from './useLeaveBalances';
+
+export type RequestsViewModel = ReturnType<typeof useRequestsViewModel>;
+
+type StatusFilter = RequestStatus | 'all';
+
+const DEFAULT_STATUSES: Record<RequestScope, StatusFilter> = {
+  mine: 'all',
+  toApprove: 'pending',
+};
+
+/** The route holds `routeScope`, so that a link can switch the list of the mounted tab. */
+export function useRequestsViewModel(routeScope?: RequestScope) {
+  const navigation = useNavigation<RootNavigation>();
+  const { isSupervisor } = useProfile();
+  const pendingApprovalCount =
+    useToday().data?.counts.pendingApprovalCount ?? 0;
+  const [initialScope] = useState<RequestScope>(
+    pendingApprovalCount > 0 ? 'toApprove' : 'mine',
+  );
+  const [statuses, setStatuses] = useState(DEFAULT_STATUSES);
+  // Undefined while the search field is closed.
+  const [searchText, setSearchText] = useState<string>();
+  const search = useDebouncedValue(searchText?.trim() || undefined);
+
+  const scope = isSupervisor ? (routeScope ?? initialScope) : 'mine';
+  const status = statuses[scope];
+  const filter: RequestFilter = {
+    scope,
+    status: status === 'all' ? undefined : status,
+    search,
+  };
+  const requests = usePagedQuery({
+    queryKey: ['requests', 'list', filter],
+    loadPage: (api, cursor) => listRequests(api, filter, cursor),
+    isTransient: search !== undefined,
+  });
+  const balances = useLeaveBalances();
+
+  function selectStatus(newStatus: StatusFilter): void {
+    setStatuses({ ...statuses, [scope]: newStatus });
+  }
+
+  function clearFilters(): void {
+    selectStatus('all');
+    setSearchText(undefined);
+  }
+
+  function refresh(): void {
+    requests.refresh();
+    balances.refresh();
+  }
+
+  return {
+    requests: { ...requests, refresh },
+    balances: balances.data ?? [],
+    isSupervisor,
+    pendingApprovalCount,
+    scope,
+    status,
+    searchText,
+    isFiltered:
+      search !== undefined ||
+      ![DEFAULT_STATUSES[scope], 'all'].includes(status),
+    selectScope: (newScope: RequestScope) =>
+      navigation.navigate('Tabs', {
+        screen: 'Requests',
+        params: { scope: newScope },
+      }),
+    selectStatus,
+    setSearchText,
+    clearFilters,
+    openRequest: (requestId: string) =>
+      navigation.navigate('RequestDetail', { requestId }),
+    createRequest: (leaveKind?: string) =>
+      navigation.navigate('RequestForm', { leaveKind }),
+  };
+}
+
+/** Returns the count on the Requests tab, or undefined for none. */
+export function useRequestBadgeCount(): number | undefined {
+  const counts = useToday().data?.counts;
+  return (
+    (counts && counts.pendingApprovalCount + counts.unreadDecisionCount) ||
+    undefined
+  );
+}

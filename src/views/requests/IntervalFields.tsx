@@ -1,0 +1,43 @@
+import { DateField } from '../../components/DateField';
+import { TimeField } from '../../components/TimeField';
+import { useTranslation } from '../../i18n';
+import type { LocalTime } from '../../viewmodels/requests/requestFormValues';
+import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
+import { FieldPair } from './FieldPair';
+
+export function IntervalFields({ form }: { form: RequestFormViewModel }) {
+  const { t } = useTranslation();
+
+  function renderFields(
+    name: 'start' | 'end',
+    onChange: (value: LocalTime) => void,
+  ) {
+    const value = form.values[name];
+    return (
+      <FieldPair
+        error={form.getError(name)}
+        first={
+          <DateField
+            label={t(`requests.form.${name}Date`)}
+            value={value.date}
+            onChange={date => onChange({ ...value, date })}
+          />
+        }
+        second={
+          <TimeField
+            label={t(`requests.form.${name}Time`)}
+            value={value.time}
+            onChange={time => onChange({ ...value, time })}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderFields('start', form.changeStart)}
+      {renderFields('end', end => form.changeValues({ end }))}
+    </>
+  );
+}
