@@ -46,6 +46,7 @@ def create_dev_app(database_url: str, port: int) -> Flask:
     settings = Settings(
         database_url=database_url,
         secret_key=load_secret_key(),
+        session_cookie_secure=False,
         upload_directory=DATA_DIRECTORY / "uploads",
         cache_directory=CACHE_DIRECTORY,
         mail_server=HOST,

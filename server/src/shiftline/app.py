@@ -15,6 +15,7 @@ from shiftline.attendance import team_routes
 from shiftline.auth import routes as auth_routes
 from shiftline.auth.sockets import connect_socket
 from shiftline.auth.tasks import delete_expired_records
+from shiftline.back_office.application import init_back_office
 from shiftline.core import health
 from shiftline.core.api_spec import init_api_spec
 from shiftline.core.background import init_celery
@@ -89,4 +90,5 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     app.after_request(add_response_headers)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    init_back_office(app, settings)
     return app

@@ -14,6 +14,8 @@ class Settings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
+    # False lets the back office work over plain HTTP, which only development should use.
+    session_cookie_secure: bool = True
     # Without Redis, tasks run inline and live updates reach only this process's sockets.
     redis_url: str | None = None
     upload_directory: Path = Path("uploads")

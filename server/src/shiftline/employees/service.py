@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, select
 
 from shiftline.core.database import db
 from shiftline.core.errors import ForbiddenError
-from shiftline.core.scope import get_record
+from shiftline.core.scope import get_company_scope, get_record
 from shiftline.employees.models import (
     Company,
     Employee,
@@ -56,3 +56,9 @@ def list_employee_ids(company_id: UUID, roles: Collection[Role]) -> list[UUID]:
 def lock_employee(employee_id: UUID) -> None:
     """Serialize one employee's check-then-write operations until the transaction ends."""
     db.session.execute(LOCK_EMPLOYEE, {"id": employee_id})
+
+
+def lock_company() -> None:
+    """Serialize the administrative changes of the company in scope until the transaction ends."""
+    statement = select(Company.id).where(Company.id == get_company_scope())
+    db.session.execute(statement.with_for_update(key_share=True))

@@ -1,0 +1,128 @@
+"""The user's words for enum values and audited fields."""
+
+from flask_babel import lazy_gettext as _
+from flask_babel import lazy_pgettext
+
+from shiftline.approvals.models import RequestType
+from shiftline.attendance.rules.records import PunchKind, PunchSource
+from shiftline.audit.models import AuditAction, AuditSubject
+from shiftline.employees.models import Role
+from shiftline.payroll.models import ExportFormat
+from shiftline.print_templates.models import DocumentType, PrintTarget
+
+ROLES = {
+    Role.EMPLOYEE: _("Employee"),
+    Role.SUPERVISOR: _("Supervisor"),
+    Role.PLANNER: _("Planner"),
+    Role.ADMIN: _("Administrator"),
+}
+PUNCH_KINDS = {PunchKind.IN: _("In"), PunchKind.OUT: _("Out")}
+PUNCH_SOURCES = {
+    PunchSource.APP: _("App"),
+    PunchSource.REQUEST: _("Approved request"),
+    PunchSource.ADMIN: _("Administrator"),
+}
+REQUEST_TYPES = {
+    RequestType.LEAVE: _("Leave"),
+    RequestType.MISSED_PUNCH: _("Missed punch"),
+    RequestType.OVERTIME: _("Overtime"),
+}
+EXPORT_FORMATS = {
+    ExportFormat.XLSX: _("Excel, both tables"),
+    ExportFormat.DAILY_CSV: _("CSV per day"),
+    ExportFormat.SUMMARY_CSV: _("CSV per employee"),
+}
+DOCUMENT_TYPES = {
+    DocumentType.ORDER: _("Order"),
+    DocumentType.REQUEST: _("Request"),
+    DocumentType.ATTENDANCE: _("Attendance"),
+}
+PRINT_TARGETS = {
+    PrintTarget.RECEIPT: _("Receipt"),
+    PrintTarget.LABEL: _("Label"),
+    PrintTarget.DOT_MATRIX: _("Dot matrix"),
+    PrintTarget.A4: _("A4"),
+}
+AUDIT_SUBJECTS = {
+    AuditSubject.EMPLOYEE: _("Employee"),
+    AuditSubject.SHIFT: _("Shift"),
+    AuditSubject.HOLIDAY: _("Holiday"),
+    AuditSubject.ROSTER: _("Roster"),
+    AuditSubject.PUNCH: _("Punch"),
+    AuditSubject.REQUEST: _("Request"),
+    AuditSubject.EXPORT: _("Payroll export"),
+    AuditSubject.APP: _("App"),
+    AuditSubject.LINE: _("Production line"),
+    AuditSubject.LEAVE_KIND: _("Leave kind"),
+    AuditSubject.TEMPLATE: _("Print template"),
+    AuditSubject.LOGO: _("Logo"),
+}
+AUDIT_ACTIONS = {
+    AuditAction.CREATE: _("Created"),
+    AuditAction.UPDATE: _("Changed"),
+    AuditAction.DELETE: _("Deleted"),
+    AuditAction.VOID: _("Voided"),
+    AuditAction.RESET_PASSWORD: _("Password reset"),
+    AuditAction.REVOKE_SESSIONS: _("Signed out everywhere"),
+    AuditAction.CLEAR_LOCKOUT: _("Lockout cleared"),
+    AuditAction.VIEW_PASSWORDS: _("Passwords shown"),
+}
+
+# By attribute name. Forms, the import preview and the audit log share them.
+FIELDS = {
+    "account": _("Account"),
+    "active": _("Active"),
+    "allowances": _("Leave allowances"),
+    "approver_account": _("Approver"),
+    "body": _("Layout"),
+    "break_end": _("Unpaid break ends"),
+    "break_start": _("Unpaid break starts"),
+    "bw_threshold": _("Black-and-white threshold"),
+    "custom_commands": _("Custom printer commands"),
+    "date": _("Date"),
+    "days": _("Days"),
+    "department": _("Department"),
+    "detail_rows_per_page": _("Detail rows per page"),
+    "display_name": _("Name"),
+    "document_type": _("Document"),
+    "email": _("Email"),
+    "employee_number": _("Employee number"),
+    "end": _("Ends"),
+    "end_date": _("Last day"),
+    "first_date": _("From"),
+    "format": _("Format"),
+    "grace_minutes": _("Grace (minutes)"),
+    "hire_date": _("Hire date"),
+    "icon": _("Icon"),
+    "kind": _("Kind"),
+    "last_date": _("To"),
+    "name": lazy_pgettext("of a thing", "Name"),
+    "name_zh_hant": _("Chinese name"),
+    "order": _("Position"),
+    "paper_height_mm": _("Paper height (mm)"),
+    "paper_width_mm": _("Paper width (mm)"),
+    "people": _("People"),
+    "position": _("Position"),
+    "reason": _("Reason"),
+    "role": _("Role"),
+    "roles": _("Shown to"),
+    "shrink_to_fit": _("Shrink text that is too wide"),
+    "start": _("Starts"),
+    "supervisor_account": _("Supervisor"),
+    "target": _("Printer type"),
+    "time": _("Time"),
+    "title": _("Title"),
+    "url": _("Web address"),
+    "void_reason": _("Reason for voiding"),
+    "yearly_allowance_hours": _("Hours per year"),
+}
+
+# The labels of a field's values, where they are enum members.
+FIELD_VALUES = {
+    "document_type": DOCUMENT_TYPES,
+    "format": EXPORT_FORMATS,
+    "kind": PUNCH_KINDS,
+    "role": ROLES,
+    "roles": ROLES,
+    "target": PRINT_TARGETS,
+}

@@ -1,0 +1,71 @@
+from datetime import date
+from uuid import UUID
+
+from flask import Blueprint, render_template, url_for
+from flask_babel import gettext
+from pydantic import Field
+from wtforms import DateField, StringField
+
+from shiftline.attendance.models import Holiday
+from shiftline.audit.models import AuditSubject
+from shiftline.back_office.access import get_admin
+from shiftline.back_office.auditing import get_audit_log, take_snapshot
+from shiftline.back_office.forms import SchemaForm
+from shiftline.back_office.labels import FIELDS
+from shiftline.back_office.responses import (
+    GET_AND_POST,
+    PageResult,
+    finish_delete,
+    finish_save,
+    get_today,
+    parse_query,
+    render_form_page,
+)
+from shiftline.core.schemas import MAX_YEAR, MIN_YEAR, Schema
+from shiftline.core.scope import get_record
+from shiftline.rostering import holidays
+from shiftline.rostering.schemas import HolidayInput
+
+blueprint = Blueprint("holidays", __name__, url_prefix="/holidays")
+
+
+class YearQuery(Schema):
+    year: int | None = Field(default=None, ge=MIN_YEAR, le=MAX_YEAR)
+
+
+class HolidayForm(SchemaForm[HolidayInput]):
+    schema = HolidayInput
+    name = StringField(FIELDS["name"])
+    date = DateField(FIELDS["date"])
+
+
+@blueprint.get("")
+def list_holidays() -> str:
+    year = parse_query(YearQuery).year or get_today().year
+    records = holidays.list_holidays(date(year, 1, 1), date(year, 12, 31))
+    return render_template("admin/configuration/holidays.html", year=year, holidays=records)
+
+
+@blueprint.route("/new", methods=GET_AND_POST)
+@blueprint.route("/<uuid:holiday_id>", methods=GET_AND_POST)
+def edit_holiday(holiday_id: UUID | None = None) -> PageResult:
+    holiday = get_record(Holiday, holiday_id) if holiday_id else None
+    form = HolidayForm(obj=holiday)
+    if form.is_submitted():
+        with form.show_errors():
+            before, values = take_snapshot(holiday, HolidayInput.model_fields), form.parse()
+            holidays.save_holiday(get_admin().company, holiday, values)
+            get_audit_log().record_change(AuditSubject.HOLIDAY, values.name, before, dict(values))
+            return finish_save(url_for(".list_holidays", year=values.date.year), values.name)
+    title = holiday.name if holiday else gettext("New holiday")
+    delete_url = url_for(".delete_holiday", holiday_id=holiday.id) if holiday else None
+    return render_form_page(form, title, url_for(".list_holidays"), delete_url)
+
+
+@blueprint.post("/<uuid:holiday_id>/delete")
+def delete_holiday(holiday_id: UUID) -> PageResult:
+    holiday = get_record(Holiday, holiday_id)
+    holidays.delete_holiday(get_admin().company, holiday)
+    before = take_snapshot(holiday, HolidayInput.model_fields)
+    get_audit_log().record_change(AuditSubject.HOLIDAY, holiday.name, before, None)
+    return finish_delete(url_for(".list_holidays", year=holiday.date.year), holiday.name)

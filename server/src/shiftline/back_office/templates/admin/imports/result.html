@@ -1,0 +1,28 @@
+{% extends "admin/layout.html" %}
+{% block title %}{{ _("Import employees") }}{% endblock %}
+{% block back %}{{ ui.back_link(url_for(".upload_file")) }}{% endblock %}
+{% block description %}{{ job.file_name }}{% endblock %}
+{% block content %}
+{% if job.state == "running" %}
+{{ ui.progress(_("Creating passwords"), _("You can leave this page. The import carries on, and is listed under Import."), job) }}
+{% elif job.state == "failed" %}
+<div class="card">
+  {% call ui.empty_state("alert-circle", _("The import failed"), _("Nothing was saved. Try again in a moment."), "danger") %}
+  {{ forms.action_button(url_for(".apply_import", import_id=job.id), _("Retry"), "refresh-cw", "primary") }}
+  {% endcall %}
+</div>
+{% else %}
+{% include "admin/imports/counts.html" %}
+<div class="card">
+  {% if job.password_salt %}
+  {% call ui.empty_state("check", _("The import is complete"), _("The new accounts have temporary passwords. The sheet opens only once, so have a printer ready."), "success") %}
+  {{ forms.action_button(url_for(".show_passwords", import_id=job.id), _("Open password sheet"), "key", "primary") }}
+  {% endcall %}
+  {% else %}
+  {% call ui.empty_state("check", _("The import is complete"), _("If someone has no password, reset it on their page."), "success") %}
+  {{ ui.link_button(url_for("admin.employees.list_employees"), _("Employees"), "users") }}
+  {% endcall %}
+  {% endif %}
+</div>
+{% endif %}
+{% endblock %}

@@ -1,0 +1,54 @@
+{% import "admin/macros/ui.html" as ui %}
+
+{% macro day_url(employee, date) -%}
+{{ url_for("admin.attendance.show_day", employee_id=employee.id, work_date=date) }}
+{%- endmacro %}
+
+{% macro anomaly_badges(anomalies, day=None) -%}
+{% for anomaly in anomalies %}
+{% set minutes = {"late": day.late_minutes, "earlyDeparture": day.early_minutes}.get(anomaly) if day else None %}
+{{ ui.badge(anomaly_labels[anomaly] ~ (" " ~ minutes | duration if minutes else ""), "danger" if anomaly.startswith("missing") else "warning") }}
+{% endfor %}
+{%- endmacro %}
+
+{% macro status(day) -%}
+<div class="row">
+  {{ anomaly_badges(day.anomalies, day) }}
+  {% if day.is_clocked_in and "missingOut" not in day.anomalies %}{{ ui.badge(_("In now"), "active") }}
+  {% elif day.shift and day.punches and not day.anomalies %}{{ ui.badge(_("On time"), "success") }}{% endif %}
+  {% for leave in day.leaves %}{{ ui.badge(leave.leave_kind_name, "planned") }}{% endfor %}
+  {% if day.overtimes %}{{ ui.badge(_("Overtime") ~ " " ~ day.overtime_minutes | duration, "teal") }}{% endif %}
+  {% if day.holiday %}{{ ui.badge(day.holiday) }}{% endif %}
+</div>
+{%- endmacro %}
+
+{% macro shift_times(day) -%}
+{{ day.shift.start | clock }} – {{ day.shift.end | clock }}
+{%- endmacro %}
+
+{#- The cells under the headings Shift, In, Out, Worked and Status. -#}
+{% macro day_cells(day) -%}
+<td class="nowrap">
+  {% if day.shift %}{{ day.shift.name }} <span class="secondary">{{ shift_times(day) }}</span>
+  {% else %}<span class="secondary">{{ _("No shift") }}</span>{% endif %}
+</td>
+<td class="nowrap">{{ day.in_at | clock(day.date) if day.in_at else "–" }}</td>
+<td class="nowrap">{{ day.out_at | clock(day.date) if day.out_at else "–" }}</td>
+<td class="nowrap">{{ day.worked_minutes | duration if day.worked_minutes else "–" }}</td>
+<td>{{ status(day) }}</td>
+{%- endmacro %}
+
+{% macro tabs() -%}
+{{ ui.tabs(_("Attendance"), [
+  (url_for(".list_days"), _("By day"), request.endpoint.endswith("list_days")),
+  (url_for(".list_anomalies"), _("Anomalies"), request.endpoint.endswith("list_anomalies")),
+]) }}
+{%- endmacro %}
+
+{% macro request_title(employee_request) -%}
+{{ employee_request.leave_kind.name if employee_request.leave_kind else labels.REQUEST_TYPES[employee_request.type] }}
+{%- endmacro %}
+
+{% macro trend_progress() -%}
+{{ ui.progress(_("Calculating the last 30 days"), _("For a large company this takes up to a minute. The page updates by itself.")) }}
+{%- endmacro %}

@@ -1,0 +1,81 @@
+"""The steps of an import from the back office: preview, background job, password sheet."""
+
+from datetime import datetime, timedelta
+from functools import partial
+
+from sqlalchemy import ARRAY, Text, any_, delete, literal, select
+
+from shiftline.audit.service import AuditLog
+from shiftline.core.concurrency import create_thread_pool
+from shiftline.core.database import db
+from shiftline.core.errors import ConflictError
+from shiftline.core.jobs import JobState, report_progress
+from shiftline.core.transaction import commit_transaction
+from shiftline.employee_import.applying import import_employees, load_stored_employees
+from shiftline.employee_import.models import EmployeeImport
+from shiftline.employee_import.parser import parse_file
+from shiftline.employee_import.planning import plan_import
+from shiftline.employee_import.schemas import Outcome
+from shiftline.employees.models import Employee
+from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
+
+RETENTION = timedelta(days=7)
+
+
+def create_draft(actor: Employee, file_name: str, content: bytes, now: datetime) -> EmployeeImport:
+    stored = load_stored_employees()
+    # A large file takes seconds of CPU, which must hold neither a connection nor the event loop.
+    commit_transaction()
+    with create_thread_pool(1) as pool:
+        preview = pool.submit(lambda: plan_import(parse_file(content), stored).build_preview())
+        job = EmployeeImport(
+            created_by_id=actor.id,
+            created_at=now,
+            file_name=file_name,
+            content=content,
+            preview=preview.result().model_dump(mode="json"),
+            total_count=preview.result().outcome_counts[Outcome.CREATE],
+        )
+    db.session.add(job)
+    db.session.flush()
+    return job
+
+
+def list_recent_imports() -> list[EmployeeImport]:
+    statement = select(EmployeeImport).where(EmployeeImport.state != JobState.DRAFT)
+    return list(db.session.scalars(statement.order_by(EmployeeImport.created_at.desc()).limit(10)))
+
+
+def perform_import(job: EmployeeImport, now: datetime) -> None:
+    """If a change since the preview has made a row invalid, the job becomes a draft again."""
+    salt = generate_salt()
+    audit_log = AuditLog(job.created_by_id, now)
+    plan = import_employees(parse_file(job.content), salt, audit_log, partial(report_progress, job))
+    # A redelivered task may have applied the job while this one was hashing.
+    db.session.refresh(job, ["state"], with_for_update=True)
+    if job.state is not JobState.RUNNING:
+        return
+    job.preview = plan.build_preview().model_dump(mode="json")
+    if plan.errors:
+        job.state = JobState.DRAFT
+        return
+    job.content = b""
+    job.created_accounts = [row.fields.account for row in plan.list_rows(Outcome.CREATE)]
+    job.password_salt = salt if job.created_accounts else None
+
+
+def take_temporary_passwords(job: EmployeeImport) -> list[tuple[Employee, str]]:
+    """Return the new employees with their passwords. It works once, because it erases the salt."""
+    salt, job.password_salt = job.password_salt, None
+    if salt is None:
+        raise ConflictError("passwordsAlreadyShown", f"Import {job.id} has no passwords to show")
+    employees = db.session.scalars(
+        select(Employee)
+        .where(Employee.account == any_(literal(job.created_accounts, ARRAY(Text))))
+        .order_by(Employee.department, Employee.display_name)
+    )
+    return [(employee, derive_temporary_password(salt, employee.account)) for employee in employees]
+
+
+def delete_expired_imports(now: datetime) -> None:
+    db.session.execute(delete(EmployeeImport).where(EmployeeImport.created_at < now - RETENTION))

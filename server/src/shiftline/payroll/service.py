@@ -1,0 +1,142 @@
+"""Writes a payroll export to a file. Memory use does not grow with the number of rows."""
+
+from collections.abc import Iterable, Iterator
+from datetime import datetime, timedelta
+from pathlib import Path
+
+from flask_babel import force_locale, gettext
+from sqlalchemy import delete, select
+from xlsxwriter import Workbook
+
+from shiftline.approvals.leave_kinds import list_leave_kinds
+from shiftline.attendance.batches import iterate_days
+from shiftline.attendance.models import ApprovedInterval, Punch
+from shiftline.attendance.rules.days import DayResult
+from shiftline.attendance.timesheets import NEIGHBOUR_RANGE
+from shiftline.core.database import db
+from shiftline.core.dates import ONE_DAY, get_day_start
+from shiftline.core.jobs import report_progress
+from shiftline.core.uploads import get_upload_path
+from shiftline.employees.models import Company, Employee
+from shiftline.payroll.models import ExportFormat, PayrollExport
+from shiftline.payroll.schemas import ExportInput
+from shiftline.payroll.tables import PayrollTables, Person
+from shiftline.payroll.writers import CsvWriter, SheetWriter
+from shiftline.personnel.directory import build_employment_condition
+
+RETENTION = timedelta(days=7)
+PROGRESS_STEP = 100
+FILE_SUFFIXES = {
+    ExportFormat.XLSX: ".xlsx",
+    ExportFormat.DAILY_CSV: "-per-day.csv",
+    ExportFormat.SUMMARY_CSV: "-per-employee.csv",
+}
+
+PersonDays = tuple[Person, list[DayResult]]
+
+
+def create_export(
+    actor: Employee, export_input: ExportInput, locale: str, now: datetime
+) -> PayrollExport:
+    job = PayrollExport(**dict(export_input), locale=locale, created_by_id=actor.id, created_at=now)
+    db.session.add(job)
+    db.session.flush()
+    return job
+
+
+def list_recent_exports() -> list[PayrollExport]:
+    statement = select(PayrollExport).order_by(PayrollExport.created_at.desc()).limit(10)
+    return list(db.session.scalars(statement))
+
+
+def get_export_path(job: PayrollExport) -> Path:
+    return get_upload_path(f"exports/{job.id}")
+
+
+def build_file_name(job: PayrollExport) -> str:
+    return f"payroll-{job.first_date}-to-{job.last_date}{FILE_SUFFIXES[job.format]}"
+
+
+def list_people(company: Company, job: PayrollExport) -> list[Person]:
+    """Return everyone who was employed or punched in the range, whether or not still active."""
+    punches = select(Punch.id).where(
+        Punch.employee_id == Employee.id,
+        Punch.server_time >= get_day_start(job.first_date, company.zone),
+        Punch.server_time < get_day_start(job.last_date + ONE_DAY, company.zone),
+    )
+    statement = (
+        select(*(getattr(Employee, name) for name in Person._fields))
+        .where(build_employment_condition(job.first_date, job.last_date) | punches.exists())
+        .order_by(Employee.display_name, Employee.account)
+    )
+    return [Person(*row) for row in db.session.execute(statement)]
+
+
+def list_leave_kind_names(company: Company, job: PayrollExport) -> list[str]:
+    """Return the active kinds, then any other name under which leave in the range was approved."""
+    used_names = db.session.scalars(
+        select(ApprovedInterval.leave_kind_name)
+        .where(
+            ApprovedInterval.ends_at > get_day_start(job.first_date, company.zone),
+            ApprovedInterval.starts_at
+            < get_day_start(job.last_date + NEIGHBOUR_RANGE, company.zone),
+        )
+        .distinct()
+        .order_by(ApprovedInterval.leave_kind_name)
+    )
+    names = [*(kind.name for kind in list_leave_kinds()), *filter(None, used_names)]
+    return list(dict.fromkeys(names))
+
+
+def iterate_people(company: Company, job: PayrollExport, now: datetime) -> Iterator[PersonDays]:
+    people = list_people(company, job)
+    job.total_count = len(people)
+    employee_ids = [person.id for person in people]
+    all_days = iterate_days(company, employee_ids, job.first_date, job.last_date, now)
+    for index, person_days in enumerate(zip(people, all_days, strict=True)):
+        if index % PROGRESS_STEP == 0:
+            report_progress(job, index)
+        yield person_days
+
+
+def write_workbook(path: Path, tables: PayrollTables, people: Iterable[PersonDays]) -> None:
+    with Workbook(path, {"constant_memory": True, "use_zip64": True}) as workbook:
+        summary_sheet = SheetWriter(workbook, gettext("Per employee"), tables.summary_headings)
+        daily_sheet = SheetWriter(workbook, gettext("Per day"), tables.daily_headings)
+        for person, days in people:
+            summary_sheet.write_row(tables.build_summary_row(person, days))
+            for day in days:
+                daily_sheet.write_row(tables.build_daily_row(person, day))
+
+
+def write_csv(
+    path: Path, tables: PayrollTables, people: Iterable[PersonDays], *, is_daily: bool
+) -> None:
+    # Excel needs the byte order mark to read the file as UTF-8.
+    with path.open("w", encoding="utf-8-sig", newline="") as file:
+        writer = CsvWriter(file, tables.daily_headings if is_daily else tables.summary_headings)
+        for person, days in people:
+            if is_daily:
+                for day in days:
+                    writer.write_row(tables.build_daily_row(person, day))
+            else:
+                writer.write_row(tables.build_summary_row(person, days))
+
+
+def perform_export(job: PayrollExport, now: datetime) -> None:
+    company = db.session.get_one(Company, job.company_id)
+    path = get_export_path(job)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    people = iterate_people(company, job, now)
+    with force_locale(job.locale):
+        tables = PayrollTables(list_leave_kind_names(company, job), company.zone)
+        if job.format is ExportFormat.XLSX:
+            write_workbook(path, tables, people)
+        else:
+            write_csv(path, tables, people, is_daily=job.format is ExportFormat.DAILY_CSV)
+
+
+def delete_expired_exports(now: datetime) -> None:
+    statement = delete(PayrollExport).where(PayrollExport.created_at < now - RETENTION)
+    for job in db.session.scalars(statement.returning(PayrollExport)):
+        get_export_path(job).unlink(missing_ok=True)

@@ -1,0 +1,137 @@
+"""An administrator's changes to employees. Each one locks the company, so its checks hold."""
+
+from collections.abc import Collection
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from shiftline.approvals.approvers import move_pending_requests
+from shiftline.attendance.models import ShiftAssignment
+from shiftline.auth.passwords import hash_password
+from shiftline.auth.service import replace_password
+from shiftline.auth.sessions import revoke_employee_sessions
+from shiftline.core.database import db
+from shiftline.core.dates import get_local_date
+from shiftline.core.errors import InvalidFieldError
+from shiftline.core.events import queue_invalidation
+from shiftline.employees.models import Employee, Role
+from shiftline.employees.service import lock_company
+from shiftline.personnel.directory import find_employee, get_employee_by_account
+from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
+from shiftline.personnel.supervision import find_cycle_members
+from shiftline.personnel.temporary_passwords import generate_temporary_password
+
+
+def describe_employee(employee: Employee) -> dict[str, Any]:
+    """Return the values that a form shows and the audit log compares."""
+    names = [name for name in EmployeeInput.model_fields if name != "supervisor_account"]
+    return {name: getattr(employee, name) for name in [*names, "active"]} | {
+        "supervisor_account": employee.supervisor.account if employee.supervisor else None
+    }
+
+
+def get_audit_name(employee: Employee | EmployeeFields) -> str:
+    return f"{employee.display_name} ({employee.account})"
+
+
+def notify_employees(employee_ids: Collection[UUID | None]) -> None:
+    queue_invalidation(["profile", "today", "apps", "team", "attendance"], employee_ids)
+
+
+def check_other_administrator_exists(employee: Employee) -> None:
+    if employee.role is not Role.ADMIN or not employee.active:
+        return
+    is_other = (Employee.role == Role.ADMIN) & Employee.active & (Employee.id != employee.id)
+    if db.session.scalar(select(Employee.id).where(is_other).limit(1)) is None:
+        message = f"Employee {employee.id} is the company's last active administrator"
+        raise InvalidFieldError("role", "lastAdministrator", message)
+
+
+def check_account_is_free(account: str, owner: Employee | None) -> None:
+    if find_employee(account) not in (None, owner):
+        raise InvalidFieldError("account", "accountTaken", f"account {account!r} is in use")
+
+
+def resolve_supervisor(account: str | None, employee: Employee | None) -> Employee | None:
+    """Return the supervisor with `account`, if `employee` may report to them."""
+    if account is None:
+        return None
+    supervisor = get_employee_by_account(account, "supervisorAccount")
+    if employee and supervisor.id == employee.supervisor_id:
+        return supervisor
+    if not supervisor.active:
+        message = f"supervisorAccount {account!r} is deactivated"
+        raise InvalidFieldError("supervisorAccount", "inactiveSupervisor", message)
+    if employee:
+        supervisors = dict(db.session.execute(select(Employee.id, Employee.supervisor_id)).all())
+        if find_cycle_members(supervisors | {employee.id: supervisor.id}, [employee.id]):
+            message = f"supervisorAccount {account!r} would create a reporting cycle"
+            raise InvalidFieldError("supervisorAccount", "supervisorCycle", message)
+    return supervisor
+
+
+def create_employee(employee_input: EmployeeInput) -> tuple[Employee, str]:
+    """Return the employee and their temporary password."""
+    password = generate_temporary_password()
+    password_hash = hash_password(password)
+    lock_company()
+    check_account_is_free(employee_input.account, None)
+    values = dict(employee_input)
+    supervisor = resolve_supervisor(values.pop("supervisor_account"), None)
+    employee = Employee(
+        **values, supervisor=supervisor, password_hash=password_hash, must_change_password=True
+    )
+    db.session.add(employee)
+    db.session.flush()
+    notify_employees([employee.supervisor_id])
+    return employee, password
+
+
+def update_employee(employee: Employee, employee_input: EmployeeInput, now: datetime) -> None:
+    lock_company()
+    db.session.refresh(employee)
+    check_account_is_free(employee_input.account, employee)
+    if employee_input.role is not Role.ADMIN:
+        check_other_administrator_exists(employee)
+    values = dict(employee_input)
+    previous_supervisor_id = employee.supervisor_id
+    employee.supervisor = resolve_supervisor(values.pop("supervisor_account"), employee)
+    for name, value in values.items():
+        setattr(employee, name, value)
+    db.session.flush()
+    if employee.supervisor_id != previous_supervisor_id:
+        move_pending_requests([employee.id], now)
+    notify_employees([employee.id, employee.supervisor_id, previous_supervisor_id])
+
+
+def deactivate_employee(employee: Employee, now: datetime) -> None:
+    """End the employment today unless it ended earlier, and drop the roster after that."""
+    lock_company()
+    db.session.refresh(employee)
+    check_other_administrator_exists(employee)
+    today = get_local_date(now, employee.company.zone)
+    employee.active = False
+    employee.end_date = max(min(employee.end_date or today, today), employee.hire_date or date.min)
+    db.session.execute(
+        delete(ShiftAssignment).where(
+            ShiftAssignment.employee_id == employee.id, ShiftAssignment.date > employee.end_date
+        )
+    )
+    revoke_employee_sessions(employee.id)
+    move_pending_requests([employee.id], now)
+    notify_employees([employee.supervisor_id])
+
+
+def reactivate_employee(employee: Employee) -> None:
+    employee.active = True
+    employee.end_date = None
+    notify_employees([employee.supervisor_id])
+
+
+def reset_password(employee: Employee) -> str:
+    """Return a new temporary password, and sign the employee out everywhere."""
+    password = generate_temporary_password()
+    replace_password(employee, hash_password(password), is_temporary=True)
+    return password
