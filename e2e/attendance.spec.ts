@@ -87,11 +87,15 @@ test.describe('with history', () => {
     );
   });
 
-  test('a day offers a missed-punch request', async ({ page }) => {
+  test('a day opens a missed-punch request for its date', async ({ page }) => {
     await page.getByTestId('day-2026-06-09').click();
 
+    await page
+      .getByRole('button', { name: 'File missed-punch request' })
+      .click();
+
     await expect(
-      page.getByRole('button', { name: 'File missed-punch request' }),
+      page.getByRole('button', { name: /, Tue 9 Jun$/ }).first(),
     ).toBeVisible();
   });
 
@@ -111,4 +115,20 @@ test.describe('with history', () => {
     ).toBeVisible();
     await expect(page.getByTestId('day-2026-06-09')).toBeVisible();
   });
+});
+
+test("a supervisor opens a team member's month", async ({ page }) => {
+  await signInAt(page, '10:00', {
+    employees: [
+      { account: 'ana', name: 'Ana Reyes', role: 'supervisor' },
+      { account: 'tom', name: 'Tom Chen', supervisor: 'ana' },
+    ],
+    shifts: [buildShift('2026-06-10', { account: 'tom' })],
+    punches: [buildPunch('in', '08:41', '2026-06-10', 'tom')],
+  });
+  await page.getByText('Team present').click();
+
+  await page.getByRole('button', { name: 'Tom Chen' }).click();
+
+  await expect(page.getByTestId('day-2026-06-10')).toContainText('08:41 – now');
 });

@@ -75,3 +75,11 @@ test('loading and error', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'attendance/month-error');
 });
+
+test('a team member', async ({ page }) => {
+  await signIn(page, getSeedLogin('supervisor'));
+  await page.getByText('Team present').click();
+  await page.getByRole('button', { name: 'Wei Chen' }).click();
+  await expect(page.getByText('History')).toBeVisible();
+  await captureScreen(page, 'attendance/member-loaded');
+});
