@@ -54,6 +54,8 @@ export const printers = {
     unreadableMessage:
       'They may have been saved by a newer version of Shiftline. Update the app, or start again with an empty list.',
     reset: 'Start again',
+    resetTitle: 'Remove all saved printers?',
+    resetMessage: 'You will need to add each printer again.',
   },
   scan: {
     start: 'Scan',
@@ -109,7 +111,7 @@ export const printers = {
     increaseOffset: 'Increase {{label}}',
     moreSettings: 'More settings',
     printableWidth: 'Print width',
-    receiptWidth: '{{value}} mm paper',
+    paperWidth: 'Paper width',
     resolution: 'Resolution',
     dpi: '{{value}} dpi',
     lpdQueue: 'Queue',

@@ -50,6 +50,8 @@ export const printers: typeof english = {
     unreadableMessage:
       '資料可能由較新版的 Shiftline 儲存。請更新 App，或清空清單重新設定。',
     reset: '重新設定',
+    resetTitle: '要移除所有已儲存的印表機嗎？',
+    resetMessage: '之後需要重新新增每一台印表機。',
   },
   scan: {
     start: '掃描',
@@ -102,7 +104,7 @@ export const printers: typeof english = {
     increaseOffset: '增加{{label}}',
     moreSettings: '更多設定',
     printableWidth: '列印寬度',
-    receiptWidth: '{{value}} mm 紙捲',
+    paperWidth: '紙張寬度',
     resolution: '解析度',
     dpi: '{{value}} dpi',
     lpdQueue: '佇列',

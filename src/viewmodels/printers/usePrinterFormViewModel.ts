@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useTranslation } from '../../i18n';
@@ -42,15 +42,23 @@ export function usePrinterFormViewModel(
   const [showsMoreSettings, setShowsMoreSettings] = useState(false);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const [newPrinterId] = useState(createPrinterId);
+  const defaultName = t('printers.form.defaultName', { ip: host?.ip });
   const form = useForm<PrinterFormValues>({
     defaultValues: host
-      ? getHostFormValues(host, t('printers.form.defaultName', { ip: host.ip }))
+      ? getHostFormValues(host, defaultName)
       : getPrinterFormValues(printer),
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const values = form.watch();
   const macAddresses =
     (host ? host.identity.macAddresses : printer.macAddresses) ?? [];
+
+  // Ports and replies that arrive after the form opened improve its defaults, until the user edits it.
+  useEffect(() => {
+    if (host && !isDirty) {
+      form.reset(getHostFormValues(host, defaultName));
+    }
+  }, [host, isDirty, defaultName, form]);
 
   function changeValues(changes: Partial<PrinterFormValues>): void {
     form.reset(

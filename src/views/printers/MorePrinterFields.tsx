@@ -1,26 +1,18 @@
 import { FormTextField } from '../../components/FormTextField';
 import { useTranslation } from '../../i18n';
 import type { PrinterType } from '../../models/printer';
-import { MM_PER_INCH } from '../../printing/layout/units';
 import { PRINT_HEAD_OPTIONS } from '../../printing/printerProtocols';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldLayout } from '../../ui/FieldLayout';
 import { SwitchRow } from '../../ui/SwitchRow';
 import type { PrinterFormViewModel } from '../../viewmodels/printers/usePrinterFormViewModel';
 
-/** Receipt printers are sold by paper width, so it stands for the head's width. */
-const RECEIPT_PAPER_WIDTHS_MM: Record<number, number> = {
-  48: 58,
-  72: 80,
-  104: 112,
-};
-
 type Props = { form: PrinterFormViewModel; type: PrinterType };
 
 export function MorePrinterFields({ form, type }: Props) {
   const { t } = useTranslation();
   const { control, rules, values, changeValues } = form;
-  const { printableWidthsMm, resolutions } = PRINT_HEAD_OPTIONS[type];
+  const { resolutions } = PRINT_HEAD_OPTIONS[type];
   const codeInputProps = {
     control,
     autoCapitalize: 'none',
@@ -28,32 +20,8 @@ export function MorePrinterFields({ form, type }: Props) {
     returnKeyType: 'done',
   } as const;
 
-  function formatWidth(widthMm: number): string {
-    if (type === 'receipt') {
-      return t('printers.form.receiptWidth', {
-        value: RECEIPT_PAPER_WIDTHS_MM[widthMm],
-      });
-    }
-    return type === 'dotMatrix'
-      ? t('printers.inches', { value: (widthMm / MM_PER_INCH).toFixed(1) })
-      : t('printers.millimetres', { value: widthMm });
-  }
-
   return (
     <>
-      {printableWidthsMm.length > 1 && (
-        <FieldLayout label={t('printers.form.printableWidth')}>
-          <ChipGroup
-            label={t('printers.form.printableWidth')}
-            options={printableWidthsMm.map(value => ({
-              value,
-              label: formatWidth(value),
-            }))}
-            selectedValue={values.printableWidthMm}
-            onSelect={printableWidthMm => changeValues({ printableWidthMm })}
-          />
-        </FieldLayout>
-      )}
       {resolutions.length > 1 && (
         <FieldLayout label={t('printers.form.resolution')}>
           <ChipGroup

@@ -11,6 +11,7 @@ import { MAX_NAME_LENGTH } from '../../viewmodels/printers/printerForm';
 import type { PrinterFormViewModel } from '../../viewmodels/printers/usePrinterFormViewModel';
 import { MorePrinterFields } from './MorePrinterFields';
 import { OffsetField } from './OffsetField';
+import { PrintWidthField } from './PrintWidthField';
 
 type Props = { form: PrinterFormViewModel; type: PrinterType };
 
@@ -54,6 +55,7 @@ export function PrinterFields({ form, type }: Props) {
           containerStyle={styles.port}
         />
       </Row>
+      <PrintWidthField form={form} type={type} />
       <Row wrap align="flex-start">
         <OffsetField form={form} name="offsetXmm" />
         <OffsetField form={form} name="offsetYmm" />

@@ -1,4 +1,3 @@
-import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -16,6 +15,7 @@ import { PrinterFormSheet } from './PrinterFormSheet';
 import { SavedPrinterCard } from './SavedPrinterCard';
 import { ScanProgress } from './ScanProgress';
 import { ScanResults } from './ScanResults';
+import { UnreadablePrinters } from './UnreadablePrinters';
 
 export function PrintersScreen() {
   const { t } = useTranslation();
@@ -34,18 +34,10 @@ export function PrintersScreen() {
       <ScrollContent>
         {status === 'pending' && <SkeletonCards />}
         {status === 'error' && (
-          <>
-            <ErrorState
-              title={t('printers.list.unreadableTitle')}
-              message={t('printers.list.unreadableMessage')}
-              onRetry={viewModel.reload}
-            />
-            <Button
-              variant="danger"
-              label={t('printers.list.reset')}
-              onPress={viewModel.resetPrinters}
-            />
-          </>
+          <UnreadablePrinters
+            onRetry={viewModel.reload}
+            onReset={viewModel.resetPrinters}
+          />
         )}
         {status === 'success' &&
           printers.length === 0 &&
