@@ -1,6 +1,11 @@
 import { PrintError, throwIfCancelled, type PrinterFault } from '../printError';
 import { sleep } from '../sleep';
-import { IppTag, type IppAttribute, type IppMessage } from './ippMessage';
+import {
+  IppTag,
+  MIN_IPP_ERROR_STATUS,
+  type IppAttribute,
+  type IppMessage,
+} from './ippMessage';
 import { sendIppRequest, type IppOptions } from './ippRequest';
 import type { PrintOutcome } from './types';
 
@@ -19,7 +24,6 @@ export const IppJobState = {
   completed: 9,
 } as const;
 
-const MIN_ERROR_STATUS = 0x0400;
 /** client-error-document-format-not-supported and client-error-document-format-error. */
 const FORMAT_ERROR_STATUSES = [0x040a, 0x0411];
 const FORMAT_ERROR_REASONS = [
@@ -193,7 +197,7 @@ function requestCancellation(
 }
 
 function throwIfRejected({ code }: IppMessage): void {
-  if (code >= MIN_ERROR_STATUS) {
+  if (code >= MIN_IPP_ERROR_STATUS) {
     throw new PrintError(
       FORMAT_ERROR_STATUSES.includes(code) ? 'unsupportedFormat' : 'rejected',
       `The IPP request got status-code=0x${code.toString(16)}`,

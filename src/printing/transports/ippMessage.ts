@@ -26,6 +26,7 @@ export const IppTag = {
   mimeMediaType: 0x49,
 } as const;
 
+export const MIN_IPP_ERROR_STATUS = 0x0400;
 const MIN_VALUE_TAG = 0x10;
 
 export type IppValue = string | number;

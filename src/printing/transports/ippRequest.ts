@@ -4,6 +4,7 @@ import { parseHttpResponse } from './httpResponse';
 import {
   encodeIppMessage,
   IppTag,
+  MIN_IPP_ERROR_STATUS,
   parseIppMessage,
   type IppAttribute,
   type IppMessage,
@@ -39,7 +40,10 @@ export function sendIppRequest(
 
   return withConnection(options, async connection => {
     await connection.write(toBytes(head, message));
-    await connection.writeJob(document);
+    // A printer that refuses a job can answer and close before it has read the document.
+    const writeError = await connection
+      .writeJob(document)
+      .catch((error: PrintError) => error);
     const response = await connection.readReply(
       bytes => parseHttpResponse(bytes, connection.hasEnded),
       request.document ? undefined : QUERY_TIMEOUT_MS,
@@ -62,6 +66,9 @@ export function sendIppRequest(
         'invalidReply',
         `IPP operation=${request.operation} got a truncated reply`,
       );
+    }
+    if (writeError && reply.code < MIN_IPP_ERROR_STATUS) {
+      throw writeError;
     }
     return reply;
   });

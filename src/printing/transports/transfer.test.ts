@@ -7,6 +7,7 @@ import {
 import { decodeLatin1, toBytes } from '../bytes';
 import { PrintError } from '../printError';
 import { submitIppJob } from './ipp';
+import { encodeIppMessage } from './ippMessage';
 import { sendLpd } from './lpd';
 import { sendRaw } from './raw';
 
@@ -143,3 +144,29 @@ test('an unknown LPD queue is rejected', async () => {
     runUntilSettled(sendLpd({ chunks: CHUNKS, queue: 'missing' }, options)),
   ).rejects.toMatchObject({ reason: 'rejected' });
 });
+
+test.each([
+  [0x040a, 'unsupportedFormat'],
+  [0x0000, 'connectionLost'],
+])(
+  'IPP status %d before the document was read fails as %s',
+  async (statusCode, reason) => {
+    const options = createTransferOptions(peer => ({
+      receive() {
+        peer.send(
+          toBytes('HTTP/1.1 200 OK\r\n\r\n', encodeIppMessage(statusCode, [])),
+        );
+        peer.close();
+      },
+    }));
+    const job = {
+      chunks: CHUNKS,
+      documentFormat: 'application/pdf',
+      copyCount: 1,
+    };
+
+    await expect(
+      runUntilSettled(submitIppJob(job, { ...options, path: '/' })),
+    ).rejects.toMatchObject({ reason });
+  },
+);
