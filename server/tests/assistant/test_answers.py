@@ -163,5 +163,5 @@ def test_chinese_sentence_gets_a_chinese_reply(ask: Ask, employee_client: ApiCli
     submit_request(employee_client)
 
     assert (
-        ask("我的加班申請過了嗎")["text"] == "你6月1日（週一）的加班申請待簽核，簽核人是 Grace Ho。"
+        ask("我的加班申請過了嗎")["text"] == "您6月1日（週一）的加班申請待簽核，簽核人是 Grace Ho。"
     )

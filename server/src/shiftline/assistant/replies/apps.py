@@ -10,7 +10,7 @@ from shiftline.assistant.text import compile_words, normalize_text
 APP_FOUND = Text("Here it is.", "在這裡。")
 APP_NOT_ASSIGNED = Text(
     "That app isn’t assigned to you. Your administrator can add it.",
-    "你沒有這個應用程式的使用權限，請洽管理員。",
+    "您沒有這個應用程式的使用權限，請洽管理員。",
 )
 
 # The first match wins, so "team attendance" is Team and "production orders" is Orders.

@@ -15,9 +15,9 @@ MAX_SUMMARY_DAY_COUNT = 366
 
 TODAY = Text("today", "今天")
 ON_DATE = Text("on {date}", "{date}")
-NO_PUNCH = Text("You have no punch {day}.", "你{day}沒有打卡紀錄。")
-CLOCKED_IN = Text("You clocked in at {time} {day}.", "你{day} {time} 打了上班卡。")
-NO_IN_PUNCH = Text("You have no clock-in {day}.", "你{day}沒有上班卡。")
+NO_PUNCH = Text("You have no punch {day}.", "您{day}沒有打卡紀錄。")
+CLOCKED_IN = Text("You clocked in at {time} {day}.", "您{day} {time} 打了上班卡。")
+NO_IN_PUNCH = Text("You have no clock-in {day}.", "您{day}沒有上班卡。")
 LATE = Text("That was {duration} late.", "遲到 {duration}。")
 STILL_IN = Text(
     "You are still clocked in, with {duration} worked.", "目前上班中，已工作 {duration}。"
@@ -27,7 +27,7 @@ NO_OUT_PUNCH = Text("There is no clock-out.", "沒有下班卡。")
 CONFIRM_PUNCH = Text("Nothing is recorded until you confirm the time.", "確認時間後才會記錄打卡。")
 
 SUMMARY = Text(
-    "{dates}: you worked {days}, {duration} in all.", "{dates}：你出勤 {days}，共 {duration}。"
+    "{dates}: you worked {days}, {duration} in all.", "{dates}：您出勤 {days}，共 {duration}。"
 )
 NO_ANOMALIES = Text(
     "No late arrivals, early departures or missing punches.", "沒有遲到、早退或缺卡。"

@@ -9,18 +9,18 @@ from shiftline.assistant.schemas import AssistantChoice
 
 HELP = Text(
     "I can help with your shifts, punches, leave and requests. Try one of these:",
-    "我可以協助你查詢班表、打卡、假期和申請。試試這樣問：",
+    "我可以協助您查詢班表、打卡、假期和申請。試試這樣問：",
 )
 OWN_RECORDS_ONLY = Text(
     "I can only look up your own records, not a colleague’s. Try one of these:",
-    "我只能查詢你本人的資料，無法查詢同事的資料。試試這樣問：",
+    "我只能查詢您本人的資料，無法查詢同事的資料。試試這樣問：",
 )
 UNCLEAR_INTENT = Text(
-    "I’m not sure what you mean. Is it one of these?", "我不太確定你的意思，是這些之一嗎？"
+    "I’m not sure what you mean. Is it one of these?", "我不太確定您的意思，是這些之一嗎？"
 )
 UNCLEAR_DATE = Text(
     "I couldn’t tell which days you mean. Try “tomorrow”, “last week” or “3 March”.",
-    "我看不出你指的是哪幾天。可以試試「明天」、「上週」或「3月3日」。",
+    "我看不出您指的是哪幾天。可以試試「明天」、「上週」或「3月3日」。",
 )
 EXAMPLES = [
     Text("Where is my leave request?", "我的請假申請到哪了？"),

@@ -27,8 +27,8 @@ NO_UPCOMING_HOLIDAY = Text(
     "The company calendar has no upcoming holiday.", "公司行事曆上沒有即將到來的假日。"
 )
 NO_HOLIDAY_ON_DATES = Text("There is no company holiday for {dates}.", "{dates}沒有公司假日。")
-ROSTERED_ON_HOLIDAY = Text("You are rostered to work that day.", "你當天有排班。")
-NEXT_REST_DAY = Text("Your next day without a shift is {date}.", "你下一個沒有排班的日子是{date}。")
+ROSTERED_ON_HOLIDAY = Text("You are rostered to work that day.", "您當天有排班。")
+NEXT_REST_DAY = Text("Your next day without a shift is {date}.", "您下一個沒有排班的日子是{date}。")
 
 ASKS_FOR_REST_DAY = compile_words(r"off|break|休")
 ASKS_FOR_LIST = compile_words(r"(?:list|what|upcoming) holidays|calendar|schedule|哪些|行事曆")

@@ -7,7 +7,7 @@ from shiftline.assistant.replies.keywords import filter_leave_kinds
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text, Wording
 
-HEADING = Text("Your leave in {year}:", "你 {year} 年的假期：")
+HEADING = Text("Your leave in {year}:", "您 {year} 年的假期：")
 NO_LEAVE_KINDS = Text(
     "Your company has not set up any leave yet. Ask your administrator.",
     "公司尚未設定假別，請洽管理員。",

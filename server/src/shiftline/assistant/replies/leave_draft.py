@@ -28,7 +28,7 @@ from shiftline.assistant.text import compile_words
 
 NO_WORKING_TIME = Text(
     "You aren’t rostered to work then ({dates}), so there is no time to take off.",
-    "你在那段時間（{dates}）沒有排班，不需要請假。",
+    "您在那段時間（{dates}）沒有排班，不需要請假。",
 )
 
 ARRIVES_LATE = compile_words(r"late|(?:come|coming|be|get) in|arriv\w+|晚.{0,6}到|才[到來進]")

@@ -30,18 +30,18 @@ STATUS_NAMES = {
 STATUS_SENTENCES = {
     RequestStatus.PENDING: Text(
         "Your {name} for {dates} is {status} with {approver}.",
-        "你{dates}的{name}申請{status}，簽核人是 {approver}。",
+        "您{dates}的{name}申請{status}，簽核人是 {approver}。",
     ),
     RequestStatus.APPROVED: Text(
         "Your {name} for {dates} was {status} by {approver}.",
-        "你{dates}的{name}申請{status}，簽核人是 {approver}。",
+        "您{dates}的{name}申請{status}，簽核人是 {approver}。",
     ),
     RequestStatus.REJECTED: Text(
         "Your {name} for {dates} was {status} by {approver}: “{reason}”",
-        "你{dates}的{name}申請{status}，{approver} 的理由是「{reason}」。",
+        "您{dates}的{name}申請{status}，{approver} 的理由是「{reason}」。",
     ),
     RequestStatus.WITHDRAWN: Text(
-        "Your {name} for {dates} was {status}.", "你{dates}的{name}申請{status}。"
+        "Your {name} for {dates} was {status}.", "您{dates}的{name}申請{status}。"
     ),
 }
 REQUEST_LABEL = Text("{name}, {date}", "{name}，{date}")
@@ -55,8 +55,8 @@ CONFIRM_NEWEST_WITHDRAWAL = Text(
     "{count} pending requests match. This is the newest; name a date for another.",
     "有 {count} 筆待簽核的申請符合，這是最新的一筆；要撤回其他申請請說明日期。",
 )
-NO_APPROVALS = Text("Nothing is waiting for your approval.", "目前沒有等你簽核的申請。")
-APPROVALS = Text("You have {amount} to approve.", "你有 {amount}待簽核。")
+NO_APPROVALS = Text("Nothing is waiting for your approval.", "目前沒有等您簽核的申請。")
+APPROVALS = Text("You have {amount} to approve.", "您有 {amount}待簽核。")
 ONE_REQUEST = Text("1 request", "1 筆申請")
 REQUESTS = Text("{count} requests", "{count} 筆申請")
 

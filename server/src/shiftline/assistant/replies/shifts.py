@@ -13,12 +13,12 @@ from shiftline.attendance.rules.records import ScheduledShift
 MAX_LISTED_DAY_COUNT = 31
 
 SHIFT = Text("{name}, {times}", "{name} {times}")
-SHIFT_ON_DATE = Text("Your shift on {date} is {shift}.", "你{date}的班是{shift}。")
-NEXT_SHIFT = Text("Your next shift is on {date}: {shift}.", "你的下一個班在{date}：{shift}。")
-NO_NEXT_SHIFT = Text("You have no shift in the next two weeks.", "你接下來兩週沒有排班。")
-NO_SHIFT_ON_DATES = Text("You have no shift for {dates}.", "你{dates}沒有排班。")
+SHIFT_ON_DATE = Text("Your shift on {date} is {shift}.", "您{date}的班是{shift}。")
+NEXT_SHIFT = Text("Your next shift is on {date}: {shift}.", "您的下一個班在{date}：{shift}。")
+NO_NEXT_SHIFT = Text("You have no shift in the next two weeks.", "您接下來兩週沒有排班。")
+NO_SHIFT_ON_DATES = Text("You have no shift for {dates}.", "您{dates}沒有排班。")
 BREAK = Text("The break is {times}.", "休息時間是 {times}。")
-ON_LEAVE = Text("You have approved leave that day.", "你當天有已核准的請假。")
+ON_LEAVE = Text("You have approved leave that day.", "您當天有已核准的請假。")
 DAY_LINE = Text("{date}: {shift}", "{date}：{shift}")
 WITH_LEAVE = Text("{shift} (leave)", "{shift}（請假）")
 NO_SHIFT = Text("no shift", "休")

@@ -1,0 +1,34 @@
+import type {
+  AssistantMessage,
+  AssistantQuestion,
+  AssistantReply,
+} from '../models/assistant';
+import type { Page } from '../models/remoteState';
+import { withIdempotencyKey, type ApiClient } from './apiClient';
+
+export async function askQuestion(
+  api: ApiClient,
+  question: AssistantQuestion,
+  idempotencyKey: string,
+): Promise<AssistantReply> {
+  const options = withIdempotencyKey(idempotencyKey);
+  return (await api.post<AssistantReply>('/assistant', question, options)).data;
+}
+
+/** Returns the newest message first. */
+export async function listMessages(
+  api: ApiClient,
+  cursor?: string,
+): Promise<Page<AssistantMessage>> {
+  const options = { params: { cursor } };
+  return (await api.get<Page<AssistantMessage>>('/assistant/messages', options))
+    .data;
+}
+
+export async function getMessage(
+  api: ApiClient,
+  messageId: string,
+): Promise<AssistantMessage> {
+  return (await api.get<AssistantMessage>(`/assistant/messages/${messageId}`))
+    .data;
+}
