@@ -24,11 +24,3 @@ export async function listMessages(
   return (await api.get<Page<AssistantMessage>>('/assistant/messages', options))
     .data;
 }
-
-export async function getMessage(
-  api: ApiClient,
-  messageId: string,
-): Promise<AssistantMessage> {
-  return (await api.get<AssistantMessage>(`/assistant/messages/${messageId}`))
-    .data;
-}

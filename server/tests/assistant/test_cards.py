@@ -33,7 +33,8 @@ def build_confirmation(reply: Reply) -> dict[str, Any]:
 
 
 def reload_message(client: ApiClient, reply: Reply) -> Reply:
-    return client.get(f"/assistant/messages/{reply['id']}").json
+    messages = client.get("/assistant/messages").json["items"]
+    return next(message for message in messages if message["id"] == reply["id"])
 
 
 @pytest.mark.parametrize(

@@ -19,7 +19,7 @@ export type AssistantViewModel = ReturnType<typeof useAssistantViewModel>;
 export function useAssistantViewModel() {
   const { t } = useTranslation();
   const { toIsoDate } = useFormatter();
-  const { isSupervisor } = useProfile().employee;
+  const { isSupervisor } = useProfile();
   const { history, addReply, refetch } = useMessageHistory();
   const clock = useClockViewModel();
   const [unsentQuestions, setUnsentQuestions] = useState<UnsentQuestion[]>([]);

@@ -1,7 +1,7 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { usePagedQuery } from '../../context/useRemoteQuery';
-import type { AssistantMessage, AssistantReply } from '../../models/assistant';
+import type { AssistantMessage, AssistantReply, CardValues } from '../../models/assistant';
 import type { Page } from '../../models/remoteState';
 import { listMessages } from '../../services/assistantService';
 
@@ -50,4 +50,13 @@ export function useMessageHistory() {
   }
 
   return { history, addReply, refetch };
+}
+
+/** Returns the draft of a card in the loaded history, to prefill the request form. */
+export function useCardDraft(messageId?: string): CardValues | undefined {
+  const action = useQueryClient()
+    .getQueryData<History>(HISTORY_KEY)
+    ?.pages.flatMap(page => page.items)
+    .find(message => message.id === messageId)?.action;
+  return action?.type === 'submitRequest' ? action.draft : undefined;
 }

@@ -14,9 +14,7 @@ from shiftline.assistant.models import AssistantMessage
 from shiftline.attendance.models import Punch
 from shiftline.attendance.rules.records import PunchSource
 from shiftline.core.database import db
-from shiftline.core.errors import NotFoundError
 from shiftline.core.pagination import PageQuery, paginate
-from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee
 
 # A punch from the app within this time after a punch card is that card's outcome.
@@ -120,10 +118,3 @@ def list_messages(actor: Employee, query: PageQuery) -> schemas.AssistantMessage
     return schemas.AssistantMessagePage(
         items=build_messages(actor, page.items), next_cursor=page.next_cursor
     )
-
-
-def get_message(actor: Employee, message_id: UUID) -> schemas.AssistantMessage:
-    message = get_record(AssistantMessage, message_id)
-    if message.employee_id != actor.id:
-        raise NotFoundError(AssistantMessage.__name__, message_id)
-    return build_messages(actor, [message])[0]

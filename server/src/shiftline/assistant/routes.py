@@ -1,5 +1,3 @@
-from uuid import UUID
-
 import click
 from apiflask import APIBlueprint
 from flask import request
@@ -8,7 +6,6 @@ from shiftline.assistant import history, service
 from shiftline.assistant.intents.cache import get_intent_model
 from shiftline.assistant.intents.model import IntentModel
 from shiftline.assistant.schemas import (
-    AssistantMessage,
     AssistantMessagePage,
     AssistantQuestion,
     AssistantReply,
@@ -49,8 +46,3 @@ def ask_question(actor: Employee, body: AssistantQuestion) -> AssistantReply:
 def list_messages(actor: Employee, query: PageQuery) -> AssistantMessagePage:
     """List the caller's messages, newest first."""
     return history.list_messages(actor, query)
-
-
-@route(blueprint, "GET", "/assistant/messages/<uuid:message_id>")
-def get_message(actor: Employee, message_id: UUID) -> AssistantMessage:
-    return history.get_message(actor, message_id)
