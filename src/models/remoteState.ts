@@ -25,7 +25,6 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 /** What the server invalidates in a live update; the first element of a query key. */
 export type Topic =
   | 'apps'
-  | 'assistant'
   | 'attendance'
   | 'notifications'
   | 'orders'

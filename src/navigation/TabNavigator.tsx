@@ -10,6 +10,7 @@ import { useTheme } from '../ui/theme';
 import { fontFamilies, palette } from '../ui/tokens';
 import { useNotificationBanners } from '../viewmodels/notifications/useNotificationBanners';
 import { useRequestBadgeCount } from '../viewmodels/requests/useRequestsViewModel';
+import { AssistantScreen } from '../views/assistant/AssistantScreen';
 import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
 import { RequestsScreen } from '../views/requests/RequestsScreen';
 import { QuickSignInOffer } from '../views/session/QuickSignInOffer';
@@ -74,6 +75,7 @@ export function TabNavigator() {
           component={RequestsScreen}
           options={{ tabBarBadge: requestBadgeCount }}
         />
+        <Tab.Screen name="Assistant" component={AssistantScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <QuickSignInOffer />

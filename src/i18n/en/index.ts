@@ -1,4 +1,5 @@
 import { apps } from './apps';
+import { assistant } from './assistant';
 import { attendance } from './attendance';
 import { clock } from './clock';
 import { common } from './common';
@@ -19,6 +20,7 @@ import { today } from './today';
 
 export const en = {
   apps,
+  assistant,
   attendance,
   clock,
   common,

@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { apps } from './apps';
+import { assistant } from './assistant';
 import { attendance } from './attendance';
 import { clock } from './clock';
 import { common } from './common';
@@ -20,6 +21,7 @@ import { today } from './today';
 
 export const zhHant: typeof en = {
   apps,
+  assistant,
   attendance,
   clock,
   common,

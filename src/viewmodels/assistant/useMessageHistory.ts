@@ -1,7 +1,11 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { usePagedQuery } from '../../context/useRemoteQuery';
-import type { AssistantMessage, AssistantReply, CardValues } from '../../models/assistant';
+import type {
+  AssistantMessage,
+  AssistantReply,
+  CardValues,
+} from '../../models/assistant';
 import type { Page } from '../../models/remoteState';
 import { listMessages } from '../../services/assistantService';
 

@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacingScale } from '../../ui/tokens';
+import { useCardDraft } from '../../viewmodels/assistant/useMessageHistory';
 import type { RequestDraft } from '../../viewmodels/requests/requestFormValues';
 import { useRequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
 import { AttachmentsField } from './AttachmentsField';
@@ -23,7 +24,8 @@ const REQUEST_TYPES = ['leave', 'missedPunch', 'overtime'] as const;
 
 export function RequestFormScreen() {
   const { params } = useRoute<RouteProp<RouteParams, 'RequestForm'>>();
-  return <RequestForm draft={params ?? {}} />;
+  const cardDraft = useCardDraft(params?.assistantMessageId);
+  return <RequestForm draft={{ ...cardDraft, ...params }} />;
 }
 
 function RequestForm({ draft }: { draft: RequestDraft }) {
