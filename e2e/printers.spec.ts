@@ -220,3 +220,16 @@ test('Cancel ends the search for a printer that is switched off', async ({
 
   await expect(page.getByText('Printing cancelled')).toBeVisible();
 });
+
+test('cancelling an edited form asks before it discards the changes', async ({
+  page,
+}) => {
+  await openPrintersWith(page, [PRINTER_SETTINGS.receipt]);
+  await pressButton(page, 'Edit, Packing desk');
+  await page.getByTestId('name').fill('Dispatch');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByTestId('name')).toHaveValue('Dispatch');
+});

@@ -4,8 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from '../i18n';
-import { ConfirmationDialog } from '../ui/ConfirmationDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 type Props = {
   /** Must be false in the render before a saved form navigates away. */
@@ -14,7 +13,6 @@ type Props = {
 
 /** Asks before the back button, the back gesture or Android back leaves an edited form. */
 export function DiscardChangesDialog({ hasChanges }: Props) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -28,16 +26,10 @@ export function DiscardChangesDialog({ hasChanges }: Props) {
   }
 
   return (
-    <ConfirmationDialog
+    <DiscardDialog
       visible={blockedAction !== undefined}
-      icon="trash-2"
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      destructive
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(undefined)}
+      onDiscard={discardChanges}
+      onKeepEditing={() => setBlockedAction(undefined)}
     />
   );
 }

@@ -41,6 +41,7 @@ export function usePrinterFormViewModel(
   const { reload } = useSavedPrinters();
   const [showsMoreSettings, setShowsMoreSettings] = useState(false);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const [isDiscardRequested, setIsDiscardRequested] = useState(false);
   const [newPrinterId] = useState(createPrinterId);
   const defaultName = t('printers.form.defaultName', { ip: host?.ip });
   const form = useForm<PrinterFormValues>({
@@ -164,6 +165,9 @@ export function usePrinterFormViewModel(
     selectType,
     selectProtocol,
     save: () => form.handleSubmit(saveValues)(),
+    cancel: () => (isDirty ? setIsDiscardRequested(true) : onClose()),
+    isDiscardRequested,
+    keepEditing: () => setIsDiscardRequested(false),
     isDeleteRequested,
     setIsDeleteRequested,
     confirmDelete,

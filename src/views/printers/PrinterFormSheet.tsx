@@ -1,3 +1,4 @@
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { useTranslation } from '../../i18n';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -60,7 +61,7 @@ export function PrinterFormSheet({ source, onClose }: Props) {
           <Button
             variant="secondary"
             label={t('common.cancel')}
-            onPress={onClose}
+            onPress={form.cancel}
           />
           <Button
             label={t('common.save')}
@@ -89,6 +90,11 @@ export function PrinterFormSheet({ source, onClose }: Props) {
         destructive
         onConfirm={form.confirmDelete}
         onCancel={() => form.setIsDeleteRequested(false)}
+      />
+      <DiscardDialog
+        visible={form.isDiscardRequested}
+        onDiscard={onClose}
+        onKeepEditing={form.keepEditing}
       />
     </>
   );
