@@ -10,6 +10,7 @@ import { OrderFormScreen } from '../views/orders/OrderFormScreen';
 import { OrderJobsScreen } from '../views/orders/OrderJobsScreen';
 import { OrderProgressScreen } from '../views/orders/OrderProgressScreen';
 import { OrdersScreen } from '../views/orders/OrdersScreen';
+import { PrintScreen } from '../views/print/PrintScreen';
 import { PrintersScreen } from '../views/printers/PrintersScreen';
 import { RequestDetailScreen } from '../views/requests/RequestDetailScreen';
 import { RequestFormScreen } from '../views/requests/RequestFormScreen';
@@ -37,6 +38,7 @@ export function SignedInNavigator() {
         ) : (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Print" component={PrintScreen} />
             <Stack.Screen name="AppBrowser" component={AppBrowserScreen} />
             <Stack.Screen
               name="Notifications"

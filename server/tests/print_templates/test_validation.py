@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Any
 
 import pytest
@@ -92,3 +93,12 @@ def test_invalid_custom_commands_are_refused() -> None:
 def test_setting_past_its_limit_is_refused(changes: dict[str, int]) -> None:
     with pytest.raises(ValidationError, match=next(iter(changes))):
         build_template_input(**changes)
+
+
+def test_documented_example_has_no_faults() -> None:
+    page = (Path(__file__).parents[3] / "docs" / "templates.md").read_text("utf-8")
+    example = page.split("```json")[1].split("```")[0]
+
+    body = TemplateBody.model_validate_json(example)
+
+    assert list(find_layout_faults(body, build_template_input())) == []

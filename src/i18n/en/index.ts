@@ -9,6 +9,7 @@ import { formats } from './formats';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { passwordReset } from './passwordReset';
+import { print } from './print';
 import { printers } from './printers';
 import { requests } from './requests';
 import { schedule } from './schedule';
@@ -27,6 +28,7 @@ export const en = {
   components,
   errors,
   formats,
+  print,
   printers,
   notifications,
   passwordReset,

@@ -10,6 +10,7 @@ import { formats } from './formats';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { passwordReset } from './passwordReset';
+import { print } from './print';
 import { printers } from './printers';
 import { requests } from './requests';
 import { schedule } from './schedule';
@@ -28,6 +29,7 @@ export const zhHant: typeof en = {
   components,
   errors,
   formats,
+  print,
   printers,
   notifications,
   passwordReset,

@@ -76,8 +76,8 @@ REQUEST_FIELDS = DocumentFields(
     row_fields=(
         DocumentField("time", "Time of the event", "時間"),
         DocumentField("event", "What happened", "事件"),
-        DocumentField("actor", "Who did it", "人員"),
-        DocumentField("note", "Note", "備註"),
+        DocumentField("actor", "The person concerned", "人員"),
+        DocumentField("department", "Their department", "部門"),
     ),
 )
 
@@ -90,7 +90,7 @@ ATTENDANCE_FIELDS = DocumentFields(
         DocumentField("workedDayCount", "Days worked", "出勤天數"),
         DocumentField("workedTime", "Time worked", "總工時"),
         DocumentField("lateCount", "Days late", "遲到天數"),
-        DocumentField("missingPunchCount", "Missing punches", "缺卡次數"),
+        DocumentField("missingPunchCount", "Days with a missing punch", "缺卡天數"),
         DocumentField("leaveTime", "Approved leave", "已核准的請假時數"),
         DocumentField("overtimeTime", "Approved overtime", "已核准的加班時數"),
         *COMMON_FIELDS,

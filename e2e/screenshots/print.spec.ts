@@ -1,0 +1,62 @@
+import { signIn, stallApiCalls, updatePhoneSettings } from '../support/phone';
+import {
+  chooseTemplate,
+  editTemplateResponses,
+  getTemplateRow,
+  makeA4Unreadable,
+  openAttendancePrint,
+} from '../support/print';
+import { captureScreen } from '../support/screenshots';
+import { getSeedLogin } from '../support/server';
+import { pressButton } from '../support/session';
+import { test } from '../support/test';
+
+const login = getSeedLogin('planner');
+
+test('attendance month', async ({ page }) => {
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await page.getByText('Page 1 of 1').waitFor();
+  await captureScreen(page, 'print/print-attendance');
+
+  await pressButton(page, 'Enlarge page 1');
+  await captureScreen(page, 'print/enlarged-fitted');
+  await pressButton(page, 'Zoom in');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'print/enlarged-zoomed');
+  await pressButton(page, 'Close');
+
+  await chooseTemplate(page, /report paper/);
+  await updatePhoneSettings(page, { isOffline: true });
+  await captureScreen(page, 'print/print-offline');
+});
+
+test('loading and error', async ({ page }) => {
+  await stallApiCalls(page, '/print-templates*');
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await captureScreen(page, 'print/print-loading');
+
+  await page.getByRole('alert').waitFor({ timeout: 40_000 });
+  await captureScreen(page, 'print/print-error');
+});
+
+test('no template', async ({ page }) => {
+  await editTemplateResponses(page, changes => {
+    changes.items = [];
+  });
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await captureScreen(page, 'print/print-empty');
+});
+
+test('unreadable template', async ({ page }) => {
+  await editTemplateResponses(page, makeA4Unreadable);
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await getTemplateRow(page).click();
+  await captureScreen(page, 'print/templates-unreadable');
+
+  await page.getByRole('radio', { name: /A4/ }).click();
+  await captureScreen(page, 'print/print-unreadable');
+});

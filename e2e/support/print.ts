@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+import { expect, type Page } from '@playwright/test';
+import type { PrintTemplateChanges } from '../../src/models/printTemplate';
+import { API_URL } from './environment';
+import { openTab } from './phone';
+
+const TEMPLATE_ROW_NAME = /^(Template|範本)/;
+
+/** Presses the current screen's Print button. */
+export async function openPrintScreen(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^(Print|列印)$/ }).click();
+}
+
+export async function openAttendancePrint(page: Page): Promise<void> {
+  await openTab(page, 'Attendance');
+  await openPrintScreen(page);
+}
+
+export function getTemplateRow(page: Page) {
+  return page.getByRole('button', { name: TEMPLATE_ROW_NAME });
+}
+
+export async function chooseTemplate(page: Page, name: RegExp): Promise<void> {
+  await getTemplateRow(page).click();
+  await page.getByRole('radio', { name }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Presses Export and returns the file that the share sheet's stand-in received. */
+export async function exportPdf(page: Page) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^(Export|匯出)$/ }).click();
+  const download = await downloadEvent;
+  return {
+    fileName: download.suggestedFilename(),
+    bytes: readFileSync(await download.path()),
+  };
+}
+
+/** Edits the server's template responses, to stand in for a newer server or another company's setup. */
+export function editTemplateResponses(
+  page: Page,
+  edit: (changes: PrintTemplateChanges) => void,
+) {
+  return page.route(`${API_URL}/print-templates*`, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    edit(json);
+    await route.fulfill({ response, json });
+  });
+}
+
+/** Gives the A4 templates a format version that the app does not know. */
+export function makeA4Unreadable({ items }: PrintTemplateChanges): void {
+  for (const template of items.filter(({ target }) => target === 'a4')) {
+    template.body = JSON.stringify({ formatVersion: 99 });
+  }
+}
