@@ -128,8 +128,6 @@ export const printers = {
   testPage: {
     title: 'Test page',
     choosePaper: 'Which paper is loaded?',
-    fixedPaper: '{{width}} × {{height}} mm',
-    continuousPaper: '{{width}} mm roll',
     offsets: 'X {{x}} mm · Y {{y}} mm',
     rulerHint: 'Rulers: mm from the paper’s edge',
     noPaperTitle: 'No paper size for this printer',

@@ -121,8 +121,6 @@ export const printers: typeof english = {
   testPage: {
     title: '測試頁',
     choosePaper: '目前裝的是哪一種紙？',
-    fixedPaper: '{{width}} × {{height}} mm',
-    continuousPaper: '{{width}} mm 紙捲',
     offsets: 'X {{x}} mm · Y {{y}} mm',
     rulerHint: '刻度：距紙張邊緣的 mm',
     noPaperTitle: '沒有適用此印表機的紙張尺寸',

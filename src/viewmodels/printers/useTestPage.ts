@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { showBanner } from '../../components/showBanner';
 import { useTranslation } from '../../i18n';
+import { describePaper } from '../../i18n/describePaper';
 import { matchLanguage } from '../../i18n/language';
 import type { Printer } from '../../models/printer';
 import { isTemplateSuitable } from '../../printing/printerProtocols';
@@ -17,19 +18,14 @@ export function useTestPage() {
   const run = usePrintRun();
   const [pendingPrinter, setPendingPrinter] = useState<Printer | null>(null);
 
-  function formatPaper({
-    paperWidthMm: width,
-    paperHeightMm: height,
-  }: Template): string {
-    return height === null
-      ? t('printers.testPage.continuousPaper', { width })
-      : t('printers.testPage.fixedPaper', { width, height });
-  }
-
-  /** Templates with the same paper and margins give the same test page, so only the first is listed. */
+  /** Lists each paper size once, and again for each position of a document frame on it. */
   function listPapers(printer: Printer): Template[] {
-    const getKey = (template: Template) =>
-      JSON.stringify([formatPaper(template), template.body.margins]);
+    const getKey = ({ paperWidthMm, paperHeightMm, body }: Template) =>
+      JSON.stringify([
+        paperWidthMm,
+        paperHeightMm,
+        body.frameThicknessMm ? body.margins : null,
+      ]);
     return templates
       .filter(template => isTemplateSuitable(template, printer))
       .filter(
@@ -43,7 +39,7 @@ export function useTestPage() {
       title: t('printers.testPage.title'),
       detailLines: [
         printer.name,
-        formatPaper(paper),
+        describePaper(paper, t),
         t('printers.testPage.offsets', {
           x: formatOffset(printer.offsetXmm),
           y: formatOffset(printer.offsetYmm),
@@ -83,7 +79,7 @@ export function useTestPage() {
     paperOptions: (pendingPrinter ? listPapers(pendingPrinter) : []).map(
       paper => ({
         value: paper.id,
-        label: formatPaper(paper),
+        label: describePaper(paper, t),
         description: paper.name,
       }),
     ),
