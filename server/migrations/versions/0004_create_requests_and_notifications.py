@@ -190,6 +190,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("employee_id", name=op.f("pk_password_resets")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_password_resets_token_hash")),
     )
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_index(
+        op.f("ix_employee_requests_reason"),
+        "employee_requests",
+        ["reason"],
+        postgresql_using="gin",
+        postgresql_ops={"reason": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_employee_requests_leave_kind_id"), "employee_requests", ["leave_kind_id"]
+    )
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -3,8 +3,13 @@ from datetime import date
 import pytest
 
 from shiftline.approvals.leave import recalculate_leave
-from shiftline.approvals.leave_kinds import set_allowance_override
+from shiftline.approvals.leave_kinds import (
+    create_leave_kind,
+    set_allowance_override,
+    update_leave_kind,
+)
 from shiftline.attendance.models import Holiday
+from shiftline.core.errors import InvalidFieldError
 from shiftline.core.scope import set_company_scope
 from tests.approvals.builders import (
     DAY_MINUTES,
@@ -197,6 +202,17 @@ def test_inactive_kind_is_refused(employee_client, annual_leave):
     response = employee_client.post("/requests", json=build_shift_leave("2026-06-08"))
 
     assert get_field_error(response) == ("leaveKind", "unknownLeaveKind")
+
+
+def test_kind_name_is_unique_regardless_of_case():
+    with pytest.raises(InvalidFieldError, match="another leave kind"):
+        create_leave_kind("ANNUAL LEAVE", None)
+
+
+def test_renamed_kind_shows_in_attendance(employee_client, annual_leave, rostered_leave):
+    update_leave_kind(annual_leave, name="Vacation", yearly_allowance_minutes=None, active=True)
+
+    assert get_day(employee_client, "2026-06-18")["leaves"][0]["leaveKindName"] == "Vacation"
 
 
 def test_preview_gives_the_charge_and_the_balance_after_it(employee, employee_client):

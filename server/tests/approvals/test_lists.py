@@ -110,10 +110,10 @@ def test_decision_is_unread_for_the_requester(employee_client, requests):
 def test_reading_a_decision_clears_its_counts(employee_client, requests):
     employee_client.post(f"/requests/{requests[0]['id']}/read")
 
-    assert set(employee_client.get("/requests/counts").json.values()) == {0}
+    assert set(employee_client.get("/home/today").json["counts"].values()) == {0}
 
 
 def test_withdrawn_request_no_longer_awaits_the_approver(employee_client, supervisor_client):
     withdraw_request(employee_client, submit_request(employee_client))
 
-    assert supervisor_client.get("/requests/counts").json["unreadApprovalCount"] == 0
+    assert supervisor_client.get("/home/today").json["counts"]["unreadApprovalCount"] == 0

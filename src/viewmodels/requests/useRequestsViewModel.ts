@@ -26,17 +26,19 @@ const DEFAULT_STATUSES: Record<RequestScope, StatusFilter> = {
 export function useRequestsViewModel(routeScope?: RequestScope) {
   const navigation = useNavigation<RootNavigation>();
   const { isSupervisor } = useProfile();
-  const pendingApprovalCount =
-    useToday().data?.counts.pendingApprovalCount ?? 0;
-  const [initialScope] = useState<RequestScope>(
-    pendingApprovalCount > 0 ? 'toApprove' : 'mine',
-  );
+  const counts = useToday().data?.counts;
+  const pendingApprovalCount = counts?.pendingApprovalCount ?? 0;
+  // Chosen once, so that the list does not switch when the last request is decided.
+  const [initialScope, setInitialScope] = useState<RequestScope>();
+  if (counts && !initialScope) {
+    setInitialScope(pendingApprovalCount > 0 ? 'toApprove' : 'mine');
+  }
   const [statuses, setStatuses] = useState(DEFAULT_STATUSES);
   // Undefined while the search field is closed.
   const [searchText, setSearchText] = useState<string>();
   const search = useDebouncedValue(searchText?.trim() || undefined);
 
-  const scope = isSupervisor ? (routeScope ?? initialScope) : 'mine';
+  const scope = isSupervisor ? (routeScope ?? initialScope ?? 'mine') : 'mine';
   const status = statuses[scope];
   const filter: RequestFilter = {
     scope,

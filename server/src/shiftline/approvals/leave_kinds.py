@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from shiftline.approvals.models import LeaveAllowance, LeaveKind
+from shiftline.attendance.models import ApprovedInterval
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
 from shiftline.core.events import queue_invalidation
@@ -62,10 +63,16 @@ def update_leave_kind(
     leave_kind: LeaveKind, *, name: str, yearly_allowance_minutes: int | None, active: bool
 ) -> None:
     check_name_is_free(name, leave_kind)
+    if name != leave_kind.name:
+        db.session.execute(
+            update(ApprovedInterval)
+            .where(ApprovedInterval.leave_kind_name == leave_kind.name)
+            .values(leave_kind_name=name)
+        )
     leave_kind.name = name
     leave_kind.yearly_allowance_minutes = yearly_allowance_minutes
     leave_kind.active = active
-    queue_invalidation(["requests"], [leave_kind.company_id])
+    queue_invalidation(["requests", "attendance"], [leave_kind.company_id])
 
 
 def create_default_leave_kinds(language: Language = Language.ENGLISH) -> None:

@@ -131,6 +131,9 @@ class EmployeeRequest(CompanyModel):
         Index(None, "approver_id", "created_at", "id"),
         Index(None, "approver_id", "status", "created_at", "id"),
         Index(None, "employee_id", "last_work_date"),
+        # A search for a rare word or leave kind would otherwise read the whole history.
+        Index(None, "reason", postgresql_using="gin", postgresql_ops={"reason": "gin_trgm_ops"}),
+        Index(None, "leave_kind_id"),
         Index(
             "ix_employee_requests_unread_decisions",
             "employee_id",

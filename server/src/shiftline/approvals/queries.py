@@ -1,8 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, bindparam, false, func, or_, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, or_, select
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from shiftline.approvals.models import (
     ACTIVE_STATUSES,
@@ -15,7 +15,7 @@ from shiftline.approvals.schemas import RequestCounts, RequestListQuery
 from shiftline.core.database import db
 from shiftline.core.errors import ConflictError, ForbiddenError
 from shiftline.core.pagination import Page, paginate
-from shiftline.core.scope import get_record
+from shiftline.core.scope import CompanyModel, get_record
 from shiftline.employees.models import Employee, Role
 from shiftline.notifications.models import Notification
 
@@ -58,23 +58,26 @@ def count_requests(actor: Employee) -> RequestCounts:
     )
 
 
+def list_matching_ids(
+    model: type[CompanyModel], name: InstrumentedAttribute[str], search: str
+) -> list[UUID]:
+    return list(db.session.scalars(select(model.id).where(name.icontains(search, autoescape=True))))
+
+
 def build_search_condition(search: str, *, includes_requester: bool) -> ColumnElement[bool]:
-    """Match the reason, the type's name, the leave kind and optionally the requester's name."""
-    types = [
-        request_type
-        for request_type, names in SEARCHABLE_TYPE_NAMES.items()
-        if any(search.lower() in name for name in names)
-    ]
-    leave_kind_ids = select(LeaveKind.id).where(LeaveKind.name.icontains(search, autoescape=True))
-    employee_ids = select(Employee.id).where(
-        Employee.display_name.icontains(search, autoescape=True)
-    )
-    return or_(
-        EmployeeRequest.reason.icontains(search, autoescape=True),
-        EmployeeRequest.type.in_(types),
-        EmployeeRequest.leave_kind_id.in_(leave_kind_ids),
-        EmployeeRequest.employee_id.in_(employee_ids) if includes_requester else false(),
-    )
+    """Match the reason, the type's name, the leave kind and optionally the requester's name.
+
+    The IDs are selected first, because PostgreSQL uses no index for an OR of subqueries.
+    """
+    conditions = [EmployeeRequest.reason.icontains(search, autoescape=True)]
+    for request_type, names in SEARCHABLE_TYPE_NAMES.items():
+        if any(search.lower() in name for name in names):
+            conditions.append(EmployeeRequest.type == request_type)
+    if leave_kind_ids := list_matching_ids(LeaveKind, LeaveKind.name, search):
+        conditions.append(EmployeeRequest.leave_kind_id.in_(leave_kind_ids))
+    if includes_requester and (ids := list_matching_ids(Employee, Employee.display_name, search)):
+        conditions.append(EmployeeRequest.employee_id.in_(ids))
+    return or_(*conditions)
 
 
 def list_requests(actor: Employee, query: RequestListQuery) -> Page[EmployeeRequest]:

@@ -12,7 +12,6 @@ from shiftline.approvals.schemas import (
     LeavePreview,
     LeavePreviewQuery,
     RequestBody,
-    RequestCounts,
     RequestDetail,
     RequestListQuery,
     RequestPage,
@@ -31,12 +30,6 @@ def list_requests(actor: Employee, query: RequestListQuery) -> RequestPage:
     page = queries.list_requests(actor, query)
     items = [build_summary(request, actor) for request in page.items]
     return RequestPage(items=items, next_cursor=page.next_cursor)
-
-
-@route(blueprint, "GET", "/requests/counts")
-def count_requests(actor: Employee) -> RequestCounts:
-    """Count what awaits the caller."""
-    return queries.count_requests(actor)
 
 
 @route(blueprint, "POST", "/requests", status=201)

@@ -1,0 +1,44 @@
+import { createFormatter } from './format';
+import { createRequestFormatter } from './requestFormat';
+import { i18next } from '.';
+
+const { formatLeave, formatPeriod, listTimeCells } = createRequestFormatter(
+  createFormatter('Asia/Taipei', 'en', i18next.t),
+  i18next.t,
+  450,
+);
+
+test.each([
+  [0, '0 days'],
+  [90, '1 h 30 min'],
+  [450, '1 day'],
+  [1020, '2 days 2 h'],
+])(
+  'formats %i minutes of leave in standard days as %s',
+  (minutes, expectedText) => {
+    expect(formatLeave(minutes)).toBe(expectedText);
+  },
+);
+
+test.each([
+  ['2026-06-10T10:00:00Z', 'Wed 10 Jun, 18:00'],
+  ['2026-06-10T13:00:00Z', 'Wed 10 Jun, 18:00 – 21:00'],
+  ['2026-06-10T17:00:00Z', 'Wed 10 Jun, 18:00 – Thu 11 Jun, 01:00'],
+])('formats a period that ends at %s as %s', (end, expectedText) => {
+  expect(formatPeriod({ start: '2026-06-10T10:00:00Z', end })).toBe(
+    expectedText,
+  );
+});
+
+test('gives the date of a missed punch that is after its work date', () => {
+  const request = {
+    type: 'missedPunch',
+    workDate: '2026-06-09',
+    start: '2026-06-09T22:05:00Z',
+  };
+
+  expect(listTimeCells(request, true)).toEqual([
+    { label: 'Day', value: 'Tue 9 Jun' },
+    { label: 'Time', value: 'Wed 10 Jun, 06:05' },
+  ]);
+});

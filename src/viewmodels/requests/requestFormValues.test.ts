@@ -1,0 +1,83 @@
+import { i18next } from '../../i18n';
+import { createFormatter } from '../../i18n/format';
+import {
+  createFormValues,
+  listMissingFields,
+  moveEndDate,
+  resolvePunchTime,
+  toRequestInput,
+} from './requestFormValues';
+
+const formatter = createFormatter('Asia/Taipei', 'en', i18next.t);
+
+const NIGHT_SHIFT = {
+  start: '2026-06-09T22:00:00+08:00',
+  end: '2026-06-10T06:00:00+08:00',
+};
+const EVENING_SHIFT = {
+  start: '2026-06-09T15:30:00+08:00',
+  end: '2026-06-09T23:30:00+08:00',
+};
+
+function createValues(draft, shift = null) {
+  return createFormValues(draft, { workDate: '2026-06-09', shift }, formatter);
+}
+
+test('overtime starts when the shift ends', () => {
+  const { start, end } = createValues({ type: 'overtime' }, EVENING_SHIFT);
+
+  expect(start).toEqual({ date: '2026-06-09', time: '23:30' });
+  expect(end).toEqual({ date: '2026-06-10', time: '01:30' });
+});
+
+test('a time that a draft leaves unresolved must be chosen', () => {
+  const draft = { type: 'overtime', start: '2026-06-09T10:00:00Z', end: null };
+
+  const input = toRequestInput(createValues(draft, EVENING_SHIFT), formatter);
+
+  expect(listMissingFields(input)).toEqual(['end']);
+});
+
+test('the input has only the fields of the chosen type', () => {
+  const values = createValues(
+    { leaveKind: 'Sick leave', leaveSpan: 'firstHalf' },
+    NIGHT_SHIFT,
+  );
+
+  expect(toRequestInput(values, formatter)).toEqual({
+    type: 'leave',
+    leaveKind: 'Sick leave',
+    leaveSpan: 'firstHalf',
+    workDate: '2026-06-09',
+    reason: '',
+    attachmentIds: [],
+  });
+});
+
+test.each([
+  [NIGHT_SHIFT, 'out', '', { date: '2026-06-10', time: '06:00' }],
+  [NIGHT_SHIFT, 'out', '06:05', { date: '2026-06-10', time: '06:05' }],
+  [NIGHT_SHIFT, 'out', '23:30', { date: '2026-06-09', time: '23:30' }],
+  [NIGHT_SHIFT, 'in', '00:15', { date: '2026-06-10', time: '00:15' }],
+  [EVENING_SHIFT, 'out', '00:40', { date: '2026-06-10', time: '00:40' }],
+  [null, 'out', '00:40', { date: '2026-06-09', time: '00:40' }],
+])(
+  'in shift %j a missed %s at "%s" resolves to %j',
+  (shift, punchKind, time, expectedTime) => {
+    const values = {
+      ...createValues({ type: 'missedPunch', punchKind }),
+      start: { date: '', time },
+    };
+
+    expect(resolvePunchTime(values, shift, formatter)).toEqual(expectedTime);
+  },
+);
+
+test('moving the start date keeps the length', () => {
+  const values = createValues({ leaveSpan: 'exactTimes' }, NIGHT_SHIFT);
+
+  expect(moveEndDate(values, '2026-06-30', formatter)).toEqual({
+    date: '2026-07-01',
+    time: '06:00',
+  });
+});
