@@ -8,9 +8,15 @@ import {
   getTemplateRow,
   makeA4Unreadable,
   openAttendancePrint,
+  openOrderPrint,
   openPrintScreen,
+  openRequestPrint,
 } from './support/print';
-import { createCompany, setServerTime } from './support/server';
+import {
+  createApiCaller,
+  createCompany,
+  setServerTime,
+} from './support/server';
 import { pressButton } from './support/session';
 import { expect, test } from './support/test';
 
@@ -75,6 +81,58 @@ test('an attendance month prints its days in the company’s time zone', async (
 
   await expect(await enlargePage(page)).toHaveAccessibleName(
     /1 Jun Mon Day shift 09:00 – 18:00 09:07 18:00 8 h 53 min Late 7 min 2 Jun/,
+  );
+});
+
+test('an order prints its jobs', async ({ page }) => {
+  await setServerTime('2026-06-02T10:00:00+08:00');
+  const company = await createCompany({
+    employees: [{ account: 'jun', name: 'Jun Huang', role: 'planner' }],
+  });
+  const callAsPlanner = await createApiCaller(company.getLogin('jun'));
+  const order = await callAsPlanner('POST', '/orders', {
+    customer: 'Harbor Fittings',
+    product: 'Hinge',
+    qty: 1200,
+    dueDate: '2026-06-20',
+  });
+  await callAsPlanner('POST', '/schedule-jobs', {
+    orderId: order.id,
+    line: 'Line A',
+    start: '2026-06-03T08:00:00+08:00',
+    end: '2026-06-03T12:00:00+08:00',
+    qty: 400,
+  });
+  await signIn(page, company.getLogin('jun'));
+
+  await openOrderPrint(page, order.id);
+
+  await expect(await enlargePage(page)).toHaveAccessibleName(
+    /Harbor Fittings.*1 Line A 3 Jun 08:00 3 Jun 12:00 Planned 400/,
+  );
+});
+
+test('a request prints its timeline', async ({ page }) => {
+  await setServerTime('2026-06-02T10:00:00+08:00');
+  const company = await createCompany({
+    employees: [
+      { account: 'mei', name: 'Mei Lin', role: 'supervisor' },
+      { account: 'wei', name: 'Wei Chen', supervisor: 'mei' },
+    ],
+  });
+  const callAsEmployee = await createApiCaller(company.getLogin('wei'));
+  await callAsEmployee('POST', '/requests', {
+    type: 'overtime',
+    start: '2026-06-03T18:00:00+08:00',
+    end: '2026-06-03T20:00:00+08:00',
+    reason: 'Rush order',
+  });
+  await signIn(page, company.getLogin('wei'));
+
+  await openRequestPrint(page, /Overtime/);
+
+  await expect(await enlargePage(page)).toHaveAccessibleName(
+    /Overtime request.*2 h Reason Rush order.*Submitted Wei Chen/,
   );
 });
 

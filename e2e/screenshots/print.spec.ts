@@ -5,13 +5,42 @@ import {
   getTemplateRow,
   makeA4Unreadable,
   openAttendancePrint,
+  openOrderPrint,
+  openRequestPrint,
 } from '../support/print';
 import { captureScreen } from '../support/screenshots';
-import { getSeedLogin } from '../support/server';
+import { createApiCaller, getSeedLogin } from '../support/server';
 import { pressButton } from '../support/session';
 import { test } from '../support/test';
 
 const login = getSeedLogin('planner');
+
+test('order', async ({ page }) => {
+  const callAsPlanner = await createApiCaller(login);
+  const { items } = await callAsPlanner('GET', '/orders?status=inProduction');
+  await signIn(page, login);
+  await openOrderPrint(page, items[0].id);
+  await page.getByText('Page 1 of 1').waitFor();
+  await captureScreen(page, 'print/print-order');
+
+  await getTemplateRow(page).click();
+  await captureScreen(page, 'print/templates');
+  await page.getByRole('radio', { name: /80 mm receipt/ }).click();
+  await captureScreen(page, 'print/print-receipt');
+  await chooseTemplate(page, /label/);
+  await captureScreen(page, 'print/print-label');
+});
+
+test.describe('in Chinese', () => {
+  test.use({ locale: 'zh-TW' });
+
+  test('request', async ({ page }) => {
+    await signIn(page, getSeedLogin('employee'));
+    await openRequestPrint(page, /已核准.+|.+已核准/);
+    await page.getByText('第 1 頁').waitFor();
+    await captureScreen(page, 'print/print-request-chinese');
+  });
+});
 
 test('attendance month', async ({ page }) => {
   await signIn(page, login);

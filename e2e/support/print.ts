@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import { buildOrderLink } from '../../src/models/orderLink';
 import type { PrintTemplateChanges } from '../../src/models/printTemplate';
 import { API_URL } from './environment';
 import { openTab } from './phone';
@@ -13,6 +14,28 @@ export async function openPrintScreen(page: Page): Promise<void> {
 
 export async function openAttendancePrint(page: Page): Promise<void> {
   await openTab(page, 'Attendance');
+  await openPrintScreen(page);
+}
+
+/** Opens the order's link, as a scan of its QR code does, and presses Print. */
+export async function openOrderPrint(
+  page: Page,
+  orderId: string,
+): Promise<void> {
+  await page.evaluate(
+    url => window.preview.openLink(url),
+    buildOrderLink(orderId),
+  );
+  await openPrintScreen(page);
+}
+
+/** Opens the first request whose card shows `cardText`, and presses Print. */
+export async function openRequestPrint(
+  page: Page,
+  cardText: RegExp,
+): Promise<void> {
+  await openTab(page, 'Requests');
+  await page.getByRole('button', { name: cardText }).first().click();
   await openPrintScreen(page);
 }
 

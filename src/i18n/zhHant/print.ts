@@ -39,7 +39,7 @@ export const print: typeof english = {
     seen: '已讀',
     reassigned: '改派給',
     approved: '已核准',
-    rejected: '已退回',
+    rejected: '已駁回',
     withdrawn: '已撤回',
   },
   attendanceTitle: '出勤報表',

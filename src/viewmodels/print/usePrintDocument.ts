@@ -14,6 +14,7 @@ import type { ApiClient } from '../../services/apiClient';
 import { getAttendanceMonth } from '../../services/attendanceService';
 import { getOrder } from '../../services/orderService';
 import { getRequest } from '../../services/requestService';
+import { getRequestKey } from '../requests/useRequestDetailViewModel';
 import { buildAttendanceDocument } from './documents/buildAttendanceDocument';
 import { buildOrderDocument } from './documents/buildOrderDocument';
 import { buildRequestDocument } from './documents/buildRequestDocument';
@@ -36,7 +37,7 @@ const DOCUMENT_SOURCES: Record<DocumentType, DocumentSource<unknown>> = {
     build: buildOrderDocument,
   },
   request: {
-    getQueryKey: requestId => ['requests', 'detail', requestId],
+    getQueryKey: getRequestKey,
     load: getRequest,
     build: buildRequestDocument,
   },

@@ -68,7 +68,7 @@ REQUEST_FIELDS = DocumentFields(
         DocumentField("duration", "Length of leave or overtime", "請假或加班的時數"),
         DocumentField("punchTime", "Time of a missed punch", "補打卡時間"),
         DocumentField("reason", "Reason", "事由"),
-        DocumentField("rejectReason", "Reason for rejection", "退回原因"),
+        DocumentField("rejectReason", "Reason for rejection", "駁回原因"),
         DocumentField("createdAt", "When it was filed", "申請時間"),
         DocumentField("decidedAt", "When it was decided", "簽核時間"),
         *COMMON_FIELDS,
