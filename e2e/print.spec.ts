@@ -88,6 +88,7 @@ test('an order prints its jobs', async ({ page }) => {
   await setServerTime('2026-06-02T10:00:00+08:00');
   const company = await createCompany({
     employees: [{ account: 'jun', name: 'Jun Huang', role: 'planner' }],
+    lines: ['Line A'],
   });
   const callAsPlanner = await createApiCaller(company.getLogin('jun'));
   const order = await callAsPlanner('POST', '/orders', {

@@ -18,6 +18,7 @@ export const PageView = memo(function PageSvg({ page, width }: Props) {
   );
   return (
     <Svg
+      aria-hidden
       width={width}
       height={(width * page.heightMm) / page.widthMm}
       viewBox={`0 0 ${page.widthMm} ${page.heightMm}`}
