@@ -49,6 +49,8 @@ def create_dev_app(database_url: str, port: int) -> Flask:
         session_cookie_secure=False,
         upload_directory=DATA_DIRECTORY / "uploads",
         cache_directory=CACHE_DIRECTORY,
+        # Tests and load tools send many calls from a few accounts.
+        employee_calls_per_minute=1_000_000,
         mail_server=HOST,
         mail_port=mail_inbox.start_mail_server(HOST),
         mail_encryption="none",

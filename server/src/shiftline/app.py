@@ -4,6 +4,7 @@ from importlib.metadata import version
 from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shiftline.approvals import attachment_routes
 from shiftline.approvals import routes as approval_routes
@@ -25,6 +26,8 @@ from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
 from shiftline.core.mail import init_mail
+from shiftline.core.rate_limits import init_rate_limits
+from shiftline.core.scope import require_company_scope
 from shiftline.home import routes as home_routes
 from shiftline.notifications import routes as notification_routes
 from shiftline.orders import routes as order_routes
@@ -60,9 +63,7 @@ def add_response_headers(response: Response) -> Response:
     return response
 
 
-def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> APIFlask:
-    """Build the application. `settings` defaults to the environment's."""
-    settings = settings or Settings()
+def create_app(settings: Settings, clock: Clock = get_system_time) -> APIFlask:
     app = APIFlask(
         "shiftline",
         title="Shiftline API",
@@ -79,6 +80,7 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     init_database(app, settings)
     init_api_spec(app)
     init_mail(app, settings)
+    init_rate_limits(app, settings)
     JWTManager(app)
     socketio = init_events(app, settings)
     socketio.on_event("connect", connect_socket)
@@ -87,8 +89,11 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     celery.add_periodic_task(timedelta(hours=1), delete_expired_request_data.s())
 
     register_error_handlers(app)
+    app.before_request(require_company_scope)
     app.after_request(add_response_headers)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     init_back_office(app, settings)
+    if proxy_count := settings.trusted_proxy_count:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

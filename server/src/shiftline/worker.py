@@ -1,5 +1,5 @@
 """The Celery entry point: `celery --app shiftline.worker worker --beat`."""
 
-from shiftline.app import create_app
+from shiftline.wsgi import app
 
-celery = create_app().extensions["celery"]
+celery = app.extensions["celery"]

@@ -3,6 +3,7 @@ import weakref
 
 import pytest
 from sqlalchemy import delete, func, select, update
+from sqlalchemy.exc import StatementError
 from sqlalchemy.orm import aliased
 
 from shiftline.core.database import db
@@ -72,3 +73,11 @@ def test_scoped_copy_does_not_keep_its_statement_alive(outsider):
     gc.collect()
 
     assert reference() is None
+
+
+def test_request_cannot_read_company_rows_before_authentication(app, employee):
+    with app.app_context(), app.test_request_context("/health"):
+        app.preprocess_request()
+
+        with pytest.raises(StatementError, match="company_id is not set"):
+            db.session.execute(SELECT_EMPLOYEE_IDS)

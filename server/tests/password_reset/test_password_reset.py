@@ -3,6 +3,7 @@ import re
 import pytest
 
 from shiftline.auth.service import replace_password
+from shiftline.core.background import dispatch_due_tasks
 from shiftline.employees.models import Language
 from tests.support.builders import PASSWORD, create_employee
 from tests.support.client import run_concurrently
@@ -136,9 +137,12 @@ def test_link_ignores_the_host_header(client, employee, mailbox):
     assert "other.example" not in mailbox.messages[0].get_content()
 
 
-def test_link_works_after_a_retried_delivery(client, employee, mailbox):
+def test_link_works_after_a_retried_delivery(client, employee, mailbox, clock):
     mailbox.refusal_count = 1
     request_link(client)
+
+    clock.advance(minutes=1)
+    dispatch_due_tasks.delay()
 
     assert client.get(read_link_path(mailbox)).status_code == 200
 

@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from aiosmtpd.smtp import Envelope
 
 LOOPBACK_ADDRESS = "127.0.0.1"
+UNKNOWN_ADDRESS = "unknown@example.com"
 
 
 def find_free_port() -> int:
@@ -22,6 +23,14 @@ class Mailbox:
     def reset(self) -> None:
         self.messages: list[EmailMessage] = []
         self.refusal_count = 0
+
+    async def handle_RCPT(  # noqa: N802
+        self, _server: object, _session: object, envelope: Envelope, address: str, _options: object
+    ) -> str:
+        if address == UNKNOWN_ADDRESS:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _server: object, _session: object, envelope: Envelope) -> str:  # noqa: N802
         if self.refusal_count > 0:

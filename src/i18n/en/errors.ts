@@ -17,6 +17,7 @@ export const errors = {
     'The server gave an answer that Shiftline can’t read. Please try again.',
   serviceUnavailable:
     'The server is unavailable right now. Please try again in a moment.',
+  tooManyRequests: 'Too many attempts. Wait a minute and try again.',
   unauthenticated: 'Your session has ended. Sign in with your password.',
   forbidden: 'You don’t have access to this. Ask your administrator.',
   notFound: 'This no longer exists, or you don’t have access to it.',

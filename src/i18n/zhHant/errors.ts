@@ -15,6 +15,7 @@ export const errors: typeof english = {
   unreachable: '無法連上伺服器，請檢查網路後再試一次。',
   unexpectedResponse: '伺服器的回應無法解讀，請再試一次。',
   serviceUnavailable: '伺服器暫時無法使用，請稍後再試。',
+  tooManyRequests: '操作太頻繁，請稍候一分鐘再試。',
   unauthenticated: '登入已失效，請使用密碼登入。',
   forbidden: '您沒有這項權限，請洽管理員。',
   notFound: '這筆資料已不存在，或您沒有檢視權限。',

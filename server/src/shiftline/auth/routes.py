@@ -7,6 +7,7 @@ from shiftline.auth.routing import get_session_id, route, store_language
 from shiftline.auth.schemas import LoginBody, LoginResponse, PasswordChangeBody
 from shiftline.auth.sessions import create_session, encode_session_token, revoke_session
 from shiftline.core.clock import get_current_time
+from shiftline.core.rate_limits import limit_sign_ins
 from shiftline.core.routing import public_route
 from shiftline.employees.models import Employee
 from shiftline.employees.schemas import Profile
@@ -24,6 +25,7 @@ def start_session(employee: Employee, now: datetime) -> LoginResponse:
 
 
 @public_route(blueprint, "POST", "/auth/login", errors=[401, 429])
+@limit_sign_ins
 def sign_in(body: LoginBody) -> LoginResponse:
     """Exchange a company code, account and password for a session token."""
     now = get_current_time()
@@ -38,7 +40,7 @@ def sign_out(actor: Employee) -> None:
     revoke_session(get_session_id())
 
 
-@route(blueprint, "POST", "/auth/password", errors=[429], allow_temporary_password=True)
+@route(blueprint, "POST", "/auth/password", allow_temporary_password=True)
 def change_password(actor: Employee, body: PasswordChangeBody) -> LoginResponse:
     """Change the password, revoke every session and start a new one."""
     now = get_current_time()

@@ -5,6 +5,7 @@ from shiftline.auth.passwords import hash_password, verify_password
 from shiftline.auth.sessions import revoke_employee_sessions
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError, UnauthenticatedError
+from shiftline.core.scope import set_company_scope
 from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee
 from shiftline.employees.service import find_active_employee
@@ -28,6 +29,7 @@ def find_employee_by_credentials(
         commit_transaction()
         return None
     clear_lockout(company_code, account)
+    set_company_scope(employee.company_id)
     return employee
 
 

@@ -28,6 +28,7 @@ SELECT_SESSION_EMPLOYEE = (
         AuthSession.expires_at > bindparam("now"),
         Employee.active,
     )
+    .execution_options(unscoped=True)
 )
 
 

@@ -1,4 +1,5 @@
 from flask_socketio import ConnectionRefusedError, join_room
+from sqlalchemy import exc
 
 from shiftline.auth.sessions import authenticate_session, decode_session_token
 from shiftline.core.clock import get_current_time
@@ -18,5 +19,8 @@ def connect_socket(auth: object = None) -> None:
             employee = authenticate_session(session_id, get_current_time())
     except UnauthenticatedError as error:
         raise ConnectionRefusedError(error.code) from None
+    except (exc.OperationalError, exc.TimeoutError):
+        # Without a reply, the client would wait indefinitely instead of retrying.
+        raise ConnectionRefusedError("serviceUnavailable") from None
     join_room(get_room_name(employee.id))
     join_room(get_room_name(employee.company_id))

@@ -1,9 +1,13 @@
+import sys
 from pathlib import Path
 from typing import Literal, Self
 
 from flask import current_app
-from pydantic import Field, HttpUrl, SecretStr, model_validator
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_DISTINCT_SECRET_CHARACTERS = 10
+PLACEHOLDER_WORDS = ("changeme", "change-me", "change_me", "example", "insecure", "password")
 
 
 class Settings(BaseSettings):
@@ -30,12 +34,47 @@ class Settings(BaseSettings):
     mail_sender: str | None = None
     # The address in mailed links. A request's Host header cannot be trusted for them.
     public_url: HttpUrl | None = None
+    # The number of proxies whose X-Forwarded-For and X-Forwarded-Proto headers are trusted.
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    # The first two limits are per IP address, and the last is per employee and worker.
+    sign_ins_per_minute: int = Field(default=2000, ge=1)
+    password_resets_per_minute: int = Field(default=100, ge=1)
+    employee_calls_per_minute: int = Field(default=1200, ge=1)
 
     @model_validator(mode="after")
     def check_mail_settings(self) -> Self:
         if self.mail_server and not (self.mail_sender and self.public_url):
             raise ValueError("MAIL_SERVER also needs MAIL_SENDER and PUBLIC_URL")
         return self
+
+
+class ProductionSettings(Settings):
+    """Also requires what development can omit."""
+
+    redis_url: str = Field(pattern=r"^rediss?://")
+    upload_directory: Path
+
+    @field_validator("secret_key")
+    @classmethod
+    def check_secret_strength(cls, secret_key: SecretStr) -> SecretStr:
+        text = secret_key.get_secret_value()
+        is_repetition = text in (text + text)[1:-1]
+        is_placeholder = any(word in text.lower() for word in PLACEHOLDER_WORDS)
+        if is_repetition or is_placeholder or len(set(text)) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("the key is guessable; generate one with `openssl rand -hex 32`")
+        return secret_key
+
+
+def load_production_settings() -> ProductionSettings:
+    """Read the environment, or exit with one line for each invalid variable."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        lines = [
+            f"{''.join(map(str, details['loc'])).upper() or 'Settings'}: {details['msg']}"
+            for details in error.errors()
+        ]
+        sys.exit("\n".join(["Shiftline cannot start with these settings.", *lines]))
 
 
 def get_settings() -> Settings:

@@ -69,6 +69,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+            # Ends a connection whose host has stopped acknowledging packets.
+            "tcp_user_timeout": CONNECTION_TIMEOUT_SECONDS * 1000,
             "options": "-c timezone=UTC",
         },
     }

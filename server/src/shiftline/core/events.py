@@ -7,10 +7,10 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from socketio import Manager, RedisManager
 
 from shiftline.core.concurrency import is_gevent_active
 from shiftline.core.config import Settings
+from shiftline.core.socket_managers import create_client_manager
 from shiftline.core.transaction import run_after_commit
 
 Topic = Literal[
@@ -26,32 +26,7 @@ Topic = Literal[
     "today",
 ]
 
-REDIS_CONNECTION_TIMEOUT_SECONDS = 1
 MAX_MESSAGE_BYTES = 4096
-
-
-class DisconnectingManager(Manager):  # type: ignore[misc]
-    """Disconnects the members of a room when it is closed.
-
-    `close_room` reaches every worker, whereas `disconnect` needs the socket's ID, which only
-    the worker that holds the socket knows.
-    """
-
-    def basic_close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace, ignore_queue=True)
-
-
-class DisconnectingRedisManager(RedisManager, DisconnectingManager):  # type: ignore[misc]
-    pass
-
-
-def create_client_manager(redis_url: str | None) -> Manager:
-    if redis_url is None:
-        return DisconnectingManager()
-    return DisconnectingRedisManager(
-        redis_url, redis_options={"socket_connect_timeout": REDIS_CONNECTION_TIMEOUT_SECONDS}
-    )
 
 
 def init_events(app: Flask, settings: Settings) -> SocketIO:

@@ -1,5 +1,6 @@
 """Plain-text mail over SMTP. Send only from a Celery task; `core.tasks.queue_mail` starts one."""
 
+import logging
 import smtplib
 import ssl
 
@@ -8,15 +9,10 @@ from flask_mail import Connection, Mail, Message
 
 from shiftline.core.config import Settings, get_settings
 
-SMTP_TIMEOUT_SECONDS = 10
+logger = logging.getLogger(__name__)
 
-# The options of a task that sends mail. `smtplib.SMTPException` is a subclass of `OSError`.
-MAIL_TASK_OPTIONS = {
-    "autoretry_for": (OSError,),
-    "max_retries": 8,
-    "retry_backoff": 15,
-    "retry_backoff_max": 1800,
-}
+SMTP_TIMEOUT_SECONDS = 10
+FIRST_PERMANENT_REPLY_CODE = 500
 
 
 class VerifiedConnection(Connection):
@@ -60,7 +56,14 @@ def is_mail_configured() -> bool:
 
 
 def send_mail(recipient: str, subject: str, body: str) -> None:
+    """Raise on a failure that a retry can overcome. An unknown `recipient` is only logged."""
     # A subject can hold a person's name, and a line break in it would start another header.
     message = Message(subject=" ".join(subject.split()), recipients=[recipient], body=body)
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+        try:
+            connection.send(message)
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            if reply_code < FIRST_PERMANENT_REPLY_CODE:
+                raise
+            logger.error("The mail server refused recipient %s with %d", recipient, reply_code)

@@ -2,7 +2,8 @@
 
 After `set_company_scope`, every ORM SELECT, UPDATE and DELETE on a `CompanyScoped` model is
 filtered by that company, and every INSERT defaults to it. Textual SQL and statements on `Table`
-objects are not filtered. Authentication sets the scope; a command or task sets its own.
+objects are not filtered. Authentication sets the scope, and until then a request's statements
+fail. A command or task sets its own scope, or works across companies.
 """
 
 from typing import TypeVar
@@ -16,6 +17,13 @@ from shiftline.core.database import Base, UuidPrimaryKey, db
 from shiftline.core.errors import NotFoundError
 
 SCOPE_KEY = "company_id"
+# The execution option of a statement that identifies the caller, and so precedes the scope.
+UNSCOPED_OPTION = "unscoped"
+
+
+def require_company_scope() -> None:
+    """Make every statement on a `CompanyScoped` model fail until the scope is set."""
+    db.session.info.setdefault(SCOPE_KEY, None)
 
 
 def set_company_scope(company_id: UUID) -> None:
@@ -54,6 +62,8 @@ scoped_statements = WeakKeyDictionary[Executable, Executable]()
 @event.listens_for(db.session, "do_orm_execute")
 def apply_company_scope(state: ORMExecuteState) -> None:
     if SCOPE_KEY not in state.session.info or state.is_insert or state.is_column_load:
+        return
+    if state.session.info[SCOPE_KEY] is None and UNSCOPED_OPTION in state.execution_options:
         return
     if state.statement not in scoped_statements:
         scoped_statements[state.statement] = state.statement.options(SCOPE_CRITERIA)

@@ -1,10 +1,10 @@
 from celery import shared_task
 
 from shiftline.core.background import queue_task
-from shiftline.core.mail import MAIL_TASK_OPTIONS, is_mail_configured, send_mail
+from shiftline.core.mail import is_mail_configured, send_mail
 
 
-@shared_task(**MAIL_TASK_OPTIONS)
+@shared_task
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
     send_mail(recipient, subject, body)
 

@@ -32,6 +32,7 @@ def find_active_employee(company_code: str, account: str) -> Employee | None:
             Employee.account == normalize_account(account),
             Employee.active,
         )
+        .execution_options(unscoped=True)
     )
 
 

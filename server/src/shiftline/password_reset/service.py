@@ -4,10 +4,12 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import joinedload
 
 from shiftline.auth.passwords import hash_password
 from shiftline.auth.service import has_password_changed, replace_password
 from shiftline.core.database import db
+from shiftline.core.scope import set_company_scope
 from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee
 from shiftline.password_reset.models import PasswordReset
@@ -48,13 +50,17 @@ def create_reset_token(employee: Employee, now: datetime) -> str | None:
 def find_employee_by_token(token: str, now: datetime) -> Employee | None:
     """Return None for a token that is unknown, expired, used or replaced."""
     reset = db.session.scalar(
-        select(PasswordReset).where(
+        select(PasswordReset)
+        .options(joinedload(PasswordReset.employee))
+        .execution_options(unscoped=True)
+        .where(
             PasswordReset.token_hash == hash_text(token),
             PasswordReset.created_at > now - timedelta(minutes=LINK_LIFETIME_MINUTES),
         )
     )
     if reset is None or not reset.employee.active:
         return None
+    set_company_scope(reset.employee.company_id)
     return reset.employee if reset.credential_hash == hash_credentials(reset.employee) else None
 
 

@@ -19,6 +19,7 @@ from shiftline.back_office.responses import (
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
+from shiftline.core.rate_limits import limit_sign_ins
 from shiftline.core.schemas import Schema
 from shiftline.employees.models import Language, Role
 
@@ -63,6 +64,7 @@ class LanguageChoice(Schema):
 
 
 @blueprint.route("/sign-in", methods=GET_AND_POST)
+@limit_sign_ins
 def sign_in() -> PageResult:
     next_path = get_local_path(request.args.get("next"))
     form = SignInForm()

@@ -1,0 +1,27 @@
+"""Gunicorn's settings: `gunicorn --config python:shiftline.gunicorn_config`.
+
+This module imports no part of the application, which must load after gevent's patching.
+"""
+
+import resource
+
+wsgi_app = "shiftline.wsgi:app"
+worker_class = "gevent"
+# Each connected phone holds a WebSocket, and workers do not receive equal shares.
+worker_connections = 10_000
+# Longer than a proxy's idle timeout, so that the proxy never reuses a closed connection.
+keepalive = 75
+# A WebSocket never ends by itself, so a stopping worker always waits this long.
+graceful_timeout = 10
+# Only TRUSTED_PROXY_COUNT makes the server believe a proxy's headers.
+forwarded_allow_ips = ""
+control_socket_disable = True
+
+
+def on_starting(_arbiter: object) -> None:
+    """Raise the limit on open files, which usually allows only 1,024 connections."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    file_count = 2 * worker_connections
+    if hard_limit != resource.RLIM_INFINITY:
+        file_count = min(file_count, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, file_count), hard_limit))
