@@ -3,10 +3,14 @@ import { setServerTime } from './server';
 
 /** Starts each test at the real time, and fails it on an uncaught error in the page. */
 export const test = baseTest.extend({
+  // Automatic, so that it runs before a `beforeEach` hook that sets the time.
+  realServerTime: [
+    async ({}, runTest) => runTest(await setServerTime(null)),
+    { auto: true },
+  ],
   page: async ({ page }, runTest) => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error));
-    await setServerTime(null);
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },

@@ -25,7 +25,7 @@ export const schedule = {
   },
   conflict: {
     message:
-      '{{line}} has {{number}} ({{product}}) at {{interval}}. It is next free {{freeInterval}}.',
+      '{{line}} has {{number}} ({{product}}) at {{interval}}.\nNext free: {{freeInterval}}.',
     accept: 'Use next free time',
   },
   job: {

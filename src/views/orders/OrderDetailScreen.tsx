@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { RemoteContent } from '../../components/RemoteContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -22,6 +23,7 @@ export function OrderDetailScreen({ route }: Props) {
   const viewModel = useOrderDetailViewModel(route.params.orderId);
   const { query, overlay, closeOverlay } = viewModel;
   const order = query.data;
+  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <Screen>
@@ -40,8 +42,8 @@ export function OrderDetailScreen({ route }: Props) {
         }
       >
         {order && (
-          <Card testID="orderSummary">
-            <OrderOverview order={order} large />
+          <Card testID="orderSummary" onPress={() => setIsExpanded(!isExpanded)}>
+            <OrderOverview order={order} large expanded={isExpanded} />
           </Card>
         )}
         {query.isLoading && (

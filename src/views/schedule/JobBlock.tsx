@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import { shortenOrderNumber } from '../../models/order';
@@ -11,14 +12,16 @@ import { cornerRadii, elevations, MIN_TOUCH_TARGET } from '../../ui/tokens';
 import { useIntervalFormatter } from '../../viewmodels/schedule/useIntervalFormatter';
 import type { JobMove } from '../../viewmodels/schedule/useJobMove';
 import { jobTones } from './JobStatusPill';
-import type { Frame } from './timelineLayout';
+import { TOP_PADDING, type Frame } from './timelineLayout';
 
 const TEXT_LINE_HEIGHT = 16;
+const MAX_TEXT_HEIGHT = 5 * TEXT_LINE_HEIGHT;
 const PADDING = 6;
 
 type Props = {
   job: Job;
   frame: Frame;
+  scrollOffsetY: SharedValue<number>;
   dragGesture: PanGesture;
   isHighlighted: boolean;
   /** The job is being dragged or saved, and its preview shows the target. */
@@ -30,6 +33,7 @@ type Props = {
 export function JobBlock({
   job,
   frame,
+  scrollOffsetY,
   dragGesture,
   isHighlighted,
   isMoving,
@@ -42,6 +46,14 @@ export function JobBlock({
   const status = t(`schedule.statuses.${job.status}`);
   const lineCount = Math.floor((frame.height - PADDING) / TEXT_LINE_HEIGHT);
   const slop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
+  const { top, height } = frame;
+  // The text stays in view while the block's start is scrolled past.
+  const textStyle = useAnimatedStyle(() => {
+    const hiddenHeight = scrollOffsetY.get() - TOP_PADDING - top;
+    const maxOffset = height - MAX_TEXT_HEIGHT;
+    const translateY = Math.max(0, Math.min(hiddenHeight, maxOffset));
+    return { transform: [{ translateY }] };
+  });
 
   return (
     <GestureDetector gesture={dragGesture}>
@@ -65,6 +77,7 @@ export function JobBlock({
             isMoving && styles.moving,
           ]}
         >
+<Animated.View style={textStyle}>
           <Typography
             variant="captionStrong"
             color="textPrimary"
@@ -90,6 +103,7 @@ export function JobBlock({
               {`${formatNumber(job.qty)} · ${status}`}
             </Typography>
           )}
+</Animated.View>
         </Touchable>
       </View>
     </GestureDetector>

@@ -19,6 +19,7 @@ import {
   convertTimeToOffset,
   HOUR_HEIGHT,
   HOUR_LABEL_WIDTH,
+  TOP_PADDING,
 } from './timelineLayout';
 import { useJobDrag } from './useJobDrag';
 import { useTimelineScroll } from './useTimelineScroll';
@@ -122,6 +123,7 @@ export function Timeline({ day, highlightedJobId, viewModel }: Props) {
                   key={job.id}
                   job={job}
                   frame={getJobFrame(job)}
+                  scrollOffsetY={scroll.offsetY}
                   dragGesture={createDragGesture(job).enabled(
                     canDrag && job.status !== 'finished',
                   )}
@@ -144,6 +146,6 @@ export function Timeline({ day, highlightedJobId, viewModel }: Props) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingTop: spacingScale.md, paddingBottom: spacingScale.xxl },
+  content: { paddingTop: TOP_PADDING, paddingBottom: spacingScale.xxl },
   day: { flexDirection: 'row' },
 });

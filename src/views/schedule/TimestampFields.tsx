@@ -39,6 +39,8 @@ export function TimestampFields({
         />
         <TimeField
           label={timeLabel}
+          // Without the icon, the date fits on one line on a narrow phone.
+          icon={undefined}
           value={time}
           onChange={nextTime => onChange(toTimestamp(date, nextTime))}
           containerStyle={styles.time}
@@ -57,6 +59,6 @@ export function TimestampFields({
 
 const styles = StyleSheet.create({
   container: { gap: spacingScale.xs },
-  date: { flex: 4 },
-  time: { flex: 3 },
+  date: { flex: 2 },
+  time: { flex: 1 },
 });

@@ -4,6 +4,8 @@ import { HOUR_MS } from '../../models/timeline';
 export const HOUR_HEIGHT = 64;
 export const HOUR_LABEL_WIDTH = 52;
 export const COLUMN_GAP = 6;
+/** Leaves room for the first hour's label. */
+export const TOP_PADDING = 12;
 
 const MIN_COLUMN_WIDTH = 104;
 

@@ -22,6 +22,7 @@ export function useTimelineScroll() {
     viewportRef,
     horizontalRef,
     verticalRef,
+    offsetY,
     handleHorizontalScroll: useAnimatedScrollHandler(event => {
       offsetX.set(event.contentOffset.x);
     }),

@@ -1,0 +1,259 @@
+import { toTaipeiTime } from './support/attendance';
+import { pickDateTime, updatePhoneSettings } from './support/phone';
+import {
+  createPlant,
+  dragJobBlock,
+  getButton,
+  getJobBlock,
+  HOUR_HEIGHT,
+  openOrder,
+  openTile,
+} from './support/production';
+import { expect, test } from './support/test';
+
+const COLUMN_WIDTH = 170;
+
+let plant;
+let order;
+let job;
+
+// Line A holds 40 of the order's 100 from 08:00 to 12:00.
+test.beforeEach(async () => {
+  plant = await createPlant();
+  order = await plant.createOrder();
+  job = await plant.createJob(order, '08:00', '12:00');
+});
+
+const openSchedule = (page, account = 'planner') =>
+  openTile(page, plant.getLogin(account), 'Schedule');
+
+const getFirstBlock = page => getJobBlock(page, 'Line A', '08:00 – 12:00');
+
+async function openFormFromTray(page) {
+  await openSchedule(page);
+  await page.getByRole('button', { name: /1 order to schedule/ }).click();
+  await page.getByRole('dialog').getByText('Hinge bracket').click();
+}
+
+async function saveOverlappingJob(page) {
+  await openFormFromTray(page);
+  await getButton(page, 'Line, Line B').click();
+  await page.getByRole('radio', { name: 'Line A' }).click();
+  await pickDateTime(page, 'Start time', '10:00');
+  await pickDateTime(page, 'End time', '11:00');
+  await getButton(page, 'Save job').click();
+}
+
+test.describe('adding a job', () => {
+  test('acceptance 7: a job at 10:00–11:00 on a line that is taken 08:00–12:00 shows "Line busy"', async ({
+    page,
+  }) => {
+    await saveOverlappingJob(page);
+
+    await expect(page.getByText('Line busy', { exact: true })).toBeVisible();
+    await expect(
+      page.getByText(
+        'Line A has MO-2026-0001 (Hinge bracket) at 08:00 – 12:00. Next free: 12:00 – 13:00.',
+      ),
+    ).toBeVisible();
+  });
+
+  test('one tap saves a refused job in the next free interval', async ({
+    page,
+  }) => {
+    await saveOverlappingJob(page);
+
+    await getButton(page, 'Use next free time').click();
+
+    await expect(getJobBlock(page, 'Line A', '12:00 – 13:00')).toBeVisible();
+  });
+
+  test('an order’s form has the remaining quantity and the next free interval', async ({
+    page,
+  }) => {
+    await openOrder(page, plant.getLogin('planner'), order);
+
+    await getButton(page, 'Add job').click();
+    await getButton(page, 'Save job').click();
+
+    await expect(
+      page.getByRole('button', { name: /Line B · 60.*09:15 – 11:15/ }),
+    ).toBeVisible();
+  });
+
+  test('tapping free time adds a job there', async ({ page }) => {
+    await openSchedule(page);
+
+    await page.getByTestId('hourCell-Line A-13').click();
+    await getButton(page, 'Order').click();
+    await page.getByRole('dialog').getByText('Hinge bracket').click();
+    await getButton(page, 'Save job').click();
+
+    await expect(getJobBlock(page, 'Line A', '13:00 – 15:00')).toBeVisible();
+  });
+
+  test('an end before the start is refused', async ({ page }) => {
+    await openFormFromTray(page);
+
+    await pickDateTime(page, 'End time', '07:00');
+
+    await expect(
+      page.getByText('The end must be after the start.'),
+    ).toBeVisible();
+  });
+
+  test('an order that was cancelled meanwhile is refused', async ({ page }) => {
+    await openFormFromTray(page);
+    await expect(getButton(page, 'Save job')).toBeVisible();
+    await plant.callApi('POST', `/orders/${order.id}/cancel`);
+
+    await getButton(page, 'Save job').click();
+
+    await expect(page.getByText(/MO-2026-0001 is cancelled/)).toBeVisible();
+  });
+});
+
+test.describe('dragging a job', () => {
+  async function dragOntoBusyLine(page) {
+    await plant.createJob(order, '07:00', '09:00', { line: 'Line B' });
+    await openSchedule(page);
+    await dragJobBlock(page, getFirstBlock(page), { x: COLUMN_WIDTH });
+    await page.mouse.up();
+    await expect(page.getByText('Line busy', { exact: true })).toBeVisible();
+  }
+
+  test('moves it to another line in 15-minute steps', async ({ page }) => {
+    await openSchedule(page);
+
+    await dragJobBlock(page, getFirstBlock(page), {
+      x: COLUMN_WIDTH,
+      y: HOUR_HEIGHT * 1.3,
+    });
+    await page.mouse.up();
+
+    await expect(getJobBlock(page, 'Line B', '09:15 – 13:15')).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
+  test('scrolls the timeline at its edge', async ({ page }) => {
+    await openSchedule(page);
+
+    await dragJobBlock(page, getFirstBlock(page), { y: 380 });
+
+    await expect(page.getByTestId('movePreview')).toHaveText(/^2[0-3]:/);
+  });
+
+  test('returns it when the line is busy', async ({ page }) => {
+    await dragOntoBusyLine(page);
+
+    await getButton(page, 'Cancel').click();
+
+    await expect(getFirstBlock(page)).toBeEnabled();
+    await expect(page.getByTestId('movePreview')).toBeHidden();
+  });
+
+  test('offers the next free interval when the line is busy', async ({
+    page,
+  }) => {
+    await dragOntoBusyLine(page);
+
+    await getButton(page, 'Use next free time').click();
+
+    await expect(getJobBlock(page, 'Line B', '09:00 – 13:00')).toBeVisible();
+  });
+
+  test('is refused offline', async ({ page }) => {
+    await openSchedule(page);
+    await expect(getFirstBlock(page)).toBeVisible();
+    await updatePhoneSettings(page, { isOffline: true });
+
+    await dragJobBlock(page, getFirstBlock(page), { y: HOUR_HEIGHT });
+    await page.mouse.up();
+
+    await expect(page.getByText('The job was not moved')).toBeVisible();
+    await expect(getFirstBlock(page)).toBeEnabled();
+  });
+});
+
+test.describe('a job’s sheet', () => {
+  async function openSheet(page, account = 'planner') {
+    await openSchedule(page, account);
+    await getFirstBlock(page).click();
+  }
+
+  test('moves the job through a form, keeping its length', async ({ page }) => {
+    await openSheet(page);
+
+    await getButton(page, 'Move or edit').click();
+    await pickDateTime(page, 'Start time', '10:00');
+    await getButton(page, 'Save job').click();
+
+    await expect(getJobBlock(page, 'Line A', '10:00 – 14:00')).toBeVisible();
+  });
+
+  test('starts the job', async ({ page }) => {
+    await openSheet(page);
+
+    await getButton(page, 'Start job').click();
+
+    await expect(getFirstBlock(page)).toContainText('Running');
+  });
+
+  test('finishing adds only the output that is not reported yet', async ({
+    page,
+  }) => {
+    const path = `/schedule-jobs/${job.id}`;
+    await plant.callApi('PATCH', path, { status: 'running' });
+    await plant.addBatch(order, 25);
+    await openSheet(page);
+
+    await getButton(page, 'Finish job').click();
+    await expect(page.getByText('25 / 100')).toBeVisible();
+    await getButton(page, 'Finish job').click();
+
+    await expect(getFirstBlock(page)).toContainText('Finished');
+    const { doneQty } = await plant.callApi('GET', `/orders/${order.id}`);
+    expect(doneQty).toBe(40);
+  });
+
+  test('removes a planned job', async ({ page }) => {
+    await openSheet(page);
+
+    await getButton(page, 'Remove job').click();
+    await expect(page.getByText('Remove this job?')).toBeVisible();
+    await getButton(page, 'Remove job').click();
+
+    await expect(page.getByText(/No jobs on this day/)).toBeVisible();
+  });
+
+  test('offers a supervisor only the order', async ({ page }) => {
+    await openSheet(page, 'supervisor');
+
+    await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+      /Open order/,
+    ]);
+  });
+});
+
+test('a 22:00–06:00 job shows on both days', async ({ page }) => {
+  await plant.createJob(order, '22:00', '06:00', {
+    end: toTaipeiTime('06:00', '2026-06-11'),
+  });
+  const nightBlock = getJobBlock(page, 'Line A', '22:00 – Thu 11 Jun, 06:00');
+  await openSchedule(page);
+  await expect(nightBlock).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Thursday, 11 June' }).click();
+
+  await expect(getFirstBlock(page)).toBeHidden();
+  await expect(nightBlock).toBeVisible();
+});
+
+test('another planner’s move appears live', async ({ page }) => {
+  await openSchedule(page);
+  await expect(getFirstBlock(page)).toBeVisible();
+
+  await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, { line: 'Line B' });
+
+  await expect(getJobBlock(page, 'Line B', '08:00 – 12:00')).toBeVisible();
+});
