@@ -1,9 +1,4 @@
-import {
-  openApp,
-  openTab,
-  signIn,
-  submitSignIn,
-} from './support/phone';
+import { openApp, openTab, signIn, submitSignIn } from './support/phone';
 import { createPlant, getButton, openLink } from './support/production';
 import { expect, test } from './support/test';
 

@@ -72,7 +72,11 @@ test('an order with long names', async ({ page }) => {
   await plant.createJob(order, '08:00', '12:00', {
     line: 'Precision stamping line 12',
   });
-  await openOrder(page, plant.getLogin('planner'), await plant.addBatch(order, 420_500));
+  await openOrder(
+    page,
+    plant.getLogin('planner'),
+    await plant.addBatch(order, 420_500),
+  );
   await captureScreen(page, 'orders/detail-long-names');
 
   await getButton(page, 'Cancel order').click();
@@ -130,7 +134,9 @@ test('a job', async ({ page }) => {
   const block = getJobBlock(page, 'Line B', '07:30');
 
   await dragJobBlock(page, block, { x: -110, y: HOUR_HEIGHT * 3.5 });
-  await page.screenshot({ path: 'screenshots/schedule/day-dragging.light.png' });
+  await page.screenshot({
+    path: 'screenshots/schedule/day-dragging.light.png',
+  });
   await page.mouse.up();
   await captureScreen(page, 'schedule/line-busy');
 

@@ -42,7 +42,10 @@ export function OrderDetailScreen({ route }: Props) {
         }
       >
         {order && (
-          <Card testID="orderSummary" onPress={() => setIsExpanded(!isExpanded)}>
+          <Card
+            testID="orderSummary"
+            onPress={() => setIsExpanded(!isExpanded)}
+          >
             <OrderOverview order={order} large expanded={isExpanded} />
           </Card>
         )}

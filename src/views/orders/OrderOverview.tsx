@@ -10,12 +10,19 @@ import { Typography } from '../../ui/Typography';
 import { spacingScale } from '../../ui/tokens';
 import { OrderStatusPill, orderTones } from './OrderStatusPill';
 
-type Props = { order: OrderSummary; large?: boolean;
-/** Shows a long product and customer in full. */
-expanded?: boolean };
+type Props = {
+  order: OrderSummary;
+  large?: boolean;
+  /** Shows a long product and customer in full. */
+  expanded?: boolean;
+};
 
 /** The content of an order's card, in the list and in the detail's header. */
-export function OrderOverview({ order, large = false, expanded = false }: Props) {
+export function OrderOverview({
+  order,
+  large = false,
+  expanded = false,
+}: Props) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const { risk } = order;
@@ -27,7 +34,10 @@ export function OrderOverview({ order, large = false, expanded = false }: Props)
         <OrderStatusPill status={order.status} />
       </Row>
       <View>
-        <Typography variant={large ? 'subheading' : 'title'} numberOfLines={expanded ? undefined : 2}>
+        <Typography
+          variant={large ? 'subheading' : 'title'}
+          numberOfLines={expanded ? undefined : 2}
+        >
           {order.product}
         </Typography>
         <Typography variant="footnote" numberOfLines={expanded ? undefined : 1}>

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import { shortenOrderNumber } from '../../models/order';
@@ -77,33 +80,33 @@ export function JobBlock({
             isMoving && styles.moving,
           ]}
         >
-<Animated.View style={textStyle}>
-          <Typography
-            variant="captionStrong"
-            color="textPrimary"
-            numberOfLines={1}
-          >
-            {shortenOrderNumber(job.orderNumber)}
-          </Typography>
-          {lineCount >= 3 && (
+          <Animated.View style={textStyle}>
             <Typography
-              variant="caption"
-              color="textBody"
-              numberOfLines={lineCount >= 5 ? 2 : 1}
+              variant="captionStrong"
+              color="textPrimary"
+              numberOfLines={1}
             >
-              {job.product}
+              {shortenOrderNumber(job.orderNumber)}
             </Typography>
-          )}
-          {lineCount >= 2 && (
-            <Typography
-              variant="caption"
-              color="textBody"
-              numberOfLines={lineCount >= 5 ? 2 : 1}
-            >
-              {`${formatNumber(job.qty)} · ${status}`}
-            </Typography>
-          )}
-</Animated.View>
+            {lineCount >= 3 && (
+              <Typography
+                variant="caption"
+                color="textBody"
+                numberOfLines={lineCount >= 5 ? 2 : 1}
+              >
+                {job.product}
+              </Typography>
+            )}
+            {lineCount >= 2 && (
+              <Typography
+                variant="caption"
+                color="textBody"
+                numberOfLines={lineCount >= 5 ? 2 : 1}
+              >
+                {`${formatNumber(job.qty)} · ${status}`}
+              </Typography>
+            )}
+          </Animated.View>
         </Touchable>
       </View>
     </GestureDetector>
