@@ -1,0 +1,54 @@
+import pytest
+
+from shiftline.employee_import.parser import parse_file
+from shiftline.employee_import.planning import StoredEmployee, plan_import
+from shiftline.personnel.schemas import EmployeeFields
+
+
+def build_stored_employee(account, *, active=True, role="employee", **values):
+    fields = EmployeeFields(account=account, display_name=account, role=role, **values)
+    return StoredEmployee(fields, active, end_date=None)
+
+
+STORED = {
+    "hr": build_stored_employee("hr", role="admin"),
+    "lee": build_stored_employee("lee", supervisor_account="hr"),
+    "leaver": build_stored_employee("leaver", role="admin", active=False),
+}
+
+
+def plan_rows(*rows):
+    content = "\n".join(["Account,Name,Role,Supervisor", *rows]).encode()
+    return plan_import(parse_file(content), STORED)
+
+
+@pytest.mark.parametrize(
+    ("rows", "expected"),
+    [
+        (["ana,,,"], [(2, "nameRequired")]),
+        (["ana,Ana,,", "ANA,Anna,,"], [(3, "duplicateAccount")]),
+        (["ana,Ana,,nobody"], [(2, "unknownSupervisor")]),
+        (["ana,Ana,,leaver"], [(2, "inactiveSupervisor")]),
+        (["ana,Ana,,ana"], [(2, "supervisorCycle")]),
+        (
+            ["ana,Ana,,ben", "ben,Ben,,ana", "cho,Cho,,ana"],
+            [(2, "supervisorCycle"), (3, "supervisorCycle")],
+        ),
+        (["hr,,,lee"], [(2, "supervisorCycle")]),
+        (["hr,,employee,"], [(2, "lastAdministrator")]),
+    ],
+)
+def test_broken_rule_is_reported_on_its_row(rows, expected):
+    assert [(error.row_number, error.code) for error in plan_rows(*rows).errors] == expected
+
+
+def test_administrator_may_be_replaced_in_one_file():
+    assert plan_rows("hr,,employee,", "lee,,admin,").errors == []
+
+
+def test_supervisor_with_an_invalid_row_is_one_error():
+    assert [error.row_number for error in plan_rows("ana,Ana,,ben", "ben,Ben,boss,").errors] == [3]
+
+
+def test_new_employee_without_a_role_is_an_employee():
+    assert plan_rows("ana,Ana,,").rows[0].fields.role == "employee"
