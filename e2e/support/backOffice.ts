@@ -94,6 +94,10 @@ export function getRosterCell(page, name, dayOfMonth) {
 }
 
 export async function listAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  await page.waitForLoadState();
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each run. The back office has no frames.
+    .setLegacyMode()
+    .analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }

@@ -79,8 +79,11 @@ export async function tourNewCompany(page, visit) {
     ),
   ]);
   await visit('importPreview');
+  // Without its polling script, the progress page stays until it is reloaded.
+  await page.route('**/polling.js', route => route.abort(), { times: 1 });
   await getButton(page, 'Import').click();
   await visit('importProgress');
+  await page.reload();
   await expect(getButton(page, 'Open password sheet')).toBeVisible();
   await visit('importResult');
   await getButton(page, 'Open password sheet').click();

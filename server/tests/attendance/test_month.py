@@ -3,7 +3,7 @@ from datetime import date, time
 import pytest
 
 from shiftline.attendance.models import Holiday
-from shiftline.attendance.roster import refresh_future_assignments
+from shiftline.rostering.assignments import refresh_future_assignments
 from tests.attendance.builders import approve_interval, assign_shift, create_punch
 from tests.support.builders import create_employee, save_record
 from tests.support.clock import parse_time

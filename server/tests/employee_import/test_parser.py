@@ -65,7 +65,9 @@ CSV_VARIANTS = {
     "spaces": f' {HEADER} \n ana , "Reyes,\u00a0Ana" , admin , 007 , 2026-04-03 ',
     "blank rows": f"\n{HEADER}\n,,,,\n\n{ROW}\n,,,,\n",
     "title": f"Staff list, June\n\n{HEADER}\n{ROW}",
-    "reordered and extra columns": 'Hire date,Locker,Name,Employee no.,Role,Account\n2026/4/3,12,"Reyes, Ana",007,admin,ana',
+    "reordered and extra columns": (
+        'Hire date,Locker,Name,Employee no.,Role,Account\n2026/4/3,12,"Reyes, Ana",007,admin,ana'
+    ),
     "Chinese": '帳號,姓名,角色,員工編號,到職日\nana,"Reyes, Ana",管理員,007,2026年4月3日',
 }
 

@@ -1,15 +1,13 @@
 from collections.abc import Iterable
-from datetime import date, datetime
+from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from shiftline.attendance.models import Shift, ShiftAssignment
 from shiftline.attendance.rules.shifts import schedule_shift
 from shiftline.core.database import db
-from shiftline.core.dates import get_local_date
 from shiftline.core.events import queue_invalidation
 from shiftline.employees.models import Company
 
@@ -66,15 +64,3 @@ def assign_shifts(company: Company, entries: Iterable[RosterEntry]) -> None:
         execution_options={"render_nulls": True},
     )
     queue_invalidation(["today", "attendance", "team", "requests"], [company.id])
-
-
-def refresh_future_assignments(company: Company, shift: Shift, now: datetime) -> None:
-    """Apply an edit of `shift` to its assignments that have not started."""
-    rows = db.session.execute(
-        select(ShiftAssignment.employee_id, ShiftAssignment.date).where(
-            ShiftAssignment.shift_id == shift.id,
-            ShiftAssignment.date >= get_local_date(now, company.zone),
-            ShiftAssignment.starts_at > now,
-        )
-    )
-    assign_shifts(company, [RosterEntry(employee_id, day, shift) for employee_id, day in rows])

@@ -14,6 +14,7 @@ from shiftline.back_office.responses import parse_values
 from shiftline.companies.service import provision_company
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import DomainError
+from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import set_company_scope
 from shiftline.core.transaction import transaction
 from shiftline.core.uploads import MAX_UPLOAD_BYTES
@@ -27,6 +28,10 @@ from shiftline.employees.service import find_company
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
 from shiftline.personnel.service import create_employee
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
+
+
+class CompanyName(Schema):
+    name: ShortText
 
 
 @contextmanager
@@ -55,7 +60,7 @@ def create_company(
     with run_command():
         values = {"account": admin_account, "display_name": admin_name, "role": Role.ADMIN}
         admin_input = parse_values(EmployeeInput, values)
-        company = provision_company(code, name, timezone)
+        company = provision_company(code, parse_values(CompanyName, {"name": name}).name, timezone)
         admin, password = create_employee(admin_input)
     click.echo(f"Created {company.name}. Sign in at /admin and choose a new password.")
     click.echo(f"Company code: {company.code}")

@@ -75,7 +75,8 @@ def format_field_value(value: Any, field: str) -> str:
     if isinstance(value, list):
         return ", ".join(format_field_value(item, field) for item in value)
     if isinstance(value, dict):
-        return ", ".join(f"{name or gettext('Rest day')} {count}" for name, count in value.items())
+        rest_label = gettext("Rest day")
+        return ", ".join(f"{name or rest_label} {count}" for name, count in value.items())
     value_labels: Any = labels.FIELD_VALUES.get(field, {})
     return str(value_labels.get(value, value))
 

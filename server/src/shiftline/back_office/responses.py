@@ -46,6 +46,12 @@ def parse_query(schema: type[SchemaT]) -> SchemaT:
     return parse_values(schema, {name: value for name, value in request.args.items() if value})
 
 
+def parse_posted_values(schema: type[SchemaT]) -> SchemaT:
+    """For a button with a field or two of its own. A blank counts as missing."""
+    values = {name: value for name, value in request.form.items() if value.strip()}
+    return parse_values(schema, values | request.files.to_dict())
+
+
 def get_today() -> date:
     return get_local_date(get_current_time(), get_admin().company.zone)
 

@@ -34,14 +34,14 @@ MAX_AUDITED_ACCOUNT_COUNT = 500
 
 @dataclass(frozen=True)
 class RosterChange:
-    """`before` and `after` count days by shift name. None is a rest day."""
+    """`before` and `after` count days by shift name, which is empty for a rest day."""
 
     employee_count: int
     day_count: int
     # The first 500, for the audit log.
     accounts: list[str]
-    before: dict[str | None, int]
-    after: dict[str | None, int]
+    before: dict[str, int]
+    after: dict[str, int]
 
 
 def get_shift(choice: ShiftChoice) -> Shift | None:
@@ -126,9 +126,7 @@ def change_roster(
     )
 
 
-def count_assignments(
-    condition: ColumnElement[bool], dates: Collection[date]
-) -> dict[str | None, int]:
+def count_assignments(condition: ColumnElement[bool], dates: Collection[date]) -> dict[str, int]:
     statement = (
         select(ShiftAssignment.shift_name, func.count())
         .where(
@@ -138,7 +136,7 @@ def count_assignments(
         .group_by(ShiftAssignment.shift_name)
         .order_by(ShiftAssignment.shift_name)
     )
-    return dict(db.session.execute(statement).all())
+    return {name or "": count for name, count in db.session.execute(statement)}
 
 
 def load_roster(

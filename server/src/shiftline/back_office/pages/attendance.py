@@ -28,6 +28,7 @@ from shiftline.back_office.responses import (
     get_today,
     paginate,
     paginate_list,
+    parse_posted_values,
     parse_query,
     parse_values,
 )
@@ -176,7 +177,7 @@ def show_day(employee_id: UUID, work_date: str) -> PageResult:
 
 @blueprint.post("/punches/<uuid:punch_id>/void")
 def void_punch(punch_id: UUID) -> PageResult:
-    reason = parse_values(Reason, request.form.to_dict()).reason
+    reason = parse_posted_values(Reason).reason
     punch = service.void_punch(get_admin(), punch_id, reason, get_current_time())
     employee = get_record(Employee, punch.employee_id)
     before, after = describe_punch(punch, employee), {"void_reason": reason}

@@ -49,6 +49,7 @@ def show_overview() -> str:
         setup=queries.get_setup_progress(),
         employee_count=db.session.scalar(select(func.count(Employee.id)).where(Employee.active)),
         trend=trend,
+        chart_division_count=CHART_DIVISION_COUNT,
         chart_step=get_chart_step(trend) if trend else None,
         anomalous_days=anomalous_days,
         employees=load_employees(day.employee_id for day in anomalous_days),

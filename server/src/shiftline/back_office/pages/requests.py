@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, render_template, request
+from flask import Blueprint, render_template
 from flask_babel import gettext
 
 from shiftline.approvals import approvers
@@ -13,8 +13,8 @@ from shiftline.back_office.responses import (
     commit_and_redirect,
     get_referrer_path,
     paginate,
+    parse_posted_values,
     parse_query,
-    parse_values,
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.schemas import Schema, ShortText
@@ -53,7 +53,7 @@ def list_requests() -> str:
 @blueprint.post("/<uuid:request_id>/reassign")
 def reassign_request(request_id: UUID) -> PageResult:
     employee_request = get_record(EmployeeRequest, request_id)
-    account = parse_values(Reassignment, request.form.to_dict()).approver_account
+    account = parse_posted_values(Reassignment).approver_account
     approver = get_employee_by_account(account, "approverAccount")
     before = {"approver_account": employee_request.approver.account}
     approvers.reassign_request(get_admin(), request_id, approver.id, get_current_time())

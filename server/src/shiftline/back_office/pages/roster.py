@@ -27,8 +27,8 @@ from shiftline.back_office.responses import (
     get_requested_month,
     get_today,
     paginate,
+    parse_posted_values,
     parse_query,
-    parse_values,
 )
 from shiftline.back_office.shift_styles import list_shift_styles
 from shiftline.core.date_ranges import DateRange
@@ -144,7 +144,7 @@ def show_roster() -> str:
 
 @blueprint.post("")
 def assign_range() -> PageResult:
-    assignment = parse_values(RangeAssignment, request.form.to_dict())
+    assignment = parse_posted_values(RangeAssignment)
     change = service.assign_range(get_admin().company, assignment)
     return finish_change(change, assignment, request.full_path)
 

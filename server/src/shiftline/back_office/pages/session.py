@@ -15,7 +15,7 @@ from shiftline.back_office.responses import (
     PageResult,
     commit_and_redirect,
     get_local_path,
-    parse_values,
+    parse_posted_values,
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
@@ -103,5 +103,5 @@ def change_password() -> PageResult:
 
 @blueprint.post("/language")
 def set_language() -> PageResult:
-    session[LANGUAGE_KEY] = parse_values(LanguageChoice, request.form.to_dict()).language.value
+    session[LANGUAGE_KEY] = parse_posted_values(LanguageChoice).language.value
     return redirect(get_local_path(request.form.get("next")), 303)

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Blueprint, Response, abort, render_template, request, url_for
+from flask import Blueprint, Response, abort, render_template, url_for
 from flask_babel import gettext
 from flask_babel import lazy_gettext as _
 from wtforms import (
@@ -23,7 +23,7 @@ from shiftline.back_office.responses import (
     commit_and_redirect,
     finish_delete,
     finish_save,
-    parse_values,
+    parse_posted_values,
 )
 from shiftline.core.uploads import get_display_name
 from shiftline.print_templates import service
@@ -122,7 +122,7 @@ def show_logo() -> PageResult:
 
 @blueprint.post("/logo")
 def upload_logo() -> PageResult:
-    file = parse_values(UploadInput, request.files.to_dict()).file
+    file = parse_posted_values(UploadInput).file
     service.set_logo(file)
     name = get_display_name(file.filename or "")
     get_audit_log().record_action(AuditSubject.LOGO, name, AuditAction.UPDATE)

@@ -96,12 +96,11 @@ form.addEventListener('reset', clearSelection);
 
 // Saving reloads the page, which would otherwise lose the position in the grid.
 form.addEventListener('submit', () => {
-  const position = [window.scrollY, grid.parentElement.scrollLeft];
-  sessionStorage.setItem(SCROLL_KEY, JSON.stringify(position));
+  const { scrollLeft, scrollTop } = grid.parentElement;
+  sessionStorage.setItem(SCROLL_KEY, JSON.stringify([scrollLeft, scrollTop]));
 });
 const savedPosition = JSON.parse(sessionStorage.getItem(SCROLL_KEY));
 sessionStorage.removeItem(SCROLL_KEY);
-if (savedPosition && !document.querySelector('[role="alert"]')) {
-  window.scrollTo(0, savedPosition[0]);
-  grid.parentElement.scrollLeft = savedPosition[1];
+if (savedPosition) {
+  grid.parentElement.scrollTo(...savedPosition);
 }

@@ -33,7 +33,7 @@
   overflow-wrap: anywhere;
 }
 
-input:not([type='checkbox'], [type='radio']),
+input:where(:not([type='checkbox'], [type='radio'])),
 select,
 textarea {
   min-width: 0;
@@ -53,7 +53,12 @@ select {
   outline-offset: -1px;
 }
 :is(input, select, textarea)[aria-invalid] {
-  border-color: #ef4444 !important;
+  border-color: #ef4444;
+}
+select {
+  appearance: none;
+  padding-right: 32px;
+  background: var(--card) url('../icons/chevron-down.svg') no-repeat right 10px center / 16px;
 }
 ::placeholder {
   color: var(--text-secondary);
@@ -159,6 +164,6 @@ textarea.monospace {
   align-items: flex-start;
   gap: 8px;
 }
-.inline-form > :first-of-type:not([type='hidden']) {
+.inline-form > input {
   flex: 1;
 }

@@ -36,6 +36,7 @@
 }
 .sidebar nav {
   flex: 1;
+  margin-top: 4px;
 }
 .sidebar h2 {
   margin: 16px 12px 4px;
@@ -111,7 +112,7 @@ main {
   gap: 20px;
   width: 100%;
   max-width: 1480px;
-  padding: 28px 32px 48px;
+  padding: 28px 32px 32px;
 }
 .page-header {
   display: flex;

@@ -43,6 +43,16 @@
 }
 
 /* Roster */
+.roster-scroll {
+  max-height: max(420px, 100vh - 310px);
+  scroll-padding: 40px 0 0 190px;
+}
+.roster thead {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  box-shadow: 0 1px var(--border);
+}
 .roster {
   table-layout: fixed;
   min-width: 1080px;
@@ -118,9 +128,9 @@
   font-size: 13px;
 }
 .selection-bar {
-  position: sticky;
+  position: fixed;
   bottom: 20px;
-  z-index: 2;
+  z-index: 3;
   align-self: center;
   padding: 10px 12px 10px 20px;
   box-shadow: var(--raised-shadow);
@@ -166,9 +176,10 @@
 
 /* Audit log */
 .changes {
-  display: grid;
-  gap: 2px;
-  max-width: 560px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px 16px;
+  max-width: 480px;
   font-size: 13px;
   overflow-wrap: anywhere;
 }

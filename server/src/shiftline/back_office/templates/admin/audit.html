@@ -5,7 +5,7 @@
 {% macro changes(entry) %}
 <ul class="changes">
   {% for name in dict(entry.before, **entry.after) %}
-  {% set before = entry.before[name] | field_value(name) if name in entry.before else "" %}
+  {% set before = entry.before[name] | field_value(name) if entry.before.get(name) not in [None, {}] else "" %}
   {% set after = entry.after[name] | field_value(name) if name in entry.after else "" %}
   <li>
     {% if (before ~ after) | length > 160 %}

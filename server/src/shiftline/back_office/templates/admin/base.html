@@ -9,7 +9,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{% block title %}{{ title }}{% endblock %} · Shiftline</title>
   <link rel="icon" href="{{ url_for('admin.static', filename='favicon.svg') }}">
-  {% for name in ["base", "layout", "components", "forms", "pages"] %}
+  {% for name in ["base", "layout", "components", "tables", "forms", "pages"] %}
   <link rel="stylesheet" href="{{ url_for('admin.static', filename='styles/' ~ name ~ '.css') }}">
   {% endfor %}
   {{ ui.script("forms") }}

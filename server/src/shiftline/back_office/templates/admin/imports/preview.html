@@ -36,7 +36,7 @@
     <td>{{ ui.badge(_("Changed"), "active") if row.before else ui.badge(_("New"), "success") }}</td>
     {% for name, value in row.fields %}
     <td class="nowrap">
-      {% if row.before and row.before[name] != value %}<del>{{ row.before[name] | field_value(name) }}</del> <ins>{{ value | field_value(name) }}</ins>
+      {% if row.before and row.before[name] != value %}{% if row.before[name] %}<del>{{ row.before[name] | field_value(name) }}</del> {% endif %}<ins>{{ value | field_value(name) }}</ins>
       {% else %}{{ value | field_value(name) }}{% endif %}
     </td>
     {% endfor %}

@@ -5,7 +5,6 @@
   ("on_leave", _("On leave"), "planned"),
   ("absent", _("Absent"), "danger"),
 ] %}
-{% set division_count = 4 %}
 {% set column_width = 100 / trend.days | length %}
 <section class="card">
   <div class="card-header">
@@ -14,8 +13,8 @@
   </div>
   <div class="chart-frame">
     <svg class="chart" role="group" aria-label="{{ _('Attendance, last 30 days') }}">
-      {% for index in range(division_count + 1) %}
-      {% set y = 100 - 100 * index / division_count %}
+      {% for index in range(chart_division_count + 1) %}
+      {% set y = 100 - 100 * index / chart_division_count %}
       <line x1="0" x2="100%" y1="{{ y }}%" y2="{{ y }}%"/>
       <text x="-10" y="{{ y }}%" dy="4" text-anchor="end" aria-hidden="true">{{ (chart_step * index) | number }}</text>
       {% endfor %}
@@ -25,7 +24,7 @@
       <g role="img">
         <title>{{ day.date | day }}{% for name, label, tone in series %} · {{ label }} {{ day[name] | number }}{% endfor %}</title>
         {% for name, label, tone in series if day[name] %}
-        {% set height = 100 * day[name] / (chart_step * division_count) %}
+        {% set height = 100 * day[name] / (chart_step * chart_division_count) %}
         {% set stack.top = stack.top - height %}
         <rect class="tone-{{ tone }}" x="{{ (x + column_width * 0.2) | round(2) }}%" y="{{ stack.top | round(2) }}%" width="{{ (column_width * 0.6) | round(2) }}%" height="{{ height | round(2) }}%" rx="2"/>
         {% endfor %}

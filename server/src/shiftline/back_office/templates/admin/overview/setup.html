@@ -5,7 +5,7 @@
   (setup.has_lines, "layers", _("Add production lines"), _("Planners schedule orders onto them. This can wait."), "admin.lines.edit_line", _("New line")),
 ] %}
 {% set next_step = steps | rejectattr(0) | first %}
-<section class="card narrow">
+<section class="card">
   <div class="card-header">
     <div>
       <h2>{{ _("Set up %(company)s", company=g.admin.company.name) }}</h2>

@@ -14,7 +14,7 @@
   {% endcall %}
   {% if page.items %}
   {% set rest_label, empty_label = _("Rest day"), _("Not rostered") %}
-  <div class="table-scroll">
+  <div class="table-scroll roster-scroll">
     <table class="roster" role="grid" aria-multiselectable="true" aria-label="{{ dates[0] | month }}">
       <thead>
         <tr>
