@@ -1,5 +1,6 @@
 import { LPD_SETTINGS, PRINTER_SETTINGS } from '../../test/printers/builders';
 import { signIn } from '../support/phone';
+import { openAttendancePrint } from '../support/print';
 import {
   openPrinters,
   setWifiState,
@@ -97,6 +98,17 @@ test('saved printers', async ({ page }) => {
   await pressButton(page, 'Test page, Report printer');
   await page.getByText('Waiting for the printer').waitFor();
   await captureScreen(page, 'printers/job-submitting');
+});
+
+test('printer section of the Print screen', async ({ page }) => {
+  await storePrinters(page, [PRINTER_SETTINGS.a4]);
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await page.getByText('Online').waitFor();
+  await captureScreen(page, 'printers/print-loaded');
+
+  await page.getByRole('button', { name: /^Printer/ }).click();
+  await captureScreen(page, 'printers/print-choose-printer');
 });
 
 test('unreadable saved printers', async ({ page }) => {
