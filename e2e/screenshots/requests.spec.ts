@@ -67,6 +67,11 @@ for (const { name, path, open } of SCREENS) {
       await signIn(page, getSeedLogin('supervisor'));
       await interceptCalls(page, path);
       await open(page);
+      await expect(
+        state === 'error'
+          ? page.getByText('Retry')
+          : page.getByRole('progressbar', { name: 'Loading' }),
+      ).toBeVisible();
       await captureScreen(page, `requests/${name}-${state}`);
     });
   }

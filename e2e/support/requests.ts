@@ -57,7 +57,7 @@ export async function createTeam(description = {}) {
 
 export async function openRequestForm(page, typeLabel = 'Leave') {
   await openTab(page, 'Requests');
-  await pressButton(page, 'New');
+  await page.getByRole('button', { name: /^New( request)?$/ }).click();
   await page.getByRole('tab', { name: typeLabel, exact: true }).click();
 }
 

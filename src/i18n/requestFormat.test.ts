@@ -2,11 +2,12 @@ import { createFormatter } from './format';
 import { createRequestFormatter } from './requestFormat';
 import { i18next } from '.';
 
-const { formatLeave, formatPeriod, listTimeCells } = createRequestFormatter(
-  createFormatter('Asia/Taipei', 'en', i18next.t),
-  i18next.t,
-  450,
-);
+const { formatLeave, formatBalance, formatPeriod, listTimeCells } =
+  createRequestFormatter(
+    createFormatter('Asia/Taipei', 'en', i18next.t),
+    i18next.t,
+    450,
+  );
 
 test.each([
   [0, '0 days'],
@@ -28,6 +29,13 @@ test.each([
   expect(formatPeriod({ start: '2026-06-10T10:00:00Z', end })).toBe(
     expectedText,
   );
+});
+
+test.each([
+  [3600, '8 of 14 days'],
+  [3660, '8 days 1 h of 14 days'],
+])('formats a balance of %i minutes as %s', (minutes, expectedText) => {
+  expect(formatBalance(minutes, 6300)).toBe(expectedText);
 });
 
 test('gives the date of a missed punch that is after its work date', () => {

@@ -17,6 +17,7 @@ export function createRequestFormatter(
     formatDateTime,
     formatDuration,
     formatTime,
+    formatTimeRange,
     toIsoDate,
   }: Formatter,
   t: TFunction,
@@ -32,6 +33,22 @@ export function createRequestFormatter(
     }
     const extraTime = formatDuration(extraMinutes);
     return dayCount === 0 ? extraTime : `${days} ${extraTime}`;
+  }
+
+  /** `8 of 14 days`, or `7 days 4 h of 14 days` */
+  function formatBalance(
+    remainingMinutes: number,
+    allowanceMinutes: number,
+  ): string {
+    const isWholeDays = [remainingMinutes, allowanceMinutes].every(
+      minutes => minutes % standardDayMinutes === 0,
+    );
+    return t('requests.balance.remainingOf', {
+      remaining: isWholeDays
+        ? remainingMinutes / standardDayMinutes
+        : formatLeave(remainingMinutes),
+      allowance: formatLeave(allowanceMinutes),
+    });
   }
 
   /** `2 h 34 min`, or `3 days` from one day on */
@@ -100,14 +117,18 @@ export function createRequestFormatter(
     ];
   }
 
-  /** Returns the two cells that say when. `isBrief` leaves out the times of whole shifts. */
+  /** Returns the two cells that say when. `isBrief` leaves out the times of several whole shifts. */
   function listTimeCells(request: RequestSummary, isBrief: boolean): Cell[] {
     const { leaveSpan, workDate, isProvisional, start } = request;
+    const isOneShift = workDate === request.lastWorkDate && !isProvisional;
     if (request.type === 'missedPunch') {
       return createDayCells(
         workDate,
         formatEnd({ start: workDate, end: start }),
       );
+    }
+    if (leaveSpan === 'wholeShifts' && isBrief && isOneShift) {
+      return createDayCells(workDate, formatTimeRange(start, request.end));
     }
     // Provisional leave has no shift to take its times from.
     if (leaveSpan === 'wholeShifts' && (isBrief || isProvisional)) {
@@ -127,6 +148,7 @@ export function createRequestFormatter(
 
   return {
     formatLeave,
+    formatBalance,
     formatElapsedTime,
     formatPeriod,
     formatDateRange,

@@ -14,6 +14,8 @@ export type SelectFieldProps = FieldLayoutProps & {
   icon?: IconName;
   /** Hides the chevron, for a field that shares its row. */
   compact?: boolean;
+  /** Marks the field when its error is shown elsewhere. */
+  invalid?: boolean;
   disabled?: boolean;
   onPress: () => void;
 };
@@ -24,6 +26,7 @@ export function SelectField({
   placeholder,
   icon,
   compact = false,
+  invalid = false,
   disabled = false,
   onPress,
   ...layoutProps
@@ -39,7 +42,7 @@ export function SelectField({
         onPress={() => onPress()}
         style={[
           styles.box,
-          Boolean(layoutProps.error) && styles.invalid,
+          (invalid || Boolean(layoutProps.error)) && styles.invalid,
           disabled && styles.disabled,
         ]}
       >

@@ -33,7 +33,6 @@ export const requests = {
     searchToApprove: 'Name, type or reason',
     closeSearch: 'Close search',
     showAll: 'Show all',
-    sentTo: 'To {{name}}',
     empty: {
       mine: {
         title: 'No requests yet',
@@ -56,10 +55,9 @@ export const requests = {
     noLimit: 'No limit',
     current: 'Balance',
     afterApproval: 'Balance after approval',
-    afterRequest: 'Balance after this request',
+    afterRequest: 'Balance afterwards',
     withYear: '{{label}} ({{year}})',
     exceeded: '{{excess}} over',
-    option: '{{leaveKind}} · {{remaining}} left',
   },
   form: {
     title: 'New request',
@@ -71,7 +69,6 @@ export const requests = {
       halfShift: 'Half shift',
       exactTimes: 'Exact times',
     },
-    half: 'Which half',
     halves: { firstHalf: 'First half', secondHalf: 'Second half' },
     firstDay: 'First day',
     lastDay: 'Last day',
@@ -80,7 +77,7 @@ export const requests = {
     endDate: 'End date',
     endTime: 'End time',
     workDate: 'Work day',
-    punchKind: 'Missed punch',
+    punchKind: 'Which punch',
     onDate: 'On {{date}}',
     reason: 'Reason (optional)',
     reasonPlaceholder: 'What should your approver know?',

@@ -37,7 +37,6 @@ export const requests: typeof english = {
     searchToApprove: '姓名、類型或事由',
     closeSearch: '關閉搜尋',
     showAll: '顯示全部',
-    sentTo: '送交 {{name}}',
     empty: {
       mine: {
         title: '還沒有申請',
@@ -63,7 +62,6 @@ export const requests: typeof english = {
     afterRequest: '申請後剩餘',
     withYear: '{{label}}（{{year}} 年）',
     exceeded: '超出 {{excess}}',
-    option: '{{leaveKind}} · 剩 {{remaining}}',
   },
   form: {
     title: '新增申請',
@@ -71,7 +69,6 @@ export const requests: typeof english = {
     noLeaveKinds: '尚未設定假別，請洽管理員。',
     length: '時段',
     lengths: { wholeShifts: '整班', halfShift: '半班', exactTimes: '指定時間' },
-    half: '哪個半班',
     halves: { firstHalf: '前半班', secondHalf: '後半班' },
     firstDay: '第一天',
     lastDay: '最後一天',

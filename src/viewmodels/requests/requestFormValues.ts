@@ -153,6 +153,18 @@ export function moveEndDate(
   return { date, time: end.time };
 }
 
+/** Returns 0 until both times are chosen and `end` is after `start`. */
+export function countMinutes(
+  values: RequestFormValues,
+  formatter: Formatter,
+): number {
+  const start = toTimestamp(values.start, formatter);
+  const end = toTimestamp(values.end, formatter);
+  return start && end
+    ? Math.max(formatter.toMoment(end).diff(start, 'minutes'), 0)
+    : 0;
+}
+
 /** A value that is not chosen yet is undefined. */
 export function toLeavePeriod(
   values: RequestFormValues,

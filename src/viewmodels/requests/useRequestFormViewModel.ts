@@ -14,6 +14,7 @@ import { submitRequest } from '../../services/requestService';
 import { showFormErrors } from '../showFormErrors';
 import { useToday } from '../today/useToday';
 import {
+  countMinutes,
   createFormValues,
   getDefaultTimes,
   listMissingFields,
@@ -166,7 +167,9 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     balances,
     preview,
     day,
+    overtimeMinutes: countMinutes(values, formatter),
     uploads,
+    hasError: (name: FieldName) => errors[name] !== undefined,
     getError: (name: FieldName) => errors[name]?.message,
     errorMessage:
       errors.root?.message ??

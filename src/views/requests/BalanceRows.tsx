@@ -30,7 +30,7 @@ function BalanceRow({
   balance: LeaveBalance;
 }) {
   const { t } = useTranslation();
-  const { formatLeave } = useRequestFormatter();
+  const { formatBalance, formatLeave } = useRequestFormatter();
   const { allowanceMinutes, remainingMinutes } = balance;
 
   if (allowanceMinutes === null || remainingMinutes === null) {
@@ -50,10 +50,7 @@ function BalanceRow({
     <>
       <FactRow
         label={label}
-        value={t('requests.balance.remainingOf', {
-          remaining: formatLeave(remainingMinutes),
-          allowance: formatLeave(allowanceMinutes),
-        })}
+        value={formatBalance(remainingMinutes, allowanceMinutes)}
       />
       <ProgressBar
         label={label}

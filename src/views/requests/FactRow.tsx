@@ -7,15 +7,15 @@ type Props = { label: string; value: string; valueColor?: ColorName };
 
 export function FactRow({ label, value, valueColor }: Props) {
   return (
-    <Row accessible justify="space-between" align="flex-start">
-      <Typography color="textSecondary" style={styles.text}>
+    <Row accessible align="flex-start">
+      <Typography color="textSecondary" style={styles.label}>
         {label}
       </Typography>
       <Typography
         variant="bodyStrong"
         color={valueColor}
         align="right"
-        style={styles.text}
+        style={styles.value}
       >
         {value}
       </Typography>
@@ -24,5 +24,6 @@ export function FactRow({ label, value, valueColor }: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  label: { flex: 1 },
+  value: { maxWidth: '62%' },
 });

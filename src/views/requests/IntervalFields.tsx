@@ -20,6 +20,7 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
           <DateField
             label={t(`requests.form.${name}Date`)}
             value={value.date}
+            invalid={form.hasError(name)}
             onChange={date => onChange({ ...value, date })}
           />
         }
@@ -27,6 +28,7 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
           <TimeField
             label={t(`requests.form.${name}Time`)}
             value={value.time}
+            invalid={form.hasError(name)}
             onChange={time => onChange({ ...value, time })}
           />
         }

@@ -23,7 +23,7 @@ export function LeaveFields({ form }: Props) {
   const isHalfShift = leaveSpan === 'firstHalf' || leaveSpan === 'secondHalf';
   const hasPeriodError = (
     ['workDate', 'lastWorkDate', 'start', 'end'] as const
-  ).some(form.getError);
+  ).some(form.hasError);
 
   if (!balances.data) {
     return (
@@ -36,7 +36,7 @@ export function LeaveFields({ form }: Props) {
   return (
     <>
       <LeaveKindField
-        balances={balances.data}
+        leaveKinds={balances.data.map(({ leaveKind }) => leaveKind)}
         value={values.leaveKind}
         error={form.getError('leaveKind')}
         onChange={leaveKind => form.changeValues({ leaveKind })}
@@ -79,6 +79,7 @@ function WholeShiftFields({ form }: Props) {
       first={
         <DateField
           label={t('requests.form.firstDay')}
+          invalid={form.hasError('workDate')}
           value={workDate}
           onChange={form.changeWorkDate}
         />
@@ -86,6 +87,7 @@ function WholeShiftFields({ form }: Props) {
       second={
         <DateField
           label={t('requests.form.lastDay')}
+          invalid={form.hasError('lastWorkDate')}
           value={lastWorkDate}
           minimumDate={workDate || undefined}
           onChange={date => form.changeValues({ lastWorkDate: date })}

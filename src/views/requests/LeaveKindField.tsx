@@ -1,9 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useTranslation } from '../../i18n';
-import type { LeaveBalance } from '../../models/employeeRequest';
 import { Button } from '../../ui/Button';
 import { FieldLayout, useFieldStyles } from '../../ui/FieldLayout';
 import { Icon } from '../../ui/Icon';
@@ -12,34 +10,22 @@ import { Sheet } from '../../ui/Sheet';
 import { useTheme } from '../../ui/theme';
 
 type Props = {
-  balances: LeaveBalance[];
+  leaveKinds: string[];
   value: string;
   error?: string;
   onChange: (leaveKind: string) => void;
 };
 
 /** The platform's picker is a wheel on iOS, so it opens in a sheet. On Android it is a field. */
-export function LeaveKindField({ balances, value, error, onChange }: Props) {
+export function LeaveKindField({ leaveKinds, value, error, onChange }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatLeave } = useRequestFormatter();
   const fieldStyles = useFieldStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('requests.form.leaveKind');
 
-  const items = balances.map(({ leaveKind, remainingMinutes }) => (
-    <Picker.Item
-      key={leaveKind}
-      value={leaveKind}
-      label={
-        remainingMinutes === null
-          ? leaveKind
-          : t('requests.balance.option', {
-              leaveKind,
-              remaining: formatLeave(Math.max(remainingMinutes, 0)),
-            })
-      }
-    />
+  const items = leaveKinds.map(name => (
+    <Picker.Item key={name} value={name} label={name} />
   ));
   const pickerProps = {
     accessibilityLabel: label,

@@ -41,6 +41,7 @@ export function MissedPunchFields({ form }: { form: RequestFormViewModel }) {
           <DateField
             label={t('requests.form.workDate')}
             value={workDate}
+            invalid={form.hasError('workDate')}
             maximumDate={form.today}
             onChange={form.changeWorkDate}
           />
@@ -49,6 +50,7 @@ export function MissedPunchFields({ form }: { form: RequestFormViewModel }) {
           <TimeField
             label={t('requests.time')}
             value={start.time}
+            invalid={form.hasError('start')}
             onChange={time => form.changeValues({ start: { ...start, time } })}
           />
         }

@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { RemoteContent } from '../../components/RemoteContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -26,12 +26,18 @@ import { RequestActions } from './RequestActions';
 import { fitsInSummary, RequestSummaryCard } from './RequestSummaryCard';
 import { RequestTimeline } from './RequestTimeline';
 
+/** Below this window height the summary scrolls with the content, which it would otherwise crowd out. */
+const COMPACT_HEIGHT = 640;
+
 export function RequestDetailScreen() {
   const { t } = useTranslation();
   const { params } = useRoute<RouteProp<RouteParams, 'RequestDetail'>>();
   const detail = useRequestDetailViewModel(params.requestId);
   const { failure } = detail;
   const request = detail.request.data;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const summary = request && <RequestSummaryCard request={request} />;
 
   return (
     <Screen>
@@ -53,14 +59,17 @@ export function RequestDetailScreen() {
           )
         }
       >
-        {request && <RequestSummaryCard request={request} />}
+        {!isCompact && summary}
       </ScreenHeader>
       <RemoteContent
         query={detail.request}
         skeleton={<SkeletonCards count={3} withInfoCells />}
       >
         {loadedRequest => (
-          <RequestSections request={loadedRequest} detail={detail} />
+          <>
+            {isCompact && summary}
+            <RequestSections request={loadedRequest} detail={detail} />
+          </>
         )}
       </RemoteContent>
       {request && <RequestActions request={request} detail={detail} />}

@@ -16,9 +16,9 @@ import { useCardDraft } from '../../viewmodels/assistant/useMessageHistory';
 import type { RequestDraft } from '../../viewmodels/requests/requestFormValues';
 import { useRequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
 import { AttachmentsField } from './AttachmentsField';
-import { IntervalFields } from './IntervalFields';
 import { LeaveFields } from './LeaveFields';
 import { MissedPunchFields } from './MissedPunchFields';
+import { OvertimeFields } from './OvertimeFields';
 
 const REQUEST_TYPES = ['leave', 'missedPunch', 'overtime'] as const;
 
@@ -56,18 +56,18 @@ function RequestForm({ draft }: { draft: RequestDraft }) {
         </>
       }
     >
+      <SegmentedControl
+        options={REQUEST_TYPES.map(value => ({
+          value,
+          label: t(`requests.types.${value}`),
+        }))}
+        selectedValue={type}
+        onSelect={form.changeType}
+      />
       <Card style={styles.card}>
-        <SegmentedControl
-          options={REQUEST_TYPES.map(value => ({
-            value,
-            label: t(`requests.types.${value}`),
-          }))}
-          selectedValue={type}
-          onSelect={form.changeType}
-        />
         {type === 'leave' && <LeaveFields form={form} />}
         {type === 'missedPunch' && <MissedPunchFields form={form} />}
-        {type === 'overtime' && <IntervalFields form={form} />}
+        {type === 'overtime' && <OvertimeFields form={form} />}
         <FormTextField
           control={form.control}
           name="reason"

@@ -32,6 +32,9 @@ export function RequestsScreen() {
   const { params } = useRoute<RouteProp<TabParams, 'Requests'>>();
   const list = useRequestsViewModel(params?.scope);
   const isOwnList = list.scope === 'mine';
+  // The button would cover the action of these empty states.
+  const hasEmptyAction =
+    list.requests.data?.length === 0 && (isOwnList || list.isFiltered);
 
   return (
     <Screen>
@@ -62,11 +65,13 @@ export function RequestsScreen() {
         empty={<EmptyRequests list={list} />}
         hasFloatingButton
       />
-      <FloatingButton
-        label={t('requests.list.create')}
-        onPress={() => list.createRequest()}
-        aboveTabBar
-      />
+      {!hasEmptyAction && (
+        <FloatingButton
+          label={t('requests.list.create')}
+          onPress={() => list.createRequest()}
+          aboveTabBar
+        />
+      )}
     </Screen>
   );
 }

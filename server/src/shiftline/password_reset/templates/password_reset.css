@@ -96,3 +96,8 @@ button {
   font-weight: 700;
   cursor: pointer;
 }
+
+:focus-visible {
+  outline: 2px solid #3b82f6;
+  outline-offset: 1px;
+}
