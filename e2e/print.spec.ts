@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { openTab, signIn, updatePhoneSettings } from './support/phone';
 import {
+  breakFileSharing,
   chooseTemplate,
   editTemplateResponses,
   exportPdf,
@@ -70,6 +71,16 @@ test('a name outside the bundled fonts is exported as an image PDF', async ({
 
   expect(await listPdfResources(bytes, 'Font')).toHaveLength(0);
   expect(await listPdfResources(bytes, 'XObject')).toHaveLength(1);
+});
+
+test('a failed export says so', async ({ page }) => {
+  await signInAsEmployee(page);
+  await openAttendancePrint(page);
+  await breakFileSharing(page);
+
+  await pressButton(page, 'Export');
+
+  await expect(page.getByText('Couldn’t export the PDF')).toBeVisible();
 });
 
 test('an attendance month prints its days in the company’s time zone', async ({

@@ -1,5 +1,6 @@
 import { signIn, stallApiCalls, updatePhoneSettings } from '../support/phone';
 import {
+  breakFileSharing,
   chooseTemplate,
   editTemplateResponses,
   getTemplateRow,
@@ -26,9 +27,14 @@ test('order', async ({ page }) => {
   await getTemplateRow(page).click();
   await captureScreen(page, 'print/templates');
   await page.getByRole('radio', { name: /80 mm receipt/ }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen(page, 'print/print-receipt');
   await chooseTemplate(page, /label/);
   await captureScreen(page, 'print/print-label');
+
+  await breakFileSharing(page);
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'print/print-export-failed');
 });
 
 test.describe('in Chinese', () => {
@@ -36,7 +42,7 @@ test.describe('in Chinese', () => {
 
   test('request', async ({ page }) => {
     await signIn(page, getSeedLogin('employee'));
-    await openRequestPrint(page, /已核准.+|.+已核准/);
+    await openRequestPrint(page, /.已核准|已核准./);
     await page.getByText('第 1 頁').waitFor();
     await captureScreen(page, 'print/print-request-chinese');
   });

@@ -60,6 +60,15 @@ export async function exportPdf(page: Page) {
   };
 }
 
+/** Makes the share sheet's stand-in throw, as a phone without free storage does. */
+export function breakFileSharing(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('No space left on device');
+    };
+  });
+}
+
 /** Edits the server's template responses, to stand in for a newer server or another company's setup. */
 export function editTemplateResponses(
   page: Page,

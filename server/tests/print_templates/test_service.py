@@ -78,6 +78,12 @@ def test_transparent_logo_is_flattened_onto_white() -> None:
     assert open_stored_logo().convert("RGBA").getpixel((0, 0)) == (255, 255, 255, 255)
 
 
+def test_nearly_white_background_becomes_white() -> None:
+    service.set_logo(build_logo_upload(color="#fcfdfb"))
+
+    assert open_stored_logo().convert("RGB").getpixel((0, 0)) == (255, 255, 255)
+
+
 @pytest.mark.parametrize(
     ("content", "code"),
     [

@@ -1,9 +1,9 @@
+import { Buffer } from 'buffer';
 import {
   MainBundlePath,
   readFile,
   readFileAssets,
 } from '@dr.pogodin/react-native-fs';
-import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
 import type { FontLoader } from '../fontLoader';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   buildOrderPrintDocument,
+  buildTemplate,
   DEFAULT_TEMPLATE_KEYS,
   layoutWithFonts,
   listPages,
@@ -170,6 +171,14 @@ test('continuous paper grows by the height of each row', async () => {
   expect(longer.getPage(0).heightMm - shorter.getPage(0).heightMm).toBeCloseTo(
     10 * receipt.body.detailRow!.heightMm,
   );
+});
+
+test('an empty page of continuous paper still has a length', async () => {
+  const template = buildTemplate([], { paperHeightMm: null });
+
+  const layout = await layoutWithFonts(template, buildNumberedDocument(0));
+
+  expect(layout.getPage(0).heightMm).toBe(10);
 });
 
 test('a document past the page limit is refused', async () => {

@@ -24,6 +24,7 @@ import { MAX_PAGE_COUNT, paginate } from './paginate';
 
 /** The resolution that the preview and PDFs are laid out for. */
 export const DEFAULT_DPI = 300;
+const MIN_CONTINUOUS_PAGE_HEIGHT_MM = 10;
 const MAX_CONTINUOUS_PAGE_HEIGHT_MM = 1000;
 
 export type LayoutOptions = {
@@ -74,7 +75,12 @@ export async function layoutDocument(
 
   function getPage(index: number): Page {
     const context = createContext(index + 1, pages.length);
-    const heightMm = paperHeightMm ?? fixedHeightMm + sumHeights(pages[index]);
+    const heightMm =
+      paperHeightMm ??
+      Math.max(
+        MIN_CONTINUOUS_PAGE_HEIGHT_MM,
+        fixedHeightMm + sumHeights(pages[index]),
+      );
     const content = {
       xMm: margins.leftMm + offsetXMm,
       yMm: margins.topMm + offsetYMm,

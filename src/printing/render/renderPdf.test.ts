@@ -7,7 +7,7 @@ import {
   THAI_TEXT,
 } from '../../../test/printing';
 import type { PrintDocument } from '../template/template';
-import { renderPdf } from './renderPdf';
+import { renderImagePdf, renderPdf } from './renderPdf';
 
 /** The start-of-image and frame header of a 1 × 1 grayscale JPEG, which is all that pdf-lib reads. */
 const JPEG = Buffer.from('ffd8ffc0000b080001000101011100ffd9', 'hex');
@@ -64,4 +64,19 @@ test('a vector failure gives an image on every page', async () => {
     expect.stringContaining('/Image'),
     expect.stringContaining('/Image'),
   ]);
+});
+
+test('a page is laid out only after the previous one is written', async () => {
+  const steps: string[] = [];
+  function getPage(index: number) {
+    steps.push(`layout ${index}`);
+    return { widthMm: 80, heightMm: 80, primitives: [] };
+  }
+
+  await renderImagePdf({ pageCount: 2, getPage }, 'Test', async () => {
+    steps.push('capture');
+    return JPEG;
+  });
+
+  expect(steps).toEqual(['layout 0', 'capture', 'layout 1', 'capture']);
 });

@@ -138,5 +138,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     padding: PAGE_MARGIN,
   },
-  footer: { paddingHorizontal: spacingScale.sm, backgroundColor: colors.card },
+  footer: {
+    paddingHorizontal: spacingScale.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -19,6 +19,7 @@ export function PageStepper({
   onChange,
 }: Props) {
   const { t } = useTranslation();
+  const unbreakablePaperLabel = paperLabel.replace(/ /g, '\u00a0');
   return (
     <Row style={styles.row}>
       {pageCount > 1 && (
@@ -37,7 +38,7 @@ export function PageStepper({
         aria-live="polite"
         style={styles.label}
       >
-        {`${t('print.pageOf', { pageNumber: pageIndex + 1, pageCount })} · ${paperLabel}`}
+        {`${t('print.pageOf', { pageNumber: pageIndex + 1, pageCount })} · ${unbreakablePaperLabel}`}
       </Typography>
       {pageCount > 1 && (
         <IconButton

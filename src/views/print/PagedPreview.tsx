@@ -16,7 +16,7 @@ import { EnlargedPage } from './EnlargedPage';
 import { PageStepper } from './PageStepper';
 
 /** A long receipt shows its top at this width, instead of all of it as a sliver. */
-const MIN_PAGE_WIDTH = 170;
+const MIN_PAGE_WIDTH = 140;
 const PAGE_MARGIN = spacingScale.lg;
 
 type Props = {

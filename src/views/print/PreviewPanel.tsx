@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../i18n';
+import { describePaper } from '../../i18n/describePaper';
 import type { PrintTemplate } from '../../models/printTemplate';
 import { MAX_PAGE_COUNT } from '../../printing/layout/paginate';
 import { Card } from '../../ui/Card';
@@ -10,7 +11,6 @@ import { createThemedStyles } from '../../ui/theme';
 import { cornerRadii, MIN_TOUCH_TARGET, spacingScale } from '../../ui/tokens';
 import type { PrintViewModel } from '../../viewmodels/print/usePrintViewModel';
 import { PagedPreview } from './PagedPreview';
-import { describePaper } from './describePaper';
 
 const WINDOW_HEIGHT_RATIO = 0.4;
 const A4_ASPECT_RATIO = 210 / 297;

@@ -1,16 +1,8 @@
 import { useTranslation } from '../../i18n';
-import type { PrintTarget } from '../../models/printTemplate';
-import type { IconName } from '../../ui/Icon';
+import { describePaper } from '../../i18n/describePaper';
 import { OptionDialog } from '../../ui/OptionDialog';
 import type { PrintViewModel } from '../../viewmodels/print/usePrintViewModel';
-import { describePaper } from './describePaper';
-
-const TARGET_ICONS: Record<PrintTarget, IconName> = {
-  receipt: 'align-left',
-  label: 'tag',
-  dotMatrix: 'file-text',
-  a4: 'file',
-};
+import { PRINTER_ICONS } from '../printers/printerIcons';
 
 export function TemplateDialog({ viewModel }: { viewModel: PrintViewModel }) {
   const { t } = useTranslation();
@@ -20,7 +12,7 @@ export function TemplateDialog({ viewModel }: { viewModel: PrintViewModel }) {
     description: template
       ? describePaper(record, t)
       : t('print.failures.unreadable.title'),
-    icon: template ? TARGET_ICONS[record.target] : ('alert-triangle' as const),
+    icon: template ? PRINTER_ICONS[record.target] : ('alert-triangle' as const),
   }));
 
   return (

@@ -12,6 +12,7 @@ from shiftline.print_templates.schemas import PrintLogo
 MAX_LOGO_BYTES = 5 * 1024 * 1024
 MAX_LOGO_PIXELS = 25_000_000
 STORED_LOGO_SIZE_PX = (600, 300)
+NEAR_WHITE_LEVEL = 248
 
 
 def convert_logo(upload: FileStorage) -> bytes:
@@ -22,8 +23,12 @@ def convert_logo(upload: FileStorage) -> bytes:
     image = decode_image(content)
     image.thumbnail(STORED_LOGO_SIZE_PX)
     flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image)
+    quantized = flattened.convert("RGB").quantize()
+    # Quantizing averages white with its neighbours, which would print as a faint box.
+    palette = quantized.getpalette() or []
+    quantized.putpalette([255 if level >= NEAR_WHITE_LEVEL else level for level in palette])
     output = BytesIO()
-    flattened.convert("RGB").quantize().save(output, "PNG", optimize=True)
+    quantized.save(output, "PNG", optimize=True)
     return output.getvalue()
 
 
