@@ -57,6 +57,15 @@ test('a suggestion is sent as a question', async ({ page }) => {
   );
 });
 
+test('an ambiguous question is answered after a choice', async ({ page }) => {
+  await openAssistant(page);
+  await ask(page, 'time off');
+
+  await getButton(page, 'See my leave balance').click();
+
+  await expect(page.getByText('14 days left').first()).toBeVisible();
+});
+
 test.describe('a leave draft', () => {
   test('shows its values and sends nothing', async ({ page }) => {
     const { listRequests } = await openAssistant(page);
@@ -285,9 +294,11 @@ test.describe('a long history', () => {
   });
 
   test('loads older pages on scrolling up', async ({ page }) => {
+    await expect(page.getByText('hello 1.')).toHaveCount(0);
+
     await scrollToFirstMessage(page);
 
-    await expect(page.getByText('Wednesday, 10 June').last()).toBeAttached();
+    await expect(page.getByText('hello 1.')).toBeVisible();
   });
 
   test('returns to the end for a new reply', async ({ page }) => {

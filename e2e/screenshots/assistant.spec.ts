@@ -32,6 +32,9 @@ test('answers and a confirmed draft', async ({ page }) => {
   await ask(page, 'my schedule');
   await ask(page, 'tell me a joke');
   await captureScreen(page, 'assistant/chat-help');
+
+  await ask(page, 'time off');
+  await captureScreen(page, 'assistant/chat-choices');
 });
 
 test('each other card, with long names', async ({ page }) => {

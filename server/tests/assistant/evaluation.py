@@ -13,6 +13,7 @@ from sklearn.model_selection import StratifiedKFold
 
 from shiftline.assistant.intents.classifier import classify_text
 from shiftline.assistant.intents.labels import (
+    DATA_DIRECTORY,
     Intent,
     LabelledSentence,
     read_sentences,
@@ -65,7 +66,8 @@ def cross_validate() -> list[Prediction]:
     for training_indexes, test_indexes in folds.split(sentences, [s.intent for s in sentences]):
         model = train_model([sentences[index] for index in training_indexes])
         predictions += predict_intents(model, [sentences[index] for index in test_indexes])
-    return predictions
+    ambiguous = read_sentences(DATA_DIRECTORY / "ambiguous.txt")
+    return [item for item in predictions if item.sentence not in ambiguous]
 
 
 def print_rates(name: str, predictions: Sequence[Prediction]) -> None:

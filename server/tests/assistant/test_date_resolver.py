@@ -55,6 +55,9 @@ def parse_range(text: str) -> DateRange:
         ("sick leave for June 8", "06-08"),
         ("I was sick on Monday", "06-08"),
         ("7/3", "07-03"),
+        ("June 22, 23 and 24", "06-22 06-24"),
+        ("from 6 to 9 next month", "07-06 07-09"),
+        ("民國115年7月1日", "07-01"),
         ("25/12", "12-25"),
         ("2026-08-14", "08-14"),
         ("three days off starting the 22nd", "06-22 06-24"),
@@ -112,6 +115,8 @@ def test_resolves_dates_towards_the_past(text: str, expected: str) -> None:
         "February 30",
         "tomorrow at 25:00",
         "tomorrow 17",
+        "tomorrow at 9x",
+        "June 22, 24 and 26",
         "July 9 2026 to July 2 2026",
         "月底",
         "每週五",
@@ -131,6 +136,8 @@ def test_phrase_that_is_not_fully_understood_resolves_to_nothing(text: str) -> N
         ("today 11 to 1pm", "11:00", "13:00"),
         ("today 06:00-08:30", "06:00", "08:30"),
         ("today from noon until two", "12:00", "14:00"),
+        ("today 9a-12p", "09:00", "12:00"),
+        ("today 0600-0830", "06:00", "08:30"),
         ("tonight 6 to 8:30", "18:00", "20:30"),
         ("今天下午一點半到三點十五分", "13:30", "15:15"),
         ("今晚6點到9點", "18:00", "21:00"),
@@ -173,53 +180,19 @@ def test_hour_without_meridiem_takes_the_reading_inside_a_night_shift() -> None:
     )
 
 
+def test_small_hour_of_tonight_is_on_the_next_date() -> None:
+    start_time = resolve("tonight at 1").start_time
+    assert start_time
+
+    assert resolve_time_near(start_time, WEDNESDAY, None).isoformat() == "2026-06-11T01:00:00"
+
+
 FRAGMENTS = [
-    "from",
-    "to",
-    "and",
-    "until",
-    "at",
-    "in",
-    "for",
-    "the",
-    "next",
-    "last",
-    "week",
-    "month",
-    "0",
-    "1",
-    "12",
-    "31",
-    "99",
-    "999",
-    "2026",
-    "may",
-    "feb",
-    "friday",
-    "tomorrow",
-    "pm",
-    ":",
-    "/",
-    "-",
-    "days",
-    "weeks",
-    "hours",
-    "ago",
-    "half",
-    "morning",
-    "下",
-    "週",
-    "五",
-    "十",
-    "月",
-    "號",
-    "點",
-    "半",
-    "到",
-    "天",
-    "前",
-    "零",
-]
+    "from", "to", "and", "until", "at", "in", "for", "the", "next", "last", "week",
+    "month", "0", "1", "12", "31", "99", "999", "2026", "may", "feb", "friday",
+    "tomorrow", "pm", ":", "/", "-", "days", "weeks", "hours", "ago", "half",
+    "morning", "下", "週", "五", "十", "月", "號", "點", "半", "到", "天", "前", "零",
+]  # fmt: skip
 
 
 @settings(derandomize=True, max_examples=400, deadline=None)

@@ -1,3 +1,5 @@
+import random
+
 import pytest
 from sqlalchemy import func, select
 
@@ -9,6 +11,7 @@ from shiftline.core.database import db
 from shiftline.employees.models import Company
 from tests.approvals.builders import get_field_error, submit_request
 from tests.assistant.conftest import Ask
+from tests.assistant.test_date_resolver import FRAGMENTS
 from tests.support.builders import create_employee
 from tests.support.client import ApiClient
 
@@ -55,11 +58,31 @@ def test_meaningless_text_gets_help_with_examples(ask: Ask, text: str) -> None:
     assert len(reply["choices"]) == 4
 
 
+@pytest.mark.parametrize("intent", HANDLERS)
+def test_any_sequence_of_date_words_gets_a_reply(ask: Ask, intent: Intent) -> None:
+    generator = random.Random(intent.value)
+    texts = [" ".join(generator.choices(FRAGMENTS, k=generator.randint(1, 5))) for _ in range(15)]
+
+    assert all(ask(text, intent=intent)["text"] for text in texts)
+
+
 @pytest.mark.parametrize("text", ["help", "幫助"])
 def test_each_help_example_is_understood(ask: Ask, text: str) -> None:
     intents = [ask(choice["text"])["intent"] for choice in ask(text)["choices"]]
 
     assert intents == ["requestStatus", "leaveBalance", "draftLeave", "draftMissedPunch"]
+
+
+@pytest.mark.parametrize("text", ["leave", "time off", "休假"])
+def test_ambiguous_text_gets_choices(ask: Ask, text: str) -> None:
+    reply = ask(text)
+
+    assert reply["intent"] == "clarifyIntent"
+    assert {choice["intent"] for choice in reply["choices"]} == {
+        "draftLeave",
+        "leaveBalance",
+        "requestStatus",
+    }
 
 
 def test_chosen_intent_replaces_classification(ask: Ask) -> None:

@@ -8,6 +8,7 @@ export const assistant = {
     title: 'Ask about your work',
     message:
       'Check a request, a shift or your leave, or draft a request in one sentence. Nothing is sent until you confirm.',
+    action: 'What can I ask?',
   },
   suggestions: {
     shift: 'My shift tomorrow',

@@ -9,6 +9,7 @@ export const assistant: typeof english = {
   empty: {
     title: '工作上的事都可以問',
     message: '一句話就能查詢申請、班表、假期，或擬好申請。您確認之前不會送出。',
+    action: '可以問什麼？',
   },
   suggestions: {
     shift: '我明天的班',

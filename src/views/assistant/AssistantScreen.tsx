@@ -33,6 +33,11 @@ export function AssistantScreen() {
                 icon="message-circle"
                 title={t('assistant.empty.title')}
                 message={t('assistant.empty.message')}
+                action={{
+                  label: t('assistant.empty.action'),
+                  onPress: () =>
+                    chat.ask({ text: t('assistant.empty.action') }),
+                }}
               />
             ) : (
               status

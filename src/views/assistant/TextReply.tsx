@@ -8,12 +8,11 @@ import type {
 import type { RootNavigation } from '../../navigation/routes';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
-import { Typography } from '../../ui/Typography';
 import { spacingScale } from '../../ui/tokens';
 import { useOpenApp } from '../apps/useOpenApp';
 import { ReplyBubble } from './Bubble';
+import { HighlightedText } from './HighlightedText';
 import { RecordLink } from './RecordLink';
-import { splitHighlights } from './splitHighlights';
 
 type Props = {
   message: AssistantMessage;
@@ -24,7 +23,6 @@ type Props = {
 export function TextReply({ message, isSending, onChoose }: Props) {
   const { navigate } = useNavigation<RootNavigation>();
   const openApp = useOpenApp();
-  const segments = splitHighlights(message.text, message.highlights);
 
   function openLink({ target, requestId }: AssistantLink): void {
     if (target !== 'request') {
@@ -37,17 +35,15 @@ export function TextReply({ message, isSending, onChoose }: Props) {
   return (
     <View style={styles.reply}>
       <ReplyBubble testID="reply" aria-live="polite">
-        <Typography selectable color="textPrimary">
-          {segments.map(({ text, isHighlighted }, index) =>
-            isHighlighted ? (
-              <Typography key={index} variant="bodyStrong">
-                {text}
-              </Typography>
-            ) : (
-              text
-            ),
-          )}
-        </Typography>
+        <View style={styles.lines}>
+          {message.text.split('\n').map((line, index) => (
+            <HighlightedText
+              key={index}
+              text={line}
+              highlights={message.highlights}
+            />
+          ))}
+        </View>
         {message.links.map(link => (
           <RecordLink
             key={link.requestId ?? link.target}
@@ -73,5 +69,6 @@ export function TextReply({ message, isSending, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: 6 },
   reply: { gap: spacingScale.sm },
 });

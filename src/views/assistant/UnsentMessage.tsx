@@ -45,7 +45,7 @@ export function UnsentMessage({ unsent, chat }: Props) {
           title={t('assistant.notSent')}
           text={unsent.errorMessage}
         >
-          <Row justify="flex-end">
+          <Row justify="flex-end" wrap style={styles.actions}>
             <Button
               compact
               variant="secondary"
@@ -68,5 +68,6 @@ export function UnsentMessage({ unsent, chat }: Props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: spacingScale.md },
+  actions: { marginTop: spacingScale.xs },
   dot: { marginVertical: 6, backgroundColor: colors.textSecondary },
 }));

@@ -28,6 +28,11 @@ def compile_words(pattern: str) -> re.Pattern[str]:
     return re.compile(f"{boundary}(?:{pattern}){boundary}")
 
 
+def compile_title(title: str) -> re.Pattern[str]:
+    """Compile a pattern that finds `title` as whole words in normalized text."""
+    return compile_words(re.escape(normalize_text(title)))
+
+
 def split_reason(text: str) -> tuple[str, str]:
     """Split "take Friday off because I am moving" into the request and its reason, or ""."""
     match = _REASON_PATTERN.search(text)

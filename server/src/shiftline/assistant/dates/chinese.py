@@ -47,7 +47,9 @@ def _parse_weekday(match: re.Match[str]) -> list[Token]:
 
 def _parse_date(match: re.Match[str]) -> list[Token]:
     year, month, day = match.groups()
-    return [CalendarDay(_parse_number(day), _parse_number(month), int(year) if year else None)]
+    # A three-digit year is of the Republic of China calendar, which Taiwan uses.
+    full_year = None if year is None else int(year) + (1911 if len(year) == 3 else 0)
+    return [CalendarDay(_parse_number(day), _parse_number(month), full_year)]
 
 
 def _parse_time(match: re.Match[str]) -> list[Token]:
@@ -77,7 +79,7 @@ RULES: list[Rule] = [
         _parse_weekday,
     ),
     (r"(?<=[週期拜][一二三四五])()([二三四五六])(?![點月號天個十小])", _parse_weekday),
-    (rf"(?:(20\d\d) ?年 ?)?{_NUMBER} ?月 ?{_NUMBER}(?: ?[日號])?", _parse_date),
+    (rf"(?:(?:民國)?(20\d\d|1[12]\d) ?年 ?)?{_NUMBER} ?月 ?{_NUMBER}(?: ?[日號])?", _parse_date),
     (rf"{_NUMBER} ?[日號]", lambda m: [CalendarDay(_parse_number(m[1]))]),
     # Periods.
     (rf"{_MODIFIER}{_WEEK}", lambda m: [Week(_PERIOD_OFFSETS[m[1]])]),

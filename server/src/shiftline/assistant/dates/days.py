@@ -178,7 +178,8 @@ def _get_day_links(scanned: list[ScannedToken]) -> list[Link]:
             continue
         previous_token = previous.token if previous else None
         is_adjacent = item.preceding_text.strip() in ("", ",")
-        if is_adjacent and isinstance(previous_token, Weekday) and isinstance(item.token, Weekday):
+        is_same_form = type(previous_token) is type(item.token)
+        if is_adjacent and is_same_form:
             links.append(Link.AND)
         else:
             links.append(item.link if item.link in (Link.UNTIL, Link.AND) else Link.NONE)

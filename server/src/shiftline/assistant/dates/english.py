@@ -22,44 +22,14 @@ from shiftline.assistant.dates.tokens import (
 )
 
 _NUMBER_WORDS = [
-    "one",
-    "two",
-    "three",
-    "four",
-    "five",
-    "six",
-    "seven",
-    "eight",
-    "nine",
-    "ten",
-    "eleven",
-    "twelve",
-    "thirteen",
-    "fourteen",
-    "fifteen",
-]
+    "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven",
+    "twelve", "thirteen", "fourteen", "fifteen",
+]  # fmt: skip
 _ORDINAL_WORDS = [
-    "first",
-    "second",
-    "third",
-    "fourth",
-    "fifth",
-    "sixth",
-    "seventh",
-    "eighth",
-    "ninth",
-    "tenth",
-    "eleventh",
-    "twelfth",
-    "thirteenth",
-    "fourteenth",
-    "fifteenth",
-    "sixteenth",
-    "seventeenth",
-    "eighteenth",
-    "nineteenth",
-    "twentieth",
-]
+    "first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth",
+    "tenth", "eleventh", "twelfth", "thirteenth", "fourteenth", "fifteenth", "sixteenth",
+    "seventeenth", "eighteenth", "nineteenth", "twentieth",
+]  # fmt: skip
 _NUMBER_VALUES = {
     **{word: index + 1 for index, word in enumerate(_NUMBER_WORDS)},
     **{word: index + 1 for index, word in enumerate(_ORDINAL_WORDS)},
@@ -68,19 +38,8 @@ _NUMBER_VALUES = {
     **{"thirtieth": 30, "thirty first": 31, "forty five": 45},
 }
 _MONTH_PREFIXES = [
-    "jan",
-    "feb",
-    "mar",
-    "apr",
-    "may",
-    "jun",
-    "jul",
-    "aug",
-    "sep",
-    "oct",
-    "nov",
-    "dec",
-]
+    "jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec",
+]  # fmt: skip
 _WEEKDAY_PREFIXES = ["mo", "tu", "we", "th", "fr", "sa", "su"]
 _PERIOD_OFFSETS = {"this": 0, "current": 0, "next": 1, "nxt": 1, "last": -1, "previous": -1}
 
@@ -165,7 +124,7 @@ RULES: list[Rule] = [
     (r"todays?|tdy|(?:right )?now", lambda _: [RelativeDay(0)]),
     (_TOMORROW, lambda _: [RelativeDay(1)]),
     (_YESTERDAY, lambda _: [RelativeDay(-1)]),
-    (rf"(?:the )?day after {_TOMORROW}", lambda _: [RelativeDay(2)]),
+    (rf"(?:the |a )?day after {_TOMORROW}", lambda _: [RelativeDay(2)]),
     (rf"(?:the )?day before {_YESTERDAY}", lambda _: [RelativeDay(-2)]),
     (r"toni(?:ght|te)", lambda _: [RelativeDay(0), DayPart.EVENING]),
     (r"last ni(?:ght|te)", lambda _: [RelativeDay(-1), DayPart.EVENING]),
@@ -199,7 +158,13 @@ RULES: list[Rule] = [
     (r"20[2-9]\d", lambda m: [Year(int(m[0]))]),
     # Times.
     (rf"{_HOUR}(?:[:.]?(\d\d))? ?{_MERIDIEM}", lambda m: _parse_time(m[1], m[2], m[3])),
-    (r"(\d{1,2}):(\d\d)", lambda m: _parse_time(m[1], m[2])),
+    (r"(\d{1,2})(?::(\d\d))?([ap])", lambda m: _parse_time(m[1], m[2], m[3])),
+    (
+        r"(?!20[2-9]\d)([01]\d|2[0-3])([0-5]\d)",
+        lambda m: [ClockTime(int(m[1]), int(m[2]), None, True)],
+    ),
+    (rf"(?:a )?quarter past {_HOUR}(?: ?{_MERIDIEM})?", lambda m: _parse_time(m[1], "15", m[2])),
+    (r"(\d{1,2})[:.](\d\d)", lambda m: _parse_time(m[1], m[2])),
     (
         rf"{_HOUR} (thirty|fifteen|forty[ -]five)(?: {_MERIDIEM})?",
         lambda m: _parse_time(*m.groups()),
@@ -226,7 +191,8 @@ RULES: list[Rule] = [
     (rf"{_QUANTITY} ?min(?:ute)?s?", lambda m: [MinuteCount(_parse_integer(m[1]))]),
     (rf"\d{{1,9}}|{_NUMBER_WORD}", lambda m: [BareNumber(_parse_integer(m[0]))]),
     (
-        r"every|each|except|but not|not(?= today| tom| on)|instead of|ago|fortnight|weeks?|months?"
+        r"\d+[a-z][a-z0-9]*"
+        r"|every|each|except|but not|not(?= today| tom| on)|instead of|ago|fortnight|weeks?|months?"
         r"|(?:a )?few (?:days|hours)|(?:several|some) days|(?:end|start|beginning|middle) of|mid"
         r"|(?:the )?(?:day|week) (?:after|before)|the other day|quarter|lunch(?:time)?|eve"
         r"|christmas|xmas|easter|thanksgiving|new year'?s?|summer|winter|spring|autumn"

@@ -20,6 +20,7 @@ from shiftline.assistant.dates.tokens import (
     DayToken,
     HalfDay,
     MinuteCount,
+    Month,
     PeriodToken,
     Token,
     Unsupported,
@@ -62,7 +63,8 @@ def _interpret_number(scanned: list[ScannedToken], index: int, number: int) -> T
     item = scanned[index]
     partners = [scanned[index - 1].token] if index > 0 and item.continues_range else []
     partners += [after.token for after in scanned[index + 1 : index + 2] if after.continues_range]
-    if any(isinstance(partner, CalendarDay) for partner in partners):
+    has_month = any(isinstance(other.token, Month) for other in scanned)
+    if (partners and has_month) or any(isinstance(partner, CalendarDay) for partner in partners):
         return CalendarDay(number)
     has_day = any(isinstance(other.token, DayToken) for other in scanned)
     is_hour = (
@@ -74,12 +76,13 @@ def _interpret_number(scanned: list[ScannedToken], index: int, number: int) -> T
 
 
 def _interpret_numbers(scanned: list[ScannedToken]) -> list[ScannedToken]:
-    return [
-        replace(item, token=_interpret_number(scanned, index, item.token.value))
-        if isinstance(item.token, BareNumber)
-        else item
-        for index, item in enumerate(scanned)
-    ]
+    """Work from left to right, so that each day of "June 20, 21 and 22" follows a day."""
+    interpreted = list(scanned)
+    for index, item in enumerate(scanned):
+        if isinstance(item.token, BareNumber):
+            token = _interpret_number(interpreted, index, item.token.value)
+            interpreted[index] = replace(item, token=token)
+    return interpreted
 
 
 def _apply_day_part(time: ClockTime, part: DayPart | None) -> ClockTime:
@@ -87,8 +90,9 @@ def _apply_day_part(time: ClockTime, part: DayPart | None) -> ClockTime:
         raise UnresolvedPhraseError(f"time={time} is not a time of day")
     if part is None or time.meridiem or time.is_24_hour or time.hour > 12:
         return time
-    is_after_midnight = part is DayPart.EVENING and time.hour % 12 < 5
-    return replace(time, meridiem="am" if part is DayPart.MORNING or is_after_midnight else "pm")
+    if part is DayPart.EVENING and time.hour % 12 < 5:
+        return replace(time, hour=24 + time.hour % 12)
+    return replace(time, meridiem="am" if part is DayPart.MORNING else "pm")
 
 
 def _split_at_range_end(scanned: list[ScannedToken]) -> int:

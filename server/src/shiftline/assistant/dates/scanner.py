@@ -50,7 +50,9 @@ class ScannedToken:
 
     @property
     def continues_range(self) -> bool:
-        """Whether only a connector, such as "to" or "and", follows the previous token."""
+        """Whether only a connector, such as "to", "and" or a comma, follows the previous token."""
+        if self.preceding_text.strip() == ",":
+            return True
         link = self.link
         is_connector = link in (Link.UNTIL, Link.AND)
         return is_connector and not _LINKS[link].sub("", self.preceding_text).strip()

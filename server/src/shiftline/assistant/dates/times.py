@@ -47,7 +47,7 @@ def resolve_time_near(clock_time: ClockTime, day: date, target: Interval | None)
 
 def resolve_time_after(clock_time: ClockTime, start: datetime) -> datetime:
     """Return the first reading of `clock_time` after `start`."""
-    days = (start.date(), start.date() + timedelta(days=1))
+    days = [start.date() + timedelta(days=offset) for offset in (-1, 0, 1)]
     return min(
         reading for day in days for reading in _list_readings(clock_time, day) if reading > start
     )

@@ -62,7 +62,10 @@ class Year:
 
 @dataclass(frozen=True)
 class ClockTime:
-    """A time as written. `is_24_hour` marks a leading zero, as in 06:00."""
+    """A time as written. `is_24_hour` marks a leading zero, as in 06:00.
+
+    An `hour` of 24 or more is on the next day, as in "tonight at 1".
+    """
 
     hour: int
     minute: int = 0

@@ -5,16 +5,19 @@ from dataclasses import dataclass
 
 from shiftline.assistant.intents.features import (
     APP_PLACEHOLDER,
+    has_keyword,
     has_workplace_vocabulary,
     prepare_text,
 )
 from shiftline.assistant.intents.labels import Intent
 from shiftline.assistant.intents.model import IntentModel
-from shiftline.assistant.text import normalize_text
+from shiftline.assistant.text import compile_title, normalize_text
 
 # Chosen by cross-validation on the training sentences.
 _MINIMUM_CONFIDENCE = 0.45
 _MINIMUM_THIRD_CHOICE_PROBABILITY = 0.1
+# Scales the odds of `showHelp` for a sentence with a term such as "PTO".
+_UNAMBIGUOUS_HELP_FACTOR = 0.2
 
 
 @dataclass(frozen=True)
@@ -26,10 +29,20 @@ class Classification:
 
 
 def _mask_app_titles(text: str, app_titles: Iterable[str]) -> str:
+    """A title such as "Overtime" is masked only after "open", or it would hide that intent."""
     masked = normalize_text(text)
     for title in app_titles:
-        masked = masked.replace(normalize_text(title), APP_PLACEHOLDER)
+        if has_keyword(masked, "navigation") or not has_workplace_vocabulary(normalize_text(title)):
+            masked = compile_title(title).sub(APP_PLACEHOLDER, masked)
     return masked
+
+
+def _predict_probabilities(model: IntentModel, prepared_text: str) -> dict[Intent, float]:
+    weights = model.predict_probabilities(prepared_text)
+    if has_keyword(prepared_text, "unambiguous"):
+        weights[Intent.SHOW_HELP] *= _UNAMBIGUOUS_HELP_FACTOR
+    total = sum(weights.values())
+    return {intent: weight / total for intent, weight in weights.items()}
 
 
 def classify_text(model: IntentModel, text: str, app_titles: Iterable[str] = ()) -> Classification:
@@ -37,7 +50,7 @@ def classify_text(model: IntentModel, text: str, app_titles: Iterable[str] = ())
     prepared = prepare_text(_mask_app_titles(text, app_titles))
     if not has_workplace_vocabulary(prepared):
         return Classification(Intent.SHOW_HELP)
-    probabilities = model.predict_probabilities(prepared)
+    probabilities = _predict_probabilities(model, prepared)
     ranking = sorted(probabilities, key=probabilities.__getitem__, reverse=True)
     if ranking[0] is Intent.SHOW_HELP or probabilities[ranking[0]] >= _MINIMUM_CONFIDENCE:
         return Classification(ranking[0])

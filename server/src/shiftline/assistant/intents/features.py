@@ -34,28 +34,10 @@ _KEYWORD_PATTERNS = {
     for group, patterns in section.items()
 }
 _SPELLING_TARGETS = [
-    "vacation",
-    "holiday",
-    "leave",
-    "request",
-    "approve",
-    "approved",
-    "overtime",
-    "attendance",
-    "schedule",
-    "shift",
-    "clock",
-    "clocked",
-    "punch",
-    "balance",
-    "cancel",
-    "withdraw",
-    "forgot",
-    "pending",
-    "tomorrow",
-    "yesterday",
-    "remaining",
-]
+    "vacation", "holiday", "leave", "request", "approve", "approved", "overtime",
+    "attendance", "schedule", "shift", "clock", "clocked", "punch", "balance", "cancel",
+    "withdraw", "forgot", "pending", "tomorrow", "yesterday", "remaining",
+]  # fmt: skip
 _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 
 
@@ -117,6 +99,10 @@ def _find_keyword_groups(text: str) -> list[str]:
 
 def has_workplace_vocabulary(text: str) -> bool:
     return not _WORKPLACE_GROUPS.isdisjoint(_find_keyword_groups(text))
+
+
+def has_keyword(text: str, group: str) -> bool:
+    return _KEYWORD_PATTERNS[group].search(text) is not None
 
 
 def _split_words(text: str) -> list[str]:

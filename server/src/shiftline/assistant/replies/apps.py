@@ -5,7 +5,7 @@ from shiftline.apps.schemas import AppEntry
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text
 from shiftline.assistant.schemas import OpenAppAction
-from shiftline.assistant.text import compile_words, normalize_text
+from shiftline.assistant.text import compile_title, compile_words, normalize_text
 
 APP_FOUND = Text("Here it is.", "在這裡。")
 APP_NOT_ASSIGNED = Text(
@@ -31,7 +31,7 @@ def create_app_card(question: Question, app: AppEntry) -> Reply:
 
 def offer_app(question: Question) -> Reply | None:
     text = normalize_text(question.text)
-    named_apps = [app for app in question.apps if normalize_text(app.title) in text]
+    named_apps = [app for app in question.apps if compile_title(app.title).search(text)]
     if named_apps:
         return create_app_card(question, max(named_apps, key=lambda app: len(app.title)))
     for route, pattern in ROUTE_PATTERNS.items():

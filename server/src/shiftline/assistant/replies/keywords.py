@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from shiftline.approvals.models import RequestType
-from shiftline.assistant.text import compile_words, normalize_text
+from shiftline.assistant.text import compile_title, compile_words, normalize_text
 from shiftline.attendance.rules.records import PunchKind
 
 # In each table the first match wins.
@@ -58,7 +58,7 @@ def filter_leave_kinds(text: str, names: Sequence[str]) -> list[str] | None:
 
     The result is empty when the text names a kind that the company does not have.
     """
-    if named := [name for name in names if normalize_text(name) in text]:
+    if named := [name for name in names if compile_title(name).search(text)]:
         return sorted(named, key=len, reverse=True)
     for pattern in LEAVE_KIND_PATTERNS:
         if pattern.search(text):

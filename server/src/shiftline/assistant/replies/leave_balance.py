@@ -15,6 +15,7 @@ NO_LEAVE_KINDS = Text(
 REMAINING = Text("{amount} left", "剩餘 {amount}")
 NO_LIMIT = Text("no limit", "無上限")
 BALANCE = Text("{name}: {remaining}, {used} used", "{name}：{remaining}，已用 {used}")
+UNUSED_BALANCE = Text("{name}: {remaining}, none used", "{name}：{remaining}，尚未使用")
 WITH_PENDING = Text("{line}, {pending} pending", "{line}，待簽核 {pending}")
 
 
@@ -26,7 +27,7 @@ def describe_remaining(wording: Wording, balance: LeaveBalance) -> str:
 
 def describe_balance(wording: Wording, balance: LeaveBalance) -> str:
     line = wording.render(
-        BALANCE,
+        BALANCE if balance.approved_minutes else UNUSED_BALANCE,
         name=balance.leave_kind,
         remaining=describe_remaining(wording, balance),
         used=wording.format_leave_time(balance.approved_minutes),
