@@ -257,3 +257,17 @@ test('another planner’s move appears live', async ({ page }) => {
 
   await expect(getJobBlock(page, 'Line B', '08:00 – 12:00')).toBeVisible();
 });
+
+test('dragging to the right edge reaches a line that was out of view', async ({
+  page,
+}) => {
+  plant = await createPlant([...'ABCDEF'].map(letter => `Line ${letter}`));
+  await plant.createJob(await plant.createOrder(), '08:00', '12:00');
+  await openSchedule(page);
+
+  await dragJobBlock(page, getFirstBlock(page), { x: 300 });
+  await expect(page.getByText('Line F')).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect(getJobBlock(page, 'Line F', '08:00 – 12:00')).toBeInViewport();
+});
