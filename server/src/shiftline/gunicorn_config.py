@@ -18,10 +18,14 @@ forwarded_allow_ips = ""
 control_socket_disable = True
 
 
-def on_starting(_arbiter: object) -> None:
-    """Raise the limit on open files, which usually allows only 1,024 connections."""
+def raise_open_file_limit() -> None:
+    """The usual limit allows only 1,024 connections."""
     soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     file_count = 2 * worker_connections
     if hard_limit != resource.RLIM_INFINITY:
         file_count = min(file_count, hard_limit)
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, file_count), hard_limit))
+
+
+def on_starting(_arbiter: object) -> None:
+    raise_open_file_limit()
