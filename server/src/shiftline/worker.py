@@ -1,5 +1,5 @@
 """The Celery entry point: `celery --app shiftline.worker worker --beat`."""
 
-from shiftline.wsgi import app
+from shiftline import wsgi
 
-celery = app.extensions["celery"]
+app = wsgi.app.extensions["celery"]
