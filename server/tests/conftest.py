@@ -14,7 +14,7 @@ from shiftline.app import create_app
 from shiftline.auth.sessions import create_session, encode_session_token
 from shiftline.core.config import Settings
 from shiftline.core.database import Base, db
-from shiftline.core.rate_limits import limiter
+from shiftline.core.rate_limits import RateLimiter
 from shiftline.employees.models import Company, Employee, Role
 from tests.support.builders import create_company, create_employee
 from tests.support.client import ApiClient
@@ -76,7 +76,7 @@ def migrated_app(settings: Settings) -> Flask:
 def app(migrated_app: Flask) -> Iterator[Flask]:
     """The application with empty tables and an active context, so that `db.session` works."""
     migrated_app.extensions["clock"].reset()
-    limiter.reset()
+    migrated_app.extensions["rate_limiter"] = RateLimiter()
     with migrated_app.app_context():
         tables = reversed(Base.metadata.sorted_tables)
         db.session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))

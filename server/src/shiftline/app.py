@@ -26,7 +26,7 @@ from shiftline.core.database import init_database
 from shiftline.core.error_handlers import register_error_handlers
 from shiftline.core.events import init_events
 from shiftline.core.mail import init_mail
-from shiftline.core.rate_limits import init_rate_limits
+from shiftline.core.rate_limits import RateLimiter
 from shiftline.core.scope import require_company_scope
 from shiftline.home import routes as home_routes
 from shiftline.notifications import routes as notification_routes
@@ -76,11 +76,11 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> APIFlask:
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.extensions["settings"] = settings
     app.extensions["clock"] = clock
+    app.extensions["rate_limiter"] = RateLimiter()
 
     init_database(app, settings)
     init_api_spec(app)
     init_mail(app, settings)
-    init_rate_limits(app, settings)
     JWTManager(app)
     socketio = init_events(app, settings)
     socketio.on_event("connect", connect_socket)

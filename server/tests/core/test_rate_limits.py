@@ -1,15 +1,16 @@
 import pytest
 
+from tests.back_office.browser import Browser
 from tests.support.builders import PASSWORD
 
 RESET_BODY = {"companyCode": "NORTH", "account": "nobody"}
 
 
 @pytest.fixture(autouse=True)
-def limits_of_one_call(app, settings, monkeypatch):
+def limits_of_one_call(settings, monkeypatch):
     monkeypatch.setattr(settings, "sign_ins_per_minute", 1)
     monkeypatch.setattr(settings, "password_resets_per_minute", 1)
-    monkeypatch.setattr(app.extensions["employee_rate_limiter"], "calls_per_minute", 1)
+    monkeypatch.setattr(settings, "employee_calls_per_minute", 1)
 
 
 def post_login(client, employee, address="192.0.2.1", **options):
@@ -31,6 +32,12 @@ def test_forwarded_address_is_ignored_by_default(client, employee):
     response = post_login(client, employee, headers={"X-Forwarded-For": "192.0.2.2"})
 
     assert response.json["code"] == "tooManyRequests"
+
+
+def test_back_office_sign_ins_are_limited(app, admin):
+    Browser(app).sign_in(admin)
+
+    assert Browser(app).sign_in(admin).status == 429
 
 
 def test_password_resets_are_limited(client):

@@ -24,7 +24,7 @@ def test_required_variables_are_sufficient():
 def test_missing_variable_is_named(monkeypatch, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+    with pytest.raises(RuntimeError, match=f"{name}: Field required"):
         load_production_settings()
 
 
@@ -35,7 +35,7 @@ def test_missing_variable_is_named(monkeypatch, name):
 def test_weak_secret_key_is_refused_without_being_printed(monkeypatch, secret_key):
     monkeypatch.setenv("SECRET_KEY", secret_key)
 
-    with pytest.raises(SystemExit, match="SECRET_KEY: ") as exit_info:
+    with pytest.raises(RuntimeError, match="SECRET_KEY: ") as error_info:
         load_production_settings()
 
-    assert secret_key not in str(exit_info.value)
+    assert secret_key not in str(error_info.value)

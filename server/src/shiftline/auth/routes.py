@@ -7,7 +7,7 @@ from shiftline.auth.routing import get_session_id, route, store_language
 from shiftline.auth.schemas import LoginBody, LoginResponse, PasswordChangeBody
 from shiftline.auth.sessions import create_session, encode_session_token, revoke_session
 from shiftline.core.clock import get_current_time
-from shiftline.core.rate_limits import limit_sign_ins
+from shiftline.core.rate_limits import limit_sign_in_rate
 from shiftline.core.routing import public_route
 from shiftline.employees.models import Employee
 from shiftline.employees.schemas import Profile
@@ -25,9 +25,9 @@ def start_session(employee: Employee, now: datetime) -> LoginResponse:
 
 
 @public_route(blueprint, "POST", "/auth/login", errors=[401, 429])
-@limit_sign_ins
 def sign_in(body: LoginBody) -> LoginResponse:
     """Exchange a company code, account and password for a session token."""
+    limit_sign_in_rate()
     now = get_current_time()
     employee = service.verify_credentials(body.company_code, body.account, body.password, now)
     store_language(employee)

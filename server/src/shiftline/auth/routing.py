@@ -12,7 +12,7 @@ from shiftline.auth.sessions import authenticate_session, decode_session_token
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
 from shiftline.core.idempotency import respond_once
-from shiftline.core.rate_limits import record_employee_call
+from shiftline.core.rate_limits import limit_employee_rate
 from shiftline.core.routing import Handler, Method, ViewT, public_route
 from shiftline.employees.models import Employee, Language, Role
 
@@ -49,7 +49,7 @@ def route(
     def authorize_request(handler: Handler, path_arguments: dict[str, Any]) -> Response:
         now = get_current_time()
         actor = authenticate_session(get_session_id(), now)
-        record_employee_call(actor.id, now)
+        limit_employee_rate(actor.id, now)
         if actor.must_change_password and not allow_temporary_password:
             raise ForbiddenError("The temporary password must be changed", "passwordChangeRequired")
         if actor.role not in roles:

@@ -1,4 +1,3 @@
-import sys
 from pathlib import Path
 from typing import Literal, Self
 
@@ -36,8 +35,8 @@ class Settings(BaseSettings):
     public_url: HttpUrl | None = None
     # The number of proxies whose X-Forwarded-For and X-Forwarded-Proto headers are trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
-    # The first two limits are per IP address, and the last is per employee and worker.
-    sign_ins_per_minute: int = Field(default=2000, ge=1)
+    # Each worker applies these limits: the first two per IP address, and the last per employee.
+    sign_ins_per_minute: int = Field(default=1000, ge=1)
     password_resets_per_minute: int = Field(default=100, ge=1)
     employee_calls_per_minute: int = Field(default=1200, ge=1)
 
@@ -66,7 +65,7 @@ class ProductionSettings(Settings):
 
 
 def load_production_settings() -> ProductionSettings:
-    """Read the environment, or exit with one line for each invalid variable."""
+    """Read the environment, or raise an error with one line for each invalid variable."""
     try:
         return ProductionSettings()
     except ValidationError as error:
@@ -74,7 +73,7 @@ def load_production_settings() -> ProductionSettings:
             f"{''.join(map(str, details['loc'])).upper() or 'Settings'}: {details['msg']}"
             for details in error.errors()
         ]
-        sys.exit("\n".join(["Shiftline cannot start with these settings.", *lines]))
+        raise RuntimeError("\n".join(["The settings are invalid.", *lines])) from None
 
 
 def get_settings() -> Settings:

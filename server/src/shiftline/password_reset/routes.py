@@ -10,7 +10,7 @@ from shiftline.core.background import queue_task
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ConflictError
 from shiftline.core.mail import is_mail_configured
-from shiftline.core.rate_limits import limit_password_resets
+from shiftline.core.rate_limits import limit_password_reset_rate
 from shiftline.core.routing import public_route
 from shiftline.core.transaction import transaction
 from shiftline.employees.models import Employee, Language
@@ -33,9 +33,9 @@ blueprint = APIBlueprint("password_reset", __name__, template_folder="templates"
 
 
 @public_route(blueprint, "POST", "/auth/password-reset", errors=[409, 429])
-@limit_password_resets
 def request_reset_link(body: PasswordResetBody) -> None:
     """Mail a reset link. The response is the same whether or not the account exists."""
+    limit_password_reset_rate()
     if not is_mail_configured():
         raise ConflictError("mailNotConfigured", "MAIL_SERVER is not set on this server")
     queue_task(send_reset_link, body.company_code, body.account)

@@ -19,7 +19,7 @@ from shiftline.back_office.responses import (
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
-from shiftline.core.rate_limits import limit_sign_ins
+from shiftline.core.rate_limits import limit_sign_in_rate
 from shiftline.core.schemas import Schema
 from shiftline.employees.models import Language, Role
 
@@ -64,11 +64,11 @@ class LanguageChoice(Schema):
 
 
 @blueprint.route("/sign-in", methods=GET_AND_POST)
-@limit_sign_ins
 def sign_in() -> PageResult:
     next_path = get_local_path(request.args.get("next"))
     form = SignInForm()
     if form.is_submitted():
+        limit_sign_in_rate()
         with form.show_errors():
             body, now = form.parse(), get_current_time()
             employee = service.verify_credentials(
