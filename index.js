@@ -1,11 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
-import LinearGradient from 'react-native-linear-gradient';
 import { getLocales } from 'react-native-localize';
 import { App } from './App';
 import { defaultServerUrl, name as appName } from './app.json';
 import { NativeDateTimePicker } from './src/device/native/NativeDateTimePicker';
+import { NativeGradientView } from './src/device/native/NativeGradientView';
 import { NativeWebView } from './src/device/native/NativeWebView';
+import { createChunkedKeyValueStore } from './src/device/native/chunkedKeyValueStore';
 import { keychainTokenStore } from './src/device/native/keychainTokenStore';
 import { nativeFilePicker } from './src/device/native/nativeFilePicker';
 import { nativeFileSharer } from './src/device/native/nativeFileSharer';
@@ -28,7 +29,7 @@ const dependencies = {
   fileViewer: nativeFileViewer,
   fontLoader: nativeFontLoader,
   pageCapturer: viewShotPageCapturer,
-  keyValueStore: createAsyncStorage('shiftline'),
+  keyValueStore: createChunkedKeyValueStore(createAsyncStorage('shiftline')),
   linkSource: nativeLinkSource,
   locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),
@@ -36,7 +37,7 @@ const dependencies = {
   tcpConnector: nativeTcpConnector,
   udpSocketFactory: nativeUdpSocketFactory,
   DateTimePicker: NativeDateTimePicker,
-  GradientView: LinearGradient,
+  GradientView: NativeGradientView,
   WebView: NativeWebView,
 };
 

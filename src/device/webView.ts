@@ -6,6 +6,8 @@ export type WebViewProps = {
   /** Loaded with no header, cookie or script from the app. */
   url: string;
   title: string;
+  /** Sites' data is never shared between two values. Cookies last only while the view is mounted. */
+  profileName: string;
   /** Decides on each navigation of the main frame after the first. */
   shouldLoadUrl: (url: string) => boolean;
   /** `fraction` runs from 0 to 1 for each page. */

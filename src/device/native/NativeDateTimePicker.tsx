@@ -11,8 +11,12 @@ import type { DateTimePickerProps } from '../dateTimePicker';
 type Mode = DateTimePickerProps['mode'];
 
 // The pickers show a Date in the phone's time zone. A time is put on a date with no
-// DST transition, so that every HH:mm exists and converts back unchanged.
-const REFERENCE_DATE = '2001-01-15';
+// DST transition, so that every HH:mm exists and converts back unchanged. The year is the
+// current one, because Hermes and the platform can disagree on a zone's past offsets.
+const REFERENCE_DATE = moment().format('YYYY-01-15');
+
+// The iOS picker takes its hour cycle from the locale, and the app shows 24-hour times.
+const TIME_LOCALE = 'en-GB';
 
 function parseWallClock(mode: Mode, value: string): Date {
   return moment(
@@ -76,11 +80,11 @@ function IosPickerSheet(props: DateTimePickerProps) {
   );
 
   return (
-    <Sheet visible title={label} onClose={onCancel}>
+    <Sheet visible hasWheelPicker title={label} onClose={onCancel}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        locale={locale}
+        locale={mode === 'date' ? locale : TIME_LOCALE}
         value={selectedDate}
         {...getDateBounds(props)}
         onValueChange={(_event, date) => setSelectedDate(date)}

@@ -16,6 +16,7 @@ function renderWebView() {
     <NativeWebView
       url={APP_URL}
       title="Canteen"
+      profileName="employee-1"
       shouldLoadUrl={url => url === APP_URL}
       {...callbacks}
     />,
@@ -26,6 +27,13 @@ function renderWebView() {
 
 test('loads the URL with no headers', () => {
   expect(renderWebView().libraryProps.source).toEqual({ uri: APP_URL });
+});
+
+test("keeps a site's sign-in from the phone's next user", () => {
+  expect(renderWebView().libraryProps).toMatchObject({
+    incognito: true,
+    profile: 'employee-1',
+  });
 });
 
 test('gives the page no script and no message channel', () => {

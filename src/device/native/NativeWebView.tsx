@@ -10,6 +10,7 @@ const MIN_SERVER_ERROR_STATUS = 500;
 export function NativeWebView({
   url,
   title,
+  profileName,
   shouldLoadUrl,
   onProgress,
   onNavigate,
@@ -28,6 +29,9 @@ export function NativeWebView({
       ref={webViewRef}
       aria-label={title}
       source={{ uri: url }}
+      incognito
+      // On Android, `incognito` deletes cookies but not local storage.
+      profile={profileName}
       originWhitelist={ALL_ORIGINS}
       mixedContentMode="never"
       setSupportMultipleWindows={false}

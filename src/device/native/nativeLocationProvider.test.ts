@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { createNativeLocationProvider } from './nativeLocationProvider';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -48,4 +49,42 @@ test.each([
   );
 
   expect(await createNativeLocationProvider().getCoordinates(3000)).toBeNull();
+});
+
+describe('on Android', () => {
+  const { ACCESS_COARSE_LOCATION } = PermissionsAndroid.PERMISSIONS;
+
+  function mockPermission(isGranted: boolean, promptResult: string) {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
+    return jest
+      .spyOn(PermissionsAndroid, 'requestMultiple')
+      .mockResolvedValue({ [ACCESS_COARSE_LOCATION]: promptResult });
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    getCurrentPosition.mockImplementation(onSuccess =>
+      onSuccess({ coords: { latitude: 24.1, longitude: 120.6 } }),
+    );
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('does not prompt again after the approximate location was allowed', async () => {
+    const requestPermissions = mockPermission(true, 'granted');
+
+    await createNativeLocationProvider().getCoordinates(3000);
+
+    expect(requestPermissions).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['granted', { lat: 24.1, lng: 120.6 }],
+    ['never_ask_again', null],
+  ])('resolves the prompt result %s to %j', async (promptResult, expected) => {
+    mockPermission(false, promptResult);
+
+    expect(await createNativeLocationProvider().getCoordinates(3000)).toEqual(
+      expected,
+    );
+  });
 });

@@ -1,29 +1,52 @@
 import Geolocation from '@react-native-community/geolocation';
-import type { LocationProvider } from '../locationProvider';
+import { PermissionsAndroid, Platform } from 'react-native';
+import type { Coordinates, LocationProvider } from '../locationProvider';
 
 const MAX_POSITION_AGE_MS = 60_000;
 
+/** The library's own request would ask for the precise location at each punch of a user who chose the approximate one. */
+async function requestAndroidPermission(): Promise<boolean> {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } =
+    PermissionsAndroid.PERMISSIONS;
+  if (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION)) {
+    return true;
+  }
+  const results = await PermissionsAndroid.requestMultiple([
+    ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION,
+  ]);
+  return results[ACCESS_COARSE_LOCATION] === PermissionsAndroid.RESULTS.GRANTED;
+}
+
+function getCurrentCoordinates(timeoutMs: number): Promise<Coordinates | null> {
+  return new Promise(resolve => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      () => resolve(null),
+      {
+        timeout: timeoutMs,
+        maximumAge: MAX_POSITION_AGE_MS,
+        enableHighAccuracy: false,
+      },
+    );
+  });
+}
+
 export function createNativeLocationProvider(): LocationProvider {
+  const isAndroid = Platform.OS === 'android';
   Geolocation.setRNConfiguration({
-    skipPermissionRequests: false,
+    skipPermissionRequests: isAndroid,
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
     locationProvider: 'android',
   });
 
   return {
-    getCoordinates: timeoutMs =>
-      new Promise(resolve => {
-        Geolocation.getCurrentPosition(
-          ({ coords }) =>
-            resolve({ lat: coords.latitude, lng: coords.longitude }),
-          () => resolve(null),
-          {
-            timeout: timeoutMs,
-            maximumAge: MAX_POSITION_AGE_MS,
-            enableHighAccuracy: false,
-          },
-        );
-      }),
+    async getCoordinates(timeoutMs) {
+      if (isAndroid && !(await requestAndroidPermission())) {
+        return null;
+      }
+      return getCurrentCoordinates(timeoutMs);
+    },
   };
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetInfoNetworkMonitor } from './netInfoNetworkMonitor';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -26,6 +27,15 @@ test.each([
   emitState({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('reads the state again when the app returns to the foreground', () => {
+  createNetInfoNetworkMonitor();
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('returns the Wi-Fi address and subnet mask', async () => {

@@ -1,9 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { NetworkMonitor } from '../networkMonitor';
 
 export function createNetInfoNetworkMonitor(): NetworkMonitor {
   // The default reachability check sends requests to a Google host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS sends no network events to an app in the background.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      NetInfo.refresh();
+    }
+  });
 
   return {
     subscribe: listener =>

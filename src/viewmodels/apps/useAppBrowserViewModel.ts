@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { showBanner } from '../../components/showBanner';
+import { useProfile } from '../../context/ProfileProvider';
 import { useRemoteQuery } from '../../context/useRemoteQuery';
 import type { WebViewHandle, WebViewProps } from '../../device/webView';
 import { useTranslation } from '../../i18n';
@@ -13,6 +14,7 @@ type Page = Parameters<WebViewProps['onNavigate']>[0];
 export function useAppBrowserViewModel(appId: string) {
   const navigation = useNavigation<RootNavigation>();
   const { t } = useTranslation();
+  const employeeId = useProfile().id;
   const app = useRemoteQuery({
     queryKey: ['apps', appId],
     load: api => findApp(api, appId),
@@ -58,6 +60,7 @@ export function useAppBrowserViewModel(appId: string) {
     canGoBack: page?.canGoBack ?? false,
     webViewProps: {
       ref: webViewRef,
+      profileName: employeeId,
       shouldLoadUrl,
       onProgress: setProgress,
       onNavigate: setPage,

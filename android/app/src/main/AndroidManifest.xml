@@ -18,11 +18,13 @@
       android:allowBackup="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
+      <!-- A restart of the activity would drop a session that is held in memory. -->
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="fontScale|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:screenOrientation="portrait"
         android:launchMode="singleTask"
         android:windowSoftInputMode="adjustResize"
@@ -38,6 +40,11 @@
             <data android:scheme="shiftline" />
         </intent-filter>
       </activity>
+      <!-- It has the authority of the document viewer's provider, and only one of them would be registered. -->
+      <provider
+        android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
+        android:authorities="${applicationId}.fileprovider"
+        tools:node="remove" />
       <!-- The in-app browser sends no usage metrics to Google. -->
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
     </application>
