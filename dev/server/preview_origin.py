@@ -1,8 +1,6 @@
-"""Lets the browser preview, which runs on another loopback port, call the API and its socket."""
+"""Lets the browser preview, which runs on another loopback port, call the API."""
 
 import re
-from collections.abc import Iterable
-from wsgiref.types import StartResponse, WSGIEnvironment
 
 from flask import Flask, Response, request
 
@@ -21,15 +19,3 @@ def add_cors_headers(response: Response) -> Response:
 
 def allow_preview_origin(app: Flask) -> None:
     app.after_request(add_cors_headers)
-    wsgi_app = app.wsgi_app
-
-    def remove_socket_origin(
-        environ: WSGIEnvironment, start_response: StartResponse
-    ) -> Iterable[bytes]:
-        """Socket.IO refuses another origin, and accepts a request that names none."""
-        is_socket = environ["PATH_INFO"].startswith("/socket.io")
-        if is_socket and LOOPBACK_ORIGIN.fullmatch(environ.get("HTTP_ORIGIN", "")):
-            del environ["HTTP_ORIGIN"]
-        return wsgi_app(environ, start_response)
-
-    app.wsgi_app = remove_socket_origin

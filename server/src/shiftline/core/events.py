@@ -36,6 +36,9 @@ def init_events(app: Flask, settings: Settings) -> SocketIO:
         client_manager=create_client_manager(settings.redis_url),
         # Long polling would need sticky sessions between workers.
         transports=["websocket"],
+        # Turns off the Origin check. React Native sends the server's own HTTPS origin, which
+        # fails it behind a TLS proxy. A socket is authenticated by its token, never by a cookie.
+        cors_allowed_origins=[],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
     )
 
