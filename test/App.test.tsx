@@ -45,3 +45,11 @@ test('asks for the password when the stored session has expired', async () => {
   expect(await screen.findByText(/Your session has ended/)).toBeVisible();
   expect(screen.queryByText('Use Face ID')).toBeNull();
 });
+
+test('starts with the default preferences when the stored ones are unreadable', async () => {
+  await renderApp({
+    keyValueStore: createMemoryKeyValueStore({ preferences: '{' }),
+  });
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});

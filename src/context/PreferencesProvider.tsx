@@ -14,6 +14,7 @@ import {
 } from '../services/preferenceService';
 import { useDependencies } from './DependenciesContext';
 import { createRequiredContext } from './createRequiredContext';
+import { useIsInForeground } from './useConnectivity';
 
 type PreferencesValue = {
   preferences: Preferences;
@@ -35,6 +36,8 @@ export function PreferencesProvider({ fallback, children }: Props) {
   const { keyValueStore, getLanguageTags } = useDependencies();
   const [preferences, setPreferences] = useState<Preferences | null>(null);
   const language = preferences?.language ?? 'system';
+  // Android keeps the app running while the phone's language is changed.
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     loadPreferences(keyValueStore).then(setPreferences);
@@ -47,10 +50,12 @@ export function PreferencesProvider({ fallback, children }: Props) {
   }, [keyValueStore, preferences]);
 
   useEffect(() => {
-    i18next.changeLanguage(
-      language === 'system' ? matchLanguage(getLanguageTags()) : language,
-    );
-  }, [language, getLanguageTags]);
+    const newLanguage =
+      language === 'system' ? matchLanguage(getLanguageTags()) : language;
+    if (isInForeground && newLanguage !== i18next.language) {
+      i18next.changeLanguage(newLanguage);
+    }
+  }, [language, getLanguageTags, isInForeground]);
 
   const updatePreferences = useCallback((changes: Partial<Preferences>) => {
     setPreferences(current => current && { ...current, ...changes });

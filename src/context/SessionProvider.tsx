@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { hasErrorCode } from '../models/apiError';
 import type { Credentials, PasswordChange, Session } from '../models/session';
 import { createApiClient, type ApiClient } from '../services/apiClient';
 import { createServerClock, type ServerClock } from '../services/serverClock';
@@ -52,12 +53,16 @@ export function SessionProvider({ children }: Props) {
   // A 401 ends the session only if it answers this token. A late response to
   // a token that sign-out or a password change revoked is expected.
   const currentToken = useRef<string | null>(null);
+  // Increases whenever a session starts or ends, or the server changes. A sign-in
+  // or password change that began before that must not start its session.
+  const generation = useRef(0);
 
   const serverUrl = preferences.serverUrl ?? defaultServerUrl;
   const token = session?.token;
 
   const endSession = useCallback(
     async (reason: 'expired' | 'requested') => {
+      generation.current++;
       currentToken.current = null;
       cache?.close();
       setSession(null);
@@ -86,43 +91,75 @@ export function SessionProvider({ children }: Props) {
     [serverUrl, serverClock, token, endSession],
   );
 
-  async function startSession(newSession: Session): Promise<void> {
+  /** Returns a function that tells whether `generation` has changed since this call. */
+  function watchGeneration(): () => boolean {
+    const initialGeneration = generation.current;
+    return () => generation.current !== initialGeneration;
+  }
+
+  function startSession(newSession: Session): void {
     const newCache =
       cache ?? openSessionCache(keyValueStore, serverUrl, newSession.profile);
-    await clearSessionCaches(keyValueStore, newCache);
+    generation.current++;
     currentToken.current = newSession.token;
     setSession(newSession);
     setCache(newCache);
     setHasExpired(false);
+    clearSessionCaches(keyValueStore, newCache);
   }
 
-  async function replaceStoredSession(newSession: Session): Promise<void> {
-    const { id, mustChangePassword } = newSession.profile;
-    await storedSession.clear();
-    if (preferences.quickSignInChoices[id] && !mustChangePassword) {
+  /** Starts a session that a password has created, in place of the one in the keystore. */
+  async function storeAndStartSession(
+    newSession: Session,
+    isSuperseded: () => boolean,
+  ): Promise<void> {
+    const { id, mustChangePassword, company, account } = newSession.profile;
+    if (!isSuperseded()) {
+      updatePreferences({
+        rememberedAccount: { companyCode: company.code, account },
+      });
+      await storedSession.clear();
+    }
+    if (
+      !isSuperseded() &&
+      preferences.quickSignInChoices[id] &&
+      !mustChangePassword
+    ) {
       await storedSession.save(newSession);
+    }
+    if (isSuperseded()) {
+      const newApi = createApiClient({
+        serverUrl,
+        serverClock,
+        token: newSession.token,
+      });
+      revokeSession(newApi).catch(() => undefined);
+    } else {
+      startSession(newSession);
     }
   }
 
   async function signIn(credentials: Credentials): Promise<void> {
-    const newSession = await createSession(api, credentials);
-    const { company, account } = newSession.profile;
-    updatePreferences({
-      rememberedAccount: { companyCode: company.code, account },
-    });
-    await replaceStoredSession(newSession);
-    await startSession(newSession);
+    const isSuperseded = watchGeneration();
+    await storeAndStartSession(
+      await createSession(api, credentials),
+      isSuperseded,
+    );
   }
 
   async function signInWithBiometrics(): Promise<UnlockFailure | null> {
+    const isSuperseded = watchGeneration();
     const result = await storedSession.unlock();
     if (typeof result === 'string') {
       return result;
     }
+    if (isSuperseded()) {
+      return 'cancelled';
+    }
     if (Date.parse(result.expiresAt) <= serverClock.getTime()) {
       await endSession('expired');
     } else {
-      await startSession(result);
+      startSession(result);
     }
     return null;
   }
@@ -134,23 +171,29 @@ export function SessionProvider({ children }: Props) {
   }
 
   async function changePassword(change: PasswordChange): Promise<void> {
+    const isSuperseded = watchGeneration();
     const previousToken = currentToken.current;
     currentToken.current = null;
-    let newSession: Session;
     try {
-      newSession = await updatePassword(api, change);
+      await storeAndStartSession(
+        await updatePassword(api, change),
+        isSuperseded,
+      );
     } catch (error) {
-      currentToken.current = previousToken;
+      if (!isSuperseded()) {
+        currentToken.current = previousToken;
+        if (hasErrorCode(error, 'unauthenticated')) {
+          await endSession('expired');
+        }
+      }
       throw error;
     }
-    await replaceStoredSession(newSession);
-    await startSession(newSession);
   }
 
   async function changeServer(newServerUrl: string): Promise<void> {
     if (newServerUrl !== serverUrl) {
-      await endSession('requested');
       updatePreferences({ serverUrl: newServerUrl });
+      await endSession('requested');
     }
   }
 

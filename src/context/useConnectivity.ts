@@ -9,8 +9,9 @@ export function useConnectivityTracking(networkMonitor: NetworkMonitor): void {
     const unsubscribe = networkMonitor.subscribe(isConnected =>
       onlineManager.setOnline(isConnected),
     );
+    // iOS is `inactive` during a Face ID or permission prompt, which needs no refetch.
     const appStateSubscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
+      focusManager.setFocused(state !== 'background'),
     );
     return () => {
       unsubscribe();
@@ -22,5 +23,11 @@ export function useConnectivityTracking(networkMonitor: NetworkMonitor): void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () =>
     onlineManager.isOnline(),
+  );
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
   );
 }

@@ -2,16 +2,18 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { subscribeToLiveUpdates } from '../services/liveUpdateService';
 import { useSession } from './SessionProvider';
-import { useIsOnline } from './useConnectivity';
+import { useIsInForeground, useIsOnline } from './useConnectivity';
 
 /** Refetches what the server invalidates. A null `token` keeps the socket closed. */
 export function useLiveUpdates(token: string | null): void {
   const { serverUrl } = useSession();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  // A suspended app's socket dies without an event, and would look open until its ping times out.
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    if (token === null || !isOnline) {
+    if (token === null || !isOnline || !isInForeground) {
       return;
     }
     return subscribeToLiveUpdates({
@@ -22,5 +24,5 @@ export function useLiveUpdates(token: string | null): void {
       onConnect: () =>
         queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
     });
-  }, [serverUrl, token, isOnline, queryClient]);
+  }, [serverUrl, token, isOnline, isInForeground, queryClient]);
 }

@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 import { createApiClient } from './apiClient';
 import { createServerClock } from './serverClock';
 
@@ -84,6 +85,17 @@ test('sends nothing while offline', async () => {
 
 test('rejects with timeout when the server does not answer', async () => {
   await expect(api.get('/me', { timeout: 50 })).rejects.toMatchObject({
+    code: 'timeout',
+  });
+});
+
+test("rejects with timeout on Android's call timeout", async () => {
+  const request = { responseType: '', responseText: 'timeout' };
+  const adapter = async () => {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, {}, request);
+  };
+
+  await expect(api.get('/me', { adapter })).rejects.toMatchObject({
     code: 'timeout',
   });
 });

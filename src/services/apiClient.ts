@@ -27,9 +27,16 @@ type Options = {
 // it comes from a proxy, a captive portal or another server.
 const SERVER_TIME_HEADER = 'x-server-time';
 
-function toApiError({ code, response }: AxiosError): ApiError {
+/** Android reports a timeout as a network error, with OkHttp's message as the response text. */
+function isOkHttpTimeout(request?: XMLHttpRequest): boolean {
+  // Reading `responseText` throws when `responseType` is set.
+  return !request?.responseType && request?.responseText === 'timeout';
+}
+
+function toApiError({ code, request, response }: AxiosError): ApiError {
   if (!response) {
-    const isTimeout = code === AxiosError.ECONNABORTED;
+    const isTimeout =
+      code === AxiosError.ECONNABORTED || isOkHttpTimeout(request);
     return new ApiError(isTimeout ? 'timeout' : 'unreachable');
   }
   const body = response.data as Partial<Schemas['ErrorResponse']> | null;
@@ -50,6 +57,8 @@ export function createApiClient({
   const client = axios.create({
     baseURL: serverUrl,
     timeout: API_TIMEOUT_MS,
+    // React Native defaults to true, and on Android shares its cookies with the web view.
+    withCredentials: false,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
 

@@ -33,6 +33,7 @@ export function subscribeToLiveUpdates({
   function handleConnectionLoss(): void {
     if (!socket.active) {
       batcher.add(['profile']);
+      clearTimeout(retryTimer);
       retryTimer = setTimeout(() => socket.connect(), 30_000);
     }
   }

@@ -27,11 +27,16 @@ const DEFAULT_PREFERENCES: Preferences = {
   lastTemplateIds: {},
 };
 
+/** Resolves to the defaults when the stored value is unreadable, so that the app still starts. */
 export async function loadPreferences(
   store: KeyValueStore,
 ): Promise<Preferences> {
-  const json = await store.getItem(STORAGE_KEY);
-  return { ...DEFAULT_PREFERENCES, ...JSON.parse(json ?? '{}') };
+  try {
+    const json = await store.getItem(STORAGE_KEY);
+    return { ...DEFAULT_PREFERENCES, ...JSON.parse(json ?? '{}') };
+  } catch {
+    return DEFAULT_PREFERENCES;
+  }
 }
 
 export function savePreferences(
