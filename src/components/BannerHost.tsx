@@ -1,22 +1,92 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
-import { hasActiveBanner, subscribeToBanner } from './showBanner';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/Icon';
+import { toneIcons } from '../ui/Notice';
+import { Typography } from '../ui/Typography';
+import { useTheme } from '../ui/theme';
+import { cornerRadii, elevations, spacingScale, type Tone } from '../ui/tokens';
+import { getActiveBanner, removeBanner, subscribeToBanner } from './showBanner';
+
+const DISPLAY_DURATION_MS = 4000;
+const SLIDE_DURATION_MS = 300;
 
 /**
  * Draws the banners of `showBanner`. An idle NotifierRoot stays off-screen,
- * where screen readers would reach it, so it is hidden between banners.
+ * where screen readers would reach it, so it is mounted only for a banner.
  */
 export function BannerHost() {
-  const isActive = useSyncExternalStore(subscribeToBanner, hasActiveBanner);
+  const banner = useSyncExternalStore(subscribeToBanner, getActiveBanner);
+  const isMotionReduced = useReducedMotion();
+  const notifierRef = useRef<NotifierRoot>(null);
+
+  useEffect(() => {
+    if (banner) {
+      notifierRef.current?.showNotification({
+        title: banner.title,
+        description: banner.message,
+        duration: DISPLAY_DURATION_MS,
+        animationDuration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+        Component: BannerCard,
+        componentProps: { tone: banner.tone },
+        onPress: banner.onPress,
+        onHidden() {
+          if (getActiveBanner() === banner) {
+            removeBanner();
+          }
+        },
+      });
+    }
+  }, [banner, isMotionReduced]);
+
+  return banner && <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />;
+}
+
+type Props = { tone: Tone; title: string; description?: string };
+
+function BannerCard({ tone, title, description }: Props) {
+  const { tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { fill, strip } = tones[tone];
   return (
-    <View style={[styles.host, !isActive && styles.idle]}>
-      <NotifierRoot />
+    <View
+      role="status"
+      style={[
+        styles.banner,
+        {
+          marginTop: insets.top + spacingScale.sm,
+          borderColor: strip,
+          backgroundColor: fill,
+        },
+      ]}
+    >
+      <Icon name={toneIcons[tone]} color={tone} />
+      <View style={styles.text}>
+        <Typography variant="bodyStrong" color={tone}>
+          {title}
+        </Typography>
+        {description ? (
+          <Typography variant="footnote" color={tone} numberOfLines={3}>
+            {description}
+          </Typography>
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  idle: { display: 'none' },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    margin: spacingScale.md,
+    padding: spacingScale.lg,
+    borderRadius: cornerRadii.card,
+    borderWidth: 1,
+    ...elevations.raised,
+  },
+  text: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AndroidKeyboardAvoidingView } from './AndroidKeyboardAvoidingView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
@@ -15,16 +15,11 @@ type Props = {
 export function FormScreen({ title, onBack, footer, children }: Props) {
   return (
     <Screen>
-      {/* Android is edge-to-edge and does not resize the window, so both platforms pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <AndroidKeyboardAvoidingView>
         <ScreenHeader variant="detail" title={title} onBack={onBack} />
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent hasTextFields>{children}</ScrollContent>
         {footer}
-      </KeyboardAvoidingView>
+      </AndroidKeyboardAvoidingView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

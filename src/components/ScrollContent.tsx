@@ -8,6 +8,8 @@ type Props = {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   isRefreshing?: boolean;
+  /** On iOS, keeps the focused field above the keyboard, which a drag dismisses. */
+  hasTextFields?: boolean;
   children: ReactNode;
 };
 
@@ -15,12 +17,15 @@ type Props = {
 export function ScrollContent({
   onRefresh,
   isRefreshing = false,
+  hasTextFields = false,
   children,
 }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets={hasTextFields}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (

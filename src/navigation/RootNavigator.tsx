@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSession } from '../context/SessionProvider';
+import { SheetProvider } from '../ui/SheetProvider';
 import { useTheme } from '../ui/theme';
 import { SignInScreen } from '../views/session/SignInScreen';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -35,9 +35,9 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {session ? <SignedInNavigator /> : <SignInScreen />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

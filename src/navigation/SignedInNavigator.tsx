@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { PageRenderingProvider } from '../components/PageRenderingProvider';
 import { PrintCatalogSync } from '../components/PrintCatalogSync';
+import { removeBanner } from '../components/showBanner';
 import { useProfile } from '../context/ProfileProvider';
 import { AppBrowserScreen } from '../views/apps/AppBrowserScreen';
 import { MemberAttendanceScreen } from '../views/attendance/MemberAttendanceScreen';
@@ -25,6 +27,8 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function SignedInNavigator() {
   const { mustChangePassword } = useProfile();
+  // A banner must not outlive the session whose data it shows.
+  useEffect(() => removeBanner, []);
 
   return (
     <PageRenderingProvider>
@@ -38,7 +42,7 @@ export function SignedInNavigator() {
         ) : (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Print" component={PrintScreen} />
+            <Stack.Screen name="Print" component={PrintScreen} />
             <Stack.Screen name="AppBrowser" component={AppBrowserScreen} />
             <Stack.Screen
               name="Notifications"

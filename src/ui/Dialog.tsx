@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { DialogWindow } from './DialogWindow';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Typography } from './Typography';
@@ -34,16 +35,17 @@ export function Dialog({
 }: Props) {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
+    <DialogWindow
+      label={title}
       visible={visible}
       onRequestClose={onRequestClose}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.center}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.center}
+      >
         <View style={styles.card}>
           <IconBadge icon={icon} tone={tone} size={64} round />
           <Typography
@@ -60,7 +62,7 @@ export function Dialog({
           <View style={styles.buttons}>{children}</View>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogWindow>
   );
 }
 

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
 import { cornerRadii, fontFamilies, spacingScale } from './tokens';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export type FieldLayoutProps = {
   label: string;
@@ -21,6 +22,7 @@ export function FieldLayout({
   children,
 }: FieldLayoutProps & { children: ReactNode }) {
   const styles = useFieldStyles();
+  useVoiceOverAnnouncement(error);
   return (
     <View style={[styles.layout, containerStyle]}>
       <Typography variant="label">{label}</Typography>

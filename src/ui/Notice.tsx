@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { cornerRadii, spacingScale, type Tone } from './tokens';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type Props = {
   tone: Tone;
@@ -31,6 +32,9 @@ export function Notice({
   children,
 }: Props) {
   const { tones } = useTheme();
+  useVoiceOverAnnouncement(
+    tone === 'danger' && typeof text === 'string' ? text : undefined,
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

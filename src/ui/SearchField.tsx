@@ -3,7 +3,7 @@ import { useFieldStyles } from './FieldLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createThemedStyles, useTheme } from './theme';
-import { elevations } from './tokens';
+import { elevations, MAX_FONT_SCALE } from './tokens';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 
 type Props = Pick<TextInputProps, 'autoFocus' | 'maxLength'> & {
@@ -29,6 +29,7 @@ export function SearchField({ clearLabel, ...inputProps }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={registerTarget}
         onBlur={unregisterTarget}

@@ -5,10 +5,12 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from './Typography';
+import { useSheetStackEntry } from './sheetStack';
 import { createThemedStyles } from './theme';
 import { cornerRadii, palette, spacingScale } from './tokens';
 import { useAndroidBack } from './useAndroidBack';
@@ -23,17 +25,21 @@ type Props = {
   label?: string;
   /** Set to false while a write is in flight. */
   dismissible?: boolean;
+  /** Leaves vertical drags on the content to the picker; the handle still drags the sheet. */
+  hasWheelPicker?: boolean;
   children: ReactNode;
 };
 
 /**
  * A bottom sheet as tall as its content, which scrolls when it overflows.
- * `children` render in the portal of BottomSheetModalProvider, so they can read
+ * `children` render in the portal of SheetProvider, so they can read
  * only the contexts above that provider.
  */
 export function Sheet({ visible, ...props }: Props) {
+  // The portal is above every screen, so it would cover one that a link or a banner opens.
+  const isScreenFocused = useIsFocused();
   // One modal instance per presentation: its portal keeps the last content during the exit animation.
-  return visible ? <PresentedSheet {...props} /> : null;
+  return visible && isScreenFocused ? <PresentedSheet {...props} /> : null;
 }
 
 function PresentedSheet({
@@ -42,12 +48,14 @@ function PresentedSheet({
   subtitle,
   label = title,
   dismissible = true,
+  hasWheelPicker = false,
   children,
 }: Omit<Props, 'visible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
+  const isCovered = useSheetStackEntry();
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -100,6 +108,7 @@ function PresentedSheet({
       backgroundComponent={SheetBackground}
       containerComponent={SheetContainer}
       handleComponent={SheetHandle}
+      enableContentPanningGesture={!hasWheelPicker}
       enablePanDownToClose={dismissible}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
@@ -111,6 +120,7 @@ function PresentedSheet({
           role="dialog"
           aria-modal
           aria-label={label}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
           onAccessibilityEscape={requestClose}
           style={[
             styles.content,

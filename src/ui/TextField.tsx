@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 import { useTheme } from './theme';
-import { spacingScale } from './tokens';
+import { MAX_FONT_SCALE, spacingScale } from './tokens';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 
 export type TextFieldProps = FieldLayoutProps &
@@ -66,6 +66,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={event => {

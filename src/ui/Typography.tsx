@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { resolveColor, useTheme, type ColorName } from './theme';
-import { fontFamilies } from './tokens';
+import { fontFamilies, MAX_FONT_SCALE } from './tokens';
 
 export type TypographyVariant = keyof typeof variantStyles;
 
@@ -11,8 +11,6 @@ type Props = TextProps & {
   /** Uses fixed-width digits, so that a ticking time does not shift. */
   tabular?: boolean;
 };
-
-const MAX_FONT_SCALE = 1.6;
 
 const defaultColors: Partial<Record<TypographyVariant, ColorName>> = {
   caption: 'textSecondary',

@@ -89,6 +89,9 @@ export const spacingScale = {
 
 export const MIN_TOUCH_TARGET = 44;
 
+/** The limit of the phone's text size setting that the layouts follow. */
+export const MAX_FONT_SCALE = 1.6;
+
 export const elevations = {
   card: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.06)' },
   raised: { boxShadow: '0 8px 24px rgba(15, 23, 42, 0.14)' },

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AndroidKeyboardAvoidingView } from '../../components/AndroidKeyboardAvoidingView';
 import { ErrorState } from '../../components/ErrorState';
 import { RemoteContent } from '../../components/RemoteContent';
 import { Screen } from '../../components/Screen';
@@ -18,9 +19,6 @@ import { useAndroidBack } from '../../ui/useAndroidBack';
 import { useAppBrowserViewModel } from '../../viewmodels/apps/useAppBrowserViewModel';
 
 type Props = NativeStackScreenProps<RouteParams, 'AppBrowser'>;
-
-// The iOS web view scrolls a focused field into view by itself.
-const KEYBOARD_BEHAVIOR = Platform.OS === 'android' ? 'padding' : undefined;
 
 export function AppBrowserScreen({ route }: Props) {
   const { t } = useTranslation();
@@ -82,21 +80,20 @@ export function AppBrowserScreen({ route }: Props) {
         />
       )}
       {startUrl && !hasFailed && (
-        <KeyboardAvoidingView
-          behavior={KEYBOARD_BEHAVIOR}
-          style={[styles.page, { marginBottom: insets.bottom }]}
-        >
-          <WebView url={startUrl} title={title} {...viewModel.webViewProps} />
-          {progress < 1 && (
-            <View style={styles.progress}>
-              <ProgressBar
-                label={t('common.loading')}
-                fraction={progress}
-                height={3}
-              />
-            </View>
-          )}
-        </KeyboardAvoidingView>
+        <AndroidKeyboardAvoidingView>
+          <View style={[styles.page, { marginBottom: insets.bottom }]}>
+            <WebView url={startUrl} title={title} {...viewModel.webViewProps} />
+            {progress < 1 && (
+              <View style={styles.progress}>
+                <ProgressBar
+                  label={t('common.loading')}
+                  fraction={progress}
+                  height={3}
+                />
+              </View>
+            )}
+          </View>
+        </AndroidKeyboardAvoidingView>
       )}
     </Screen>
   );

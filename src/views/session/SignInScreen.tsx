@@ -1,10 +1,6 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AndroidKeyboardAvoidingView } from '../../components/AndroidKeyboardAvoidingView';
 import { Screen } from '../../components/Screen';
 import { useTranslation } from '../../i18n';
 import { BrandMark } from '../../ui/BrandMark';
@@ -26,8 +22,9 @@ export function SignInScreen() {
 
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AndroidKeyboardAvoidingView>
         <ScrollView
+          automaticallyAdjustKeyboardInsets
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom }}
@@ -53,13 +50,12 @@ export function SignInScreen() {
           <SignInCard style={styles.card} />
           <ServerAddressButton />
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AndroidKeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   header: {
     alignItems: 'center',
     gap: spacingScale.xs,
