@@ -6,7 +6,7 @@ export type WebViewProps = {
   /** Loaded with no header, cookie or script from the app. */
   url: string;
   title: string;
-  /** Sites' data is never shared between two values. Cookies last only while the view is mounted. */
+  /** Separates the storage of sites between users. No view inherits an earlier one's cookies. */
   profileName: string;
   /** Decides on each navigation of the main frame after the first. */
   shouldLoadUrl: (url: string) => boolean;

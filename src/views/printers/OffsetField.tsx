@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { FieldLayout, useFieldStyles } from '../../ui/FieldLayout';
 import { IconButton } from '../../ui/IconButton';
+import { MAX_FONT_SCALE } from '../../ui/tokens';
 import { useSheetKeyboardTarget } from '../../ui/useSheetKeyboardTarget';
 import {
   formatOffset,
@@ -64,6 +65,7 @@ export function OffsetField({ form, name }: Props) {
           })}
           returnKeyType="done"
           selectTextOnFocus
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[fieldStyles.input, styles.input]}
         />
         <IconButton

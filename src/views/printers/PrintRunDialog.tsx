@@ -19,7 +19,7 @@ type Props = {
   exportAction?: { label: string; onPress: () => void };
 };
 
-/** One dialog shows both progress and failure, because iOS cannot swap two modals at once. */
+/** Shows a job's progress, and then its failure. */
 export function PrintRunDialog({ run, exportAction }: Props) {
   const { t } = useTranslation();
   const { state } = run;
