@@ -15,9 +15,8 @@ export function runCreateCompany() {
   const output = execFileSync(
     'uv',
     [
-      ...'run --project server flask --app shiftline.app create-company'.split(
-        ' ',
-      ),
+      ...['run', '--project', 'server', 'flask'],
+      ...['--app', 'dev/server/cli.py', 'create-company'],
       ...['--code', companyCode, '--name', 'Harbour Metalworks'],
       ...['--timezone', 'Asia/Taipei'],
       ...['--admin-account', 'hr', '--admin-name', 'Shu-fen Kao'],
@@ -27,7 +26,6 @@ export function runCreateCompany() {
       env: {
         ...process.env,
         DATABASE_URL: E2E_DATABASE_URL,
-        SECRET_KEY: randomBytes(32).toString('hex'),
       },
     },
   );
