@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { FieldMessage } from './FieldMessage';
 import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
 import { cornerRadii, fontFamilies, spacingScale } from './tokens';
@@ -27,19 +28,7 @@ export function FieldLayout({
     <View style={[styles.layout, containerStyle]}>
       <Typography variant="label">{label}</Typography>
       {children}
-      {error ? (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="footnote"
-          color="danger"
-        >
-          {error}
-        </Typography>
-      ) : null}
-      {hint && !error ? (
-        <Typography variant="caption">{hint}</Typography>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

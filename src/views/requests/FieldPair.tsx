@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldMessage } from '../../ui/FieldMessage';
 import { Row } from '../../ui/Row';
-import { Typography } from '../../ui/Typography';
 
 type Props = {
   first: ReactNode;
@@ -18,19 +18,7 @@ export function FieldPair({ first, second, error, hint }: Props) {
         <View style={styles.field}>{first}</View>
         <View style={styles.field}>{second}</View>
       </Row>
-      {error ? (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="footnote"
-          color="danger"
-        >
-          {error}
-        </Typography>
-      ) : null}
-      {hint && !error ? (
-        <Typography variant="caption">{hint}</Typography>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

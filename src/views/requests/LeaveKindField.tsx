@@ -45,6 +45,7 @@ export function LeaveKindField({ leaveKinds, value, error, onChange }: Props) {
         />
         <Sheet
           visible={isSheetOpen}
+          hasWheelPicker
           title={label}
           onClose={() => setIsSheetOpen(false)}
         >

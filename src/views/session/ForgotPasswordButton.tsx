@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { FormTextField } from '../../components/FormTextField';
 import { useTranslation } from '../../i18n';
 import type { ResetAccount } from '../../models/session';
 import { Button } from '../../ui/Button';
@@ -8,6 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Typography } from '../../ui/Typography';
 import { useForgotPasswordViewModel } from '../../viewmodels/session/useForgotPasswordViewModel';
+import { AccountFields } from './AccountFields';
 
 type Props = { getTypedAccount: () => ResetAccount };
 
@@ -57,28 +57,11 @@ function ResetForm({ initialAccount, onDone }: FormProps) {
   return (
     <>
       <Typography>{t('passwordReset.message')}</Typography>
-      <FormTextField
+      <AccountFields
         control={reset.control}
-        name="companyCode"
-        rules={{ required: t('session.companyCodeRequired') }}
-        label={t('session.companyCode')}
-        icon="briefcase"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => reset.focusField('account')}
-      />
-      <FormTextField
-        control={reset.control}
-        name="account"
-        rules={{ required: t('session.accountRequired') }}
-        label={t('session.account')}
-        icon="user"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={reset.submit}
+        onSubmitCompanyCode={() => reset.focusField('account')}
+        onSubmitAccount={reset.submit}
       />
       {reset.errorMessage && <Notice tone="danger" text={reset.errorMessage} />}
       <Button

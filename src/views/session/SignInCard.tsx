@@ -1,5 +1,4 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { FormTextField } from '../../components/FormTextField';
 import { PasswordField } from '../../components/PasswordField';
 import { useTranslation } from '../../i18n';
 import { Button } from '../../ui/Button';
@@ -8,6 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { Typography } from '../../ui/Typography';
 import { cornerRadii, elevations, spacingScale } from '../../ui/tokens';
 import { useSignInViewModel } from '../../viewmodels/session/useSignInViewModel';
+import { AccountFields } from './AccountFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 type Props = { style: StyleProp<ViewStyle> };
@@ -25,30 +25,11 @@ export function SignInCard({ style }: Props) {
       {signIn.hasSessionExpired && !errorMessage && (
         <Notice tone="active" text={t('errors.unauthenticated')} />
       )}
-      <FormTextField
+      <AccountFields
         control={control}
-        name="companyCode"
-        rules={{ required: t('session.companyCodeRequired') }}
-        label={t('session.companyCode')}
-        icon="briefcase"
-        autoCapitalize="characters"
-        autoCorrect={false}
         returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => signIn.focusField('account')}
-      />
-      <FormTextField
-        control={control}
-        name="account"
-        rules={{ required: t('session.accountRequired') }}
-        label={t('session.account')}
-        icon="user"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => signIn.focusField('password')}
+        onSubmitCompanyCode={() => signIn.focusField('account')}
+        onSubmitAccount={() => signIn.focusField('password')}
       />
       <PasswordField
         control={control}
