@@ -14,7 +14,7 @@ from shiftline.assistant.intents.model import IntentModel
 from shiftline.assistant.text import compile_title, normalize_text
 
 # Chosen by cross-validation on the training sentences.
-_MINIMUM_CONFIDENCE = 0.45
+_MINIMUM_CONFIDENCE = 0.4
 _MINIMUM_THIRD_CHOICE_PROBABILITY = 0.1
 # Scales the odds of `showHelp` for a sentence with a term such as "PTO".
 _UNAMBIGUOUS_HELP_FACTOR = 0.2

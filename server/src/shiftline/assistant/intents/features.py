@@ -36,7 +36,7 @@ _KEYWORD_PATTERNS = {
 _SPELLING_TARGETS = [
     "vacation", "holiday", "leave", "request", "approve", "approved", "overtime",
     "attendance", "schedule", "shift", "clock", "clocked", "punch", "balance", "cancel",
-    "withdraw", "forgot", "pending", "tomorrow", "yesterday", "remaining",
+    "withdraw", "forgot", "forget", "pending", "tomorrow", "yesterday", "remaining",
 ]  # fmt: skip
 _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 
@@ -44,7 +44,8 @@ _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 def _correct_word(match: re.Match[str]) -> str:
     word = match[0]
     targets = [target for target in _SPELLING_TARGETS if target[0] == word[0]]
-    if any(word.startswith(target.removesuffix("e")) for target in targets):
+    # An inflection, such as "leaving" or "approval", is not a misspelling.
+    if any(word.startswith(target[:-1]) and len(word) >= len(target) for target in targets):
         return word
     return next(iter(get_close_matches(word, targets, n=1, cutoff=0.82)), word)
 
