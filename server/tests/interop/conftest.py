@@ -45,7 +45,7 @@ def restartable_postgres(app, postgres: PostgresService) -> Iterator[PostgresSer
     yield postgres
     if not postgres.is_ready():
         postgres.start()
-    db.session.invalidate()
+    db.session().invalidate()
     db.engine.dispose()
 
 
