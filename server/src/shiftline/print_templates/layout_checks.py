@@ -24,18 +24,18 @@ TOLERANCE_MM = 0.01
 PLACEHOLDER_PATTERN = re.compile(r"\{([\w.]+)\}", re.ASCII)
 
 
-def build_fault(path: str, code: str, message: str, **params: Any) -> FieldError:
+def build_template_error(path: str, code: str, message: str, **params: Any) -> FieldError:
     return FieldError(field=path, code=code, message=f"{path}: {message}", params=params)
 
 
-def find_layout_faults(body: TemplateBody, template: PrintTemplateInput) -> Iterator[FieldError]:
+def find_layout_errors(body: TemplateBody, template: PrintTemplateInput) -> Iterator[FieldError]:
     document_fields = DOCUMENT_FIELDS[template.document_type]
     field_names = {field.name for field in document_fields.fields}
     row_field_names = field_names | {f"row.{field.name}" for field in document_fields.row_fields}
     content_width_mm = template.paper_width_mm - body.margins.left_mm - body.margins.right_mm
     if content_width_mm <= 0:
         message = f"The side margins fill paperWidthMm ({template.paper_width_mm:g})"
-        yield build_fault("body.margins", "marginsTooWide", message)
+        yield build_template_error("body.margins", "marginsTooWide", message)
         return
 
     for path, band in list_bands(body):
@@ -75,7 +75,7 @@ def find_unknown_fields(
     for reference_path, name in references:
         if name not in known_names:
             message = f"{name!r} is not a field that is available here"
-            yield build_fault(reference_path, "unknownField", message, name=name)
+            yield build_template_error(reference_path, "unknownField", message, name=name)
 
 
 def get_placeholder_texts(element: Element) -> dict[str, str]:
@@ -92,11 +92,13 @@ def find_overflow(
     right_mm = element.x_mm + element.width_mm
     if right_mm > content_width_mm + TOLERANCE_MM:
         message = f"xMm + widthMm is {right_mm:g}, but the margins leave {content_width_mm:g}"
-        yield build_fault(f"{path}.widthMm", "elementTooWide", message, limit=content_width_mm)
+        yield build_template_error(
+            f"{path}.widthMm", "elementTooWide", message, limit=content_width_mm
+        )
     bottom_mm = element.y_mm + get_fixed_height(element)
     if bottom_mm > band.height_mm + TOLERANCE_MM:
         message = f"The element ends at {bottom_mm:g}, below heightMm ({band.height_mm:g})"
-        yield build_fault(f"{path}.yMm", "elementTooLow", message, limit=band.height_mm)
+        yield build_template_error(f"{path}.yMm", "elementTooLow", message, limit=band.height_mm)
 
 
 def get_fixed_height(element: Element) -> float:
@@ -134,4 +136,4 @@ def find_page_overflow(body: TemplateBody, page_height_mm: float) -> Iterator[Fi
             f"The margins, header, footer and tallest other band need {required_height_mm:.1f} mm"
             f" with every text at maxLines, but the page is {page_height_mm:g} mm"
         )
-        yield build_fault("body.header", "pageTooShort", message, limit=page_height_mm)
+        yield build_template_error("body.header", "pageTooShort", message, limit=page_height_mm)

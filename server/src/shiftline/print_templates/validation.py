@@ -1,4 +1,4 @@
-"""Validates a template's body and custom commands, and reports the path of each fault."""
+"""Validates a template's body and custom commands, and reports the path of each error."""
 
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
@@ -6,37 +6,37 @@ from pydantic_core import ErrorDetails
 from shiftline.core.errors import FieldError, InvalidInputError
 from shiftline.core.validation import MAX_REPORTED_FIELDS, build_field_error
 from shiftline.print_templates.custom_commands import CommandSyntaxError, parse_custom_commands
-from shiftline.print_templates.layout_checks import build_fault, find_layout_faults
+from shiftline.print_templates.layout_checks import build_template_error, find_layout_errors
 from shiftline.print_templates.models import PrintTarget
 from shiftline.print_templates.schemas import PrintTemplateInput
 from shiftline.print_templates.template_format import TemplateBody
 
 
 def validate_template(template: PrintTemplateInput) -> None:
-    faults = [
-        *find_paper_faults(template),
-        *find_body_faults(template),
-        *find_command_faults(template.custom_commands),
+    errors = [
+        *find_paper_errors(template),
+        *find_body_errors(template),
+        *find_command_errors(template.custom_commands),
     ]
-    if faults:
+    if errors:
         raise InvalidInputError(
-            "invalidTemplate", faults[0].message, fields=faults[:MAX_REPORTED_FIELDS]
+            "invalidTemplate", errors[0].message, fields=errors[:MAX_REPORTED_FIELDS]
         )
 
 
-def find_paper_faults(template: PrintTemplateInput) -> list[FieldError]:
+def find_paper_errors(template: PrintTemplateInput) -> list[FieldError]:
     if template.target is PrintTarget.A4 and template.paper_height_mm is None:
         message = "Target a4 prints on sheets, so it needs a height"
-        return [build_fault("paperHeightMm", "paperHeightRequired", message)]
+        return [build_template_error("paperHeightMm", "paperHeightRequired", message)]
     return []
 
 
-def find_body_faults(template: PrintTemplateInput) -> list[FieldError]:
+def find_body_errors(template: PrintTemplateInput) -> list[FieldError]:
     try:
         body = TemplateBody.model_validate_json(template.body)
     except ValidationError as error:
         return [convert_body_error(details) for details in error.errors()]
-    return list(find_layout_faults(body, template))
+    return list(find_layout_errors(body, template))
 
 
 def convert_body_error(details: ErrorDetails) -> FieldError:
@@ -49,10 +49,10 @@ def convert_body_error(details: ErrorDetails) -> FieldError:
     return build_field_error(details)
 
 
-def find_command_faults(custom_commands: str | None) -> list[FieldError]:
+def find_command_errors(custom_commands: str | None) -> list[FieldError]:
     try:
         parse_custom_commands(custom_commands)
     except CommandSyntaxError as error:
         params = {"lineNumber": error.line_number, "token": error.token}
-        return [build_fault("customCommands", "invalidCommand", str(error), **params)]
+        return [build_template_error("customCommands", "invalidCommand", str(error), **params)]
     return []
