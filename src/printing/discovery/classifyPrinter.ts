@@ -4,6 +4,8 @@ import { PRINTER_MODELS } from './printerModels';
 
 /** A computer lists its installed printer drivers as devices, so its identity proves nothing. */
 const COMPUTER_DESCRIPTION = /\b(Software: Windows|Darwin Kernel)\b/i;
+/** Separates the model from the firmware versions that follow it in a description. */
+const DESCRIPTION_SEPARATOR = /[;,]| \/|\bversion\b/i;
 
 export type PrinterGuess = {
   /** Null when the evidence is unknown or conflicting. */
@@ -13,6 +15,7 @@ export type PrinterGuess = {
   /** True when the model is known to use a language that the app does not have. */
   isUnsupported: boolean;
   dpi: number | null;
+  printableWidthMm: number | null;
   modelName: string | null;
 };
 
@@ -48,11 +51,13 @@ export function classifyPrinter(identity: HostIdentity): PrinterGuess {
       commandLanguage: null,
       isUnsupported: false,
       dpi: null,
+      printableWidthMm: null,
       modelName: null,
     };
   }
 
-  const [{ type, language, dpi, model: modelPattern }] = matches;
+  const [{ type, language, dpi, printableWidthMm, model: modelPattern }] =
+    matches;
   const listsPdf = /\bPDF\b/i.test(
     getDeviceIdField(ieee1284Id, 'CMD|COMMAND SET'),
   );
@@ -63,7 +68,12 @@ export function classifyPrinter(identity: HostIdentity): PrinterGuess {
     commandLanguage: commandLanguage === 'unsupported' ? null : commandLanguage,
     isUnsupported: commandLanguage === 'unsupported',
     dpi: dpi ?? null,
-    modelName: names.find(name => modelPattern.test(name)) ?? null,
+    printableWidthMm: printableWidthMm ?? null,
+    modelName:
+      names
+        .flatMap(name => name.split(DESCRIPTION_SEPARATOR))
+        .find(part => modelPattern.test(part))
+        ?.trim() ?? null,
   };
 }
 
