@@ -1,5 +1,5 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
+import { extractPdfText, measureDarkPixelRatio } from './support/pdf';
 import { openTab, signIn, updatePhoneSettings } from './support/phone';
 import {
   breakFileSharing,
@@ -20,6 +20,9 @@ import {
 } from './support/server';
 import { pressButton } from './support/session';
 import { expect, test } from './support/test';
+
+/** An attendance page without its glyphs stays below this. */
+const MIN_DARK_PIXEL_RATIO = 0.008;
 
 /** Signs in on 2 June 2026 as an employee who was 7 minutes late the day before. */
 async function signInAsEmployee(page: Page, name = 'Wei Chen') {
@@ -43,11 +46,6 @@ async function enlargePage(page: Page) {
   return page.getByRole('dialog').getByRole('img');
 }
 
-async function listPdfResources(bytes: Uint8Array, type: 'Font' | 'XObject') {
-  const [firstPage] = (await PDFDocument.load(bytes)).getPages();
-  return firstPage.node.normalizedEntries()[type].keys().map(String);
-}
-
 test('acceptance 11: Export hands a PDF to the share sheet', async ({
   page,
 }) => {
@@ -57,8 +55,16 @@ test('acceptance 11: Export hands a PDF to the share sheet', async ({
   const { fileName, bytes } = await exportPdf(page);
 
   expect(fileName).toBe('Attendance Wei Chen 2026-06.pdf');
-  expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
-  expect(await listPdfResources(bytes, 'Font')).toHaveLength(2);
+  expect(measureDarkPixelRatio(bytes)).toBeGreaterThan(MIN_DARK_PIXEL_RATIO);
+});
+
+test('an exported PDF has selectable text', async ({ page }) => {
+  await signInAsEmployee(page);
+  await openAttendancePrint(page);
+
+  const { bytes } = await exportPdf(page);
+
+  expect(extractPdfText(bytes)).toContain('Wei Chen');
 });
 
 test('a name outside the bundled fonts is exported as an image PDF', async ({
@@ -69,8 +75,8 @@ test('a name outside the bundled fonts is exported as an image PDF', async ({
 
   const { bytes } = await exportPdf(page);
 
-  expect(await listPdfResources(bytes, 'Font')).toHaveLength(0);
-  expect(await listPdfResources(bytes, 'XObject')).toHaveLength(1);
+  expect(extractPdfText(bytes)).toBe('');
+  expect(measureDarkPixelRatio(bytes)).toBeGreaterThan(MIN_DARK_PIXEL_RATIO);
 });
 
 test('a failed export says so', async ({ page }) => {
@@ -197,7 +203,7 @@ test('a cached document is exported offline', async ({ page }) => {
 
   const { bytes } = await exportPdf(page);
 
-  expect((await PDFDocument.load(bytes)).getPageCount()).toBe(1);
+  expect(extractPdfText(bytes)).toContain('Late 7 min');
 });
 
 test('an unreadable template gives a message', async ({ page }) => {

@@ -79,6 +79,13 @@ test('without a suitable printer, Print is disabled and the row offers to add on
   ).toBeDisabled();
 });
 
+test('an offset that moves the content off the paper gives a warning', async ({
+  page,
+}) => {
+  await openPrintWith(page, [{ ...PRINTER_SETTINGS.a4, offsetXmm: 25 }]);
+  await expect(page.getByText(/may cut off an edge/)).toBeVisible();
+});
+
 test('the last used printer is remembered', async ({ page }) => {
   await openPrintWith(page, [PRINTER_SETTINGS.a4, SECOND_LASER]);
   await getPrinterRow(page).click();

@@ -162,6 +162,19 @@ test('the name, port and offsets are edited', async ({ page }) => {
   );
 });
 
+test('an edited IP address replaces the MAC address', async ({ page }) => {
+  await openPrintersWith(page, [PRINTER_SETTINGS.receipt]);
+  await pressButton(page, 'Edit, Packing desk');
+  await pressButton(page, 'More settings');
+  await page.getByTestId('ip').fill(PRINTER_SETTINGS.label.ip);
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByTestId('savedPrinter')).toContainText(
+    PRINTER_SETTINGS.label.macAddresses[0],
+  );
+});
+
 test('an invalid port is explained beside its field', async ({ page }) => {
   await openPrintersWith(page, [PRINTER_SETTINGS.receipt]);
   await pressButton(page, 'Edit, Packing desk');

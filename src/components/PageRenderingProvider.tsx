@@ -12,8 +12,8 @@ import { convertMmToDots } from '../printing/layout/units';
 import { PageView } from './PageView';
 
 const DRAW_DELAY_MS = 50;
-/** react-native-svg decodes images in the background and reports no load of a cached one. */
-const IMAGE_DECODE_DELAY_MS = 500;
+/** On Android, react-native-svg draws a cached image at once and emits no load event. */
+const IMAGE_LOAD_TIMEOUT_MS = 1000;
 
 type CaptureRequest = {
   id: number;
@@ -64,19 +64,21 @@ function CapturedPage({ request }: { request: CaptureRequest }) {
   const { pageCapturer } = useDependencies();
   const viewRef = useRef<View>(null);
   const width = request.options.widthPx / PixelRatio.get();
+  const [isImageLoading, setIsImageLoading] = useState(() =>
+    request.page.primitives.some(({ kind }) => kind === 'image'),
+  );
 
   useEffect(() => {
-    const { page, options, resolve, reject } = request;
-    const hasImage = page.primitives.some(({ kind }) => kind === 'image');
+    const { options, resolve, reject } = request;
     const timer = setTimeout(
       () =>
         pageCapturer
           .captureView(viewRef.current!, options)
           .then(resolve, reject),
-      hasImage ? IMAGE_DECODE_DELAY_MS : DRAW_DELAY_MS,
+      isImageLoading ? IMAGE_LOAD_TIMEOUT_MS : DRAW_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [pageCapturer, request]);
+  }, [pageCapturer, request, isImageLoading]);
 
   return (
     <View
@@ -85,7 +87,11 @@ function CapturedPage({ request }: { request: CaptureRequest }) {
       collapsable={false}
       style={[styles.offScreen, { width }]}
     >
-      <PageView page={request.page} width={width} />
+      <PageView
+        page={request.page}
+        width={width}
+        onImageLoad={() => setIsImageLoading(false)}
+      />
     </View>
   );
 }

@@ -8,14 +8,15 @@ import {
 } from '../printing/render/svgShapes';
 import { palette } from '../ui/tokens';
 
-type Props = { page: Page; width: number };
+type Props = { page: Page; width: number; onImageLoad?: () => void };
 
 /** Draws a laid-out page on white paper, in either color scheme. */
-export const PageView = memo(function PageSvg({ page, width }: Props) {
-  const shapes = useMemo(
-    () => convertPageToSvgShapes(page).map(renderShape),
-    [page],
-  );
+export const PageView = memo(function PageSvg({
+  page,
+  width,
+  onImageLoad,
+}: Props) {
+  const shapes = useMemo(() => convertPageToSvgShapes(page), [page]);
   return (
     <Svg
       aria-hidden
@@ -24,12 +25,12 @@ export const PageView = memo(function PageSvg({ page, width }: Props) {
       viewBox={`0 0 ${page.widthMm} ${page.heightMm}`}
     >
       <Rect width={page.widthMm} height={page.heightMm} fill={palette.white} />
-      {shapes}
+      {shapes.map((shape, index) => renderShape(shape, index, onImageLoad))}
     </Svg>
   );
 });
 
-function renderShape(shape: SvgShape, index: number) {
+function renderShape(shape: SvgShape, index: number, onImageLoad?: () => void) {
   switch (shape.kind) {
     case 'path':
       return (
@@ -62,6 +63,7 @@ function renderShape(shape: SvgShape, index: number) {
           y={shape.yMm}
           width={shape.widthMm}
           height={shape.heightMm}
+          onLoad={onImageLoad}
         />
       );
   }

@@ -9,6 +9,7 @@ export type PrintFailureReason =
   | 'timedOut'
   | 'connectionLost'
   | 'invalidReply'
+  | 'busy'
   | 'rejected'
   | 'unsupportedFormat'
   | 'renderFailed'
@@ -29,11 +30,26 @@ export function throwIfFault(fault: PrinterFault | null): void {
   }
 }
 
+export function createCancellationError(): PrintError {
+  return new PrintError('cancelled', 'The job was aborted through its signal');
+}
+
 export function throwIfCancelled(signal: AbortSignal): void {
   if (signal.aborted) {
-    throw new PrintError(
-      'cancelled',
-      'The job was cancelled through its signal',
-    );
+    throw createCancellationError();
   }
+}
+
+/** Settles as `promise` does, but rejects as soon as `signal` is aborted. */
+export function rejectOnAbort<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(createCancellationError());
+    signal.addEventListener('abort', cancel);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', cancel));
+  });
 }

@@ -6,7 +6,6 @@ import type {
 } from '../models/printer';
 import { DEFAULT_PORTS } from '../models/printer';
 import type { DiscoveredHost } from './discovery/scanNetwork';
-import type { Template } from './template/template';
 
 /** The combinations of language and transport that the user chooses from. */
 export const PROTOCOLS = {
@@ -39,33 +38,6 @@ export const PROTOCOLS = {
 >;
 
 export type Protocol = keyof typeof PROTOCOLS;
-
-type PrintHeadOptions = {
-  /** The first value of each list is the default. */
-  resolutions: number[];
-  printableWidthsMm: number[];
-  /** How much wider than the head the paper can be: its margins or tractor strips. */
-  maxOverhangMm: number;
-};
-
-export const PRINT_HEAD_OPTIONS: Record<PrinterType, PrintHeadOptions> = {
-  receipt: {
-    resolutions: [203, 180],
-    printableWidthsMm: [72, 48, 104],
-    maxOverhangMm: 11,
-  },
-  label: {
-    resolutions: [203, 300],
-    printableWidthsMm: [108, 54, 168],
-    maxOverhangMm: 11,
-  },
-  dotMatrix: {
-    resolutions: [180],
-    printableWidthsMm: [203.2, 269.2, 345.4],
-    maxOverhangMm: 51,
-  },
-  a4: { resolutions: [300], printableWidthsMm: [216], maxOverhangMm: Infinity },
-};
 
 export function getProtocols(type: PrinterType): Protocol[] {
   return (Object.keys(PROTOCOLS) as Protocol[]).filter(
@@ -104,15 +76,4 @@ export function suggestProtocol(
     );
   });
   return candidates[0] ?? null;
-}
-
-export function isTemplateSuitable(
-  template: Template,
-  printer: Printer,
-): boolean {
-  const maxPaperWidthMm =
-    printer.printableWidthMm + PRINT_HEAD_OPTIONS[printer.type].maxOverhangMm;
-  return (
-    template.target === printer.type && template.paperWidthMm <= maxPaperWidthMm
-  );
 }

@@ -19,6 +19,7 @@ export const decodeEzpl: LanguageDecoder = (printer, sendReply) => {
 
   return decodeCommands(printer, {
     '^XSET': readParameters,
+    '^C': readParameters,
     '^H': readParameters,
     '^S': readParameters,
     '^L\r': ignoreCommand,

@@ -138,6 +138,8 @@ export const printers = {
     addPrinter: 'Add a printer',
     noSuitablePrinter: 'None saved for this paper',
     managePrinters: 'Manage printers',
+    clipped:
+      'This printer may cut off an edge of the page. Check its print width and offsets under Printers.',
     copies: 'Copies',
     fewerCopies: 'Fewer copies',
     moreCopies: 'More copies',
@@ -170,6 +172,7 @@ export const printers = {
       timedOut: 'timed out',
       connectionLost: 'connection lost',
       invalidReply: 'unreadable reply',
+      busy: 'printer busy',
       rejected: 'job refused',
       unsupportedFormat: 'format not supported',
       renderFailed: 'pages not prepared',
@@ -188,6 +191,7 @@ export const printers = {
         '{{name}} stopped responding. Switch it off and on, then retry.',
       connectionLost: '{{name}} closed the connection.',
       invalidReply: 'Check the protocol and port of {{name}} under Printers.',
+      busy: 'Wait for {{name}} to finish its other job, then retry.',
       rejected:
         'Check the display on {{name}}, and its settings under Printers.',
       unsupportedFormat:

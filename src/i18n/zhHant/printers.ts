@@ -131,6 +131,7 @@ export const printers: typeof english = {
     addPrinter: '新增印表機',
     noSuitablePrinter: '尚未儲存適用此紙張的印表機',
     managePrinters: '管理印表機',
+    clipped: '這台印表機可能會裁掉頁面邊緣，請到「印表機」檢查列印寬度與偏移。',
     copies: '份數',
     fewerCopies: '減少份數',
     moreCopies: '增加份數',
@@ -163,6 +164,7 @@ export const printers: typeof english = {
       timedOut: '逾時',
       connectionLost: '連線中斷',
       invalidReply: '無法辨識回應',
+      busy: '印表機忙碌中',
       rejected: '列印工作遭拒',
       unsupportedFormat: '不支援的格式',
       renderFailed: '無法產生頁面',
@@ -180,6 +182,7 @@ export const printers: typeof english = {
       timedOut: '「{{name}}」沒有回應，請重新開機後重試。',
       connectionLost: '「{{name}}」中斷了連線。',
       invalidReply: '請到「印表機」檢查「{{name}}」的通訊協定與連接埠。',
+      busy: '請等「{{name}}」完成其他工作後再重試。',
       rejected: '請查看「{{name}}」的面板，並到「印表機」檢查設定。',
       unsupportedFormat:
         '「{{name}}」無法列印這種檔案，請匯出後用原廠 App 列印。',

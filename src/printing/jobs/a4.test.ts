@@ -104,6 +104,36 @@ test('sends one job a copy to a printer that cannot make copies', async () => {
   expect(printer.printouts).toHaveLength(3);
 });
 
+test('a refused second copy does not repeat the first in another format', async () => {
+  const acceptsDocument = jest
+    .fn(() => true)
+    .mockReturnValueOnce(true)
+    .mockReturnValueOnce(false);
+  const printer = createA4Printer({ maxCopyCount: 1, acceptsDocument });
+
+  await expect(printOn(printer, {}, { copyCount: 2 })).rejects.toMatchObject({
+    reason: 'unsupportedFormat',
+  });
+  expect(describePrintouts(printer)).toEqual([VECTOR_PDF]);
+});
+
+test('cancelling ends a job whose rendering never finishes', async () => {
+  const controller = new AbortController();
+  jest.mocked(renderVectorPdf).mockImplementationOnce(() => {
+    setTimeout(() => controller.abort(), 100);
+    return new Promise(() => {});
+  });
+  const context = createPrintContext(new InMemoryNetwork([createA4Printer()]), {
+    signal: controller.signal,
+  });
+
+  const result = runPrintJob(buildJob(PRINTER_SETTINGS.a4), context);
+
+  await expect(runUntilSettled(result)).rejects.toMatchObject({
+    reason: 'cancelled',
+  });
+});
+
 test('surrounds a raw PDF with the job commands', async () => {
   const printer = createA4Printer();
   const { template } = buildJob(PRINTER_SETTINGS.a4);

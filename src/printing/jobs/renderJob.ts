@@ -1,8 +1,8 @@
 import type { RasterLanguage } from '../languages/rasterLanguage';
 import { layoutDocument } from '../layout/layoutDocument';
 import type { DocumentLayout } from '../layout/page';
-import { convertMmToDots } from '../layout/units';
-import { PrintError, throwIfCancelled } from '../printError';
+import { PrintError, rejectOnAbort, throwIfCancelled } from '../printError';
+import { getPrintableWidthDots } from '../printHead';
 import { renderBitmap } from '../render/renderBitmap';
 import { renderImagePdf, renderVectorPdf } from '../render/renderPdf';
 import { sleep } from '../sleep';
@@ -23,27 +23,24 @@ export function renderRasterJob(
 ): Promise<Uint8Array[]> {
   const { printer, template, copyCount } = job;
   const { commands, paperWidthMm, paperHeightMm, bwThreshold } = template;
-  const setup = { paperWidthMm, paperHeightMm, dpi: printer.dpi, copyCount };
+  const setup = {
+    paperWidthMm: Math.min(paperWidthMm, printer.printableWidthMm),
+    paperHeightMm,
+    dpi: printer.dpi,
+    copyCount,
+  };
   const bitmapOptions = {
     dpi: printer.dpi,
     bwThreshold,
-    // Thermal heads are a whole number of bytes wide: 72 mm at 203 dpi is 576 dots.
-    printableWidthDots:
-      Math.round(convertMmToDots(printer.printableWidthMm, printer.dpi) / 8) *
-      8,
+    printableWidthDots: getPrintableWidthDots(printer),
     capturePage: context.capturePage,
   };
 
   return renderLayout(job, context, async layout => {
     const pageChunks: Uint8Array[] = [];
     for (let pageIndex = 0; pageIndex < layout.pageCount; pageIndex++) {
-      context.onProgress({
-        stage: 'rendering',
-        fraction: pageIndex / layout.pageCount,
-      });
       // Lets the screen redraw and handle Cancel between pages.
       await sleep(0);
-      throwIfCancelled(context.signal);
       const bitmap = await renderBitmap(
         layout.getPage(pageIndex),
         bitmapOptions,
@@ -73,7 +70,6 @@ export function renderPdfJob(
   context: JobContext,
 ): Promise<Uint8Array> {
   const { title } = job.document;
-  context.onProgress({ stage: 'rendering', fraction: 0 });
   return renderLayout(job, context, layout =>
     kind === 'vector'
       ? renderVectorPdf(layout, title)
@@ -81,20 +77,32 @@ export function renderPdfJob(
   );
 }
 
-/** Lays the document out with the printer's offsets. Any failure has the reason `renderFailed`. */
+/**
+ * Lays the document out with the printer's offsets. Each page that `render` requests reports
+ * progress and checks for cancellation. Any other failure has the reason `renderFailed`.
+ */
 async function renderLayout<Output>(
   { printer, template, document }: PrintJob,
-  { fontLibrary }: JobContext,
+  { fontLibrary, signal, onProgress }: JobContext,
   render: (layout: DocumentLayout) => Promise<Output>,
 ): Promise<Output> {
-  const options = {
-    fontLibrary,
-    dpi: printer.dpi,
-    offsetXMm: printer.offsetXmm,
-    offsetYMm: printer.offsetYmm,
-  };
+  const { dpi, offsetXmm, offsetYmm } = printer;
   try {
-    return await render(await layoutDocument(template, document, options));
+    const { pageCount, getPage } = await layoutDocument(template, document, {
+      fontLibrary,
+      dpi,
+      offsetXmm,
+      offsetYmm,
+    });
+    const output = render({
+      pageCount,
+      getPage(index) {
+        throwIfCancelled(signal);
+        onProgress({ stage: 'rendering', fraction: index / pageCount });
+        return getPage(index);
+      },
+    });
+    return await rejectOnAbort(output, signal);
   } catch (error) {
     throw error instanceof PrintError
       ? error

@@ -7,7 +7,6 @@ import {
   type IppCapabilities,
   type IppJob,
 } from '../transports/ipp';
-import type { IppOptions } from '../transports/ippRequest';
 import type { PrintOutcome } from '../transports/types';
 import { getTransferOptions, type JobContext, type PrintJob } from './printJob';
 import {
@@ -43,21 +42,41 @@ export async function runIppJob(
   const capabilities = await getIppCapabilities(options);
   throwIfFault(capabilities.fault);
 
-  async function printPdf(kind: PdfKind): Promise<PrintOutcome> {
-    const chunks = [await renderPdfJob(job, kind, context)];
-    const copyCounts = splitCopyCount(job.copyCount, capabilities.maxCopyCount);
-    let outcome: PrintOutcome = 'sent';
-    for (const copyCount of copyCounts) {
-      outcome = await printDocument(
-        { chunks, documentFormat: PDF_FORMAT, copyCount },
-        capabilities,
-        options,
-      );
-    }
-    return outcome;
+  async function printIppJob(ippJob: IppJob): Promise<PrintOutcome> {
+    const jobId = await submitIppJob(ippJob, options);
+    return jobId === undefined || capabilities.isPaused
+      ? 'sent'
+      : waitForIppJob(jobId, options);
   }
 
-  async function printPwgRaster(): Promise<PrintOutcome> {
+  // Only the first IPP job can fall back, because a later fallback would repeat printed copies.
+  const first = await runWithFallback(
+    listRenderers(job, capabilities, context).map(render => async () => {
+      const [firstJob, ...remainingJobs] = await render();
+      return { outcome: await printIppJob(firstJob), remainingJobs };
+    }),
+  );
+  let { outcome } = first;
+  for (const ippJob of first.remainingJobs) {
+    outcome = await printIppJob(ippJob);
+  }
+  return outcome;
+}
+
+/** Lists one renderer a format, in order of preference. Each returns the IPP jobs of all copies. */
+function listRenderers(
+  job: PrintJob,
+  capabilities: IppCapabilities,
+  context: JobContext,
+): (() => Promise<IppJob[]>)[] {
+  async function renderPdfJobs(kind: PdfKind): Promise<IppJob[]> {
+    const chunks = [await renderPdfJob(job, kind, context)];
+    return splitCopyCount(job.copyCount, capabilities.maxCopyCount).map(
+      copyCount => ({ chunks, documentFormat: PDF_FORMAT, copyCount }),
+    );
+  }
+
+  async function renderPwgJobs(): Promise<IppJob[]> {
     const printer = {
       ...job.printer,
       dpi: selectPwgDpi(capabilities),
@@ -69,31 +88,16 @@ export async function runIppJob(
       pwgRaster,
       context,
     );
-    return printDocument(
-      { chunks, documentFormat: PWG_RASTER_FORMAT, copyCount: 1 },
-      capabilities,
-      options,
-    );
+    return [{ chunks, documentFormat: PWG_RASTER_FORMAT, copyCount: 1 }];
   }
 
   const pdfKinds = capabilities.documentFormats.includes(PDF_FORMAT)
     ? getPdfKinds(job)
     : [];
-  return runWithFallback([
-    ...pdfKinds.map(kind => () => printPdf(kind)),
-    ...(acceptsGreyPwgRaster(capabilities) ? [printPwgRaster] : []),
-  ]);
-}
-
-async function printDocument(
-  ippJob: IppJob,
-  { isPaused }: IppCapabilities,
-  options: IppOptions,
-): Promise<PrintOutcome> {
-  const jobId = await submitIppJob(ippJob, options);
-  return jobId === undefined || isPaused
-    ? 'sent'
-    : waitForIppJob(jobId, options);
+  return [
+    ...pdfKinds.map(kind => () => renderPdfJobs(kind)),
+    ...(acceptsGrayPwgRaster(capabilities) ? [renderPwgJobs] : []),
+  ];
 }
 
 /** Returns the copy count of each IPP job: a printer that cannot make the copies gets one job a copy. */
@@ -101,7 +105,7 @@ function splitCopyCount(copyCount: number, maxCopyCount: number): number[] {
   return copyCount <= maxCopyCount ? [copyCount] : new Array(copyCount).fill(1);
 }
 
-function acceptsGreyPwgRaster({
+function acceptsGrayPwgRaster({
   documentFormats,
   pwgColorTypes,
 }: IppCapabilities): boolean {

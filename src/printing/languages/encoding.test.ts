@@ -57,7 +57,11 @@ describe('exact bytes', () => {
       starGraphic,
       '\x1b*rA\x1b*rP0\x00b\x01\x00\x80b\x01\x00\x01\x1b*rB',
     ],
-    ['EZPL', ezpl, '^Q140,3\r^W100\r^H10\r^P1\r^L\rQ0,0,1,2\r\x80\x01\rE\r'],
+    [
+      'EZPL',
+      ezpl,
+      '^Q140,3\r^W100\r^H10\r^P1\r^C1\r^L\rQ0,0,1,2\r\x80\x01\rE\r',
+    ],
     [
       'ESC/P',
       escP,

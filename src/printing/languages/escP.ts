@@ -70,7 +70,7 @@ function encodeFormLength(paperHeightMm: number): Uint8Array {
   );
 }
 
-/** Each strip starts at the next row with ink, so the head makes no pass over blank rows. */
+/** Each strip starts at the next row with a black dot, so the head makes no pass over blank rows. */
 function encodePage(
   bitmap: MonochromeBitmap,
   { paperHeightMm }: JobSetup,
@@ -113,10 +113,10 @@ function encodeFeed(distanceDots: number): Uint8Array {
 /** Omits the blank columns at both ends of the strip. */
 function encodeStrip(strip: MonochromeBitmap): Uint8Array {
   const columns = transposeStrip(strip);
-  const firstInkColumn = Math.floor(
+  const firstBlackColumn = Math.floor(
     columns.findIndex(byte => byte !== 0) / BYTES_PER_COLUMN,
   );
-  const position = Math.floor(firstInkColumn / DOTS_PER_POSITION_UNIT);
+  const position = Math.floor(firstBlackColumn / DOTS_PER_POSITION_UNIT);
   const startColumn = position * DOTS_PER_POSITION_UNIT;
   const endColumn = Math.ceil(getTrimmedLength(columns) / BYTES_PER_COLUMN);
   return toBytes(

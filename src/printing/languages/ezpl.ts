@@ -31,6 +31,8 @@ function encodeJobStart({
     `^W${Math.round(paperWidthMm)}\r`,
     `^H${DARKNESS}\r`,
     `^P${copyCount}\r`,
+    // ^C multiplies ^P, and another program may have left it above 1.
+    '^C1\r',
   );
 }
 

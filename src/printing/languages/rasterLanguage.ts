@@ -5,6 +5,7 @@ import type { StatusCheck } from '../transports/types';
 export const STATUS_TIMEOUT_MS = 1500;
 
 export type JobSetup = {
+  /** At most the width of the print head. */
   paperWidthMm: number;
   /** Null for continuous paper. */
   paperHeightMm: number | null;

@@ -66,11 +66,11 @@ test('an offset moves every primitive by that amount', async () => {
       anyDetailTemplate,
       anyOffsetMm,
       anyOffsetMm,
-      async (template, offsetXMm, offsetYMm) => {
+      async (template, offsetXmm, offsetYmm) => {
         const original = await layoutWithFonts(template, document);
         const moved = await layoutWithFonts(template, document, {
-          offsetXMm,
-          offsetYMm,
+          offsetXmm,
+          offsetYmm,
         });
 
         expect(
@@ -79,13 +79,25 @@ test('an offset moves every primitive by that amount', async () => {
           original
             .getPage(0)
             .primitives.map(({ xMm, yMm }) => [
-              expect.closeTo(xMm + offsetXMm, 6),
-              expect.closeTo(yMm + offsetYMm, 6),
+              expect.closeTo(xMm + offsetXmm, 6),
+              expect.closeTo(yMm + offsetYmm, 6),
             ]),
         );
       },
     ),
     PROPERTY_OPTIONS,
+  );
+});
+
+test('a continuous page grows by its Y offset', async () => {
+  const template = readDefaultTemplate('orderReceipt80');
+  const document = buildOrderPrintDocument();
+  const original = await layoutWithFonts(template, document);
+
+  const moved = await layoutWithFonts(template, document, { offsetYmm: 20 });
+
+  expect(moved.getPage(0).heightMm).toBeCloseTo(
+    original.getPage(0).heightMm + 20,
   );
 });
 

@@ -31,8 +31,8 @@ export type LayoutOptions = {
   fontLibrary: FontLibrary;
   /** Barcode and QR modules are a whole number of dots at this resolution. */
   dpi?: number;
-  offsetXMm?: number;
-  offsetYMm?: number;
+  offsetXmm?: number;
+  offsetYmm?: number;
 };
 
 /** Throws PageLimitError when the document needs more than MAX_PAGE_COUNT pages. */
@@ -42,7 +42,7 @@ export async function layoutDocument(
   options: LayoutOptions,
 ): Promise<DocumentLayout> {
   const { body, paperWidthMm, paperHeightMm } = template;
-  const { dpi = DEFAULT_DPI, offsetXMm = 0, offsetYMm = 0 } = options;
+  const { dpi = DEFAULT_DPI, offsetXmm = 0, offsetYmm = 0 } = options;
   const { margins } = body;
 
   function createContext(pageNumber: number, pageCount: number): LayoutContext {
@@ -82,8 +82,8 @@ export async function layoutDocument(
         fixedHeightMm + sumHeights(pages[index]),
       );
     const content = {
-      xMm: margins.leftMm + offsetXMm,
-      yMm: margins.topMm + offsetYMm,
+      xMm: margins.leftMm + offsetXmm,
+      yMm: margins.topMm + offsetYmm,
       widthMm: paperWidthMm - margins.leftMm - margins.rightMm,
       heightMm: heightMm - margins.topMm - margins.bottomMm,
     };
@@ -91,7 +91,8 @@ export async function layoutDocument(
     const topBands = [...header, ...pages[index]];
     return {
       widthMm: paperWidthMm,
-      heightMm,
+      // A continuous page grows with the offset, so that the cut follows the last band.
+      heightMm: paperHeightMm ?? heightMm + Math.max(0, offsetYmm),
       primitives: [
         ...stackBands(topBands, content.xMm, content.yMm, context),
         ...stackBands(footer, content.xMm, footerYMm, context),

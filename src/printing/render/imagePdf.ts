@@ -1,7 +1,8 @@
 import { DEFAULT_DPI } from '../layout/layoutDocument';
 import type { DocumentLayout } from '../layout/page';
+import { MM_PER_INCH } from '../layout/units';
 import { alignPageToDots } from './alignPageToDots';
-import type { CapturePage } from './capturePage';
+import { getMaxViewWidthPx, type CapturePage } from './capturePage';
 import { writePdf } from './writePdf';
 
 /** Captures pages as JPEG, which a PDF embeds without decoding it. */
@@ -10,8 +11,9 @@ export function writeImagePdf(
   title: string,
   capturePage: CapturePage,
 ): Promise<Uint8Array> {
-  const dpi = DEFAULT_DPI;
   return writePdf(layout, title, async (page, pdfPage) => {
+    const maxDpi = (getMaxViewWidthPx(page) / page.widthMm) * MM_PER_INCH;
+    const dpi = Math.min(DEFAULT_DPI, Math.floor(maxDpi));
     const jpeg = await capturePage(alignPageToDots(page, { dpi }), {
       dpi,
       format: 'jpg',

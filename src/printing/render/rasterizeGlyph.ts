@@ -15,7 +15,7 @@ export type GlyphMask = {
 type EdgeCallback = (x0: number, y0: number, x1: number, y1: number) => void;
 
 /**
- * Each edge adds its signed share to the dots where it crosses a scanline. The running sum along
+ * Each edge adds its signed contribution to the dots where it crosses a scanline. The running sum along
  * a row is then the coverage of each dot.
  */
 export function rasterizeGlyph(
@@ -37,15 +37,15 @@ export function rasterizeGlyph(
     const endLine = (-y1 * dotsPerUnit - top) * SCANLINES_PER_ROW;
     const startX = x0 * dotsPerUnit - left;
     const slope = ((x1 - x0) * dotsPerUnit) / (endLine - startLine);
-    const share = (endLine > startLine ? 255 : -255) / SCANLINES_PER_ROW;
+    const contribution = (endLine > startLine ? 255 : -255) / SCANLINES_PER_ROW;
     const firstLine = Math.round(Math.min(startLine, endLine));
     const lastLine = Math.round(Math.max(startLine, endLine));
     for (let line = firstLine; line < lastLine; line++) {
       const x = startX + (line + 0.5 - startLine) * slope;
       const column = Math.trunc(x);
       const index = Math.trunc(line / SCANLINES_PER_ROW) * width + column;
-      deltas[index] += share * (1 - (x - column));
-      deltas[index + 1] += share * (x - column);
+      deltas[index] += contribution * (1 - (x - column));
+      deltas[index + 1] += contribution * (x - column);
     }
   });
 

@@ -118,7 +118,7 @@ function drawText(canvas: Canvas, run: TextRun): void {
   }
 }
 
-/** This loop runs for most of a page's ink without a JIT compiler, so it uses integers only. */
+/** This loop runs for every glyph pixel without a JIT compiler, so it uses integers only. */
 function drawMask(
   canvas: Canvas,
   mask: GlyphMask,

@@ -69,7 +69,7 @@ test.each([
 });
 
 test('content that an offset moves off the paper is clipped, not wrapped', async () => {
-  const rows = await renderElement(block, { offsetXMm: -2, offsetYMm: 2 });
+  const rows = await renderElement(block, { offsetXmm: -2, offsetYmm: 2 });
 
   expect(rows).toEqual(['000000', '000000', '000000', '100000']);
 });

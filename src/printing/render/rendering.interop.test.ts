@@ -128,8 +128,8 @@ describe.each([180, 203, 300])('at %d dpi', dpi => {
     const template = readDefaultTemplate(key);
     const layout = await layoutWithFonts(template, buildOrderPrintDocument(), {
       dpi,
-      offsetXMm: 0.3,
-      offsetYMm: -0.7,
+      offsetXmm: 0.3,
+      offsetYmm: -0.7,
     });
 
     const { widthDots, heightDots, data } = await renderBitmap(

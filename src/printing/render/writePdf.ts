@@ -1,6 +1,7 @@
 import { PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import type { DocumentLayout, Page } from '../layout/page';
 import { MM_PER_POINT } from '../layout/units';
+import { sleep } from '../sleep';
 
 export type DrawPdfPage = (page: Page, pdfPage: PDFPage) => Promise<void>;
 
@@ -19,7 +20,7 @@ export async function writePdf(
       page,
       pdf.addPage([page.widthMm / MM_PER_POINT, page.heightMm / MM_PER_POINT]),
     );
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await sleep(0);
   }
   // Object streams need PDF 1.5, which older printers do not read.
   return pdf.save({ useObjectStreams: false });

@@ -1,4 +1,9 @@
-import { PrintError, throwIfCancelled, type PrinterFault } from '../printError';
+import {
+  PrintError,
+  throwIfCancelled,
+  type PrinterFault,
+  type PrintFailureReason,
+} from '../printError';
 import { sleep } from '../sleep';
 import {
   IppTag,
@@ -24,8 +29,11 @@ export const IppJobState = {
   completed: 9,
 } as const;
 
-/** client-error-document-format-not-supported and client-error-document-format-error. */
-const FORMAT_ERROR_STATUSES = [0x040a, 0x0411];
+const REASONS_BY_STATUS = new Map<number, PrintFailureReason>([
+  [0x040a, 'unsupportedFormat'], // client-error-document-format-not-supported
+  [0x0411, 'unsupportedFormat'], // client-error-document-format-error
+  [0x0507, 'busy'], // server-error-busy
+]);
 const FORMAT_ERROR_REASONS = [
   'unsupported-document-format',
   'document-format-error',
@@ -199,7 +207,7 @@ function requestCancellation(
 function throwIfRejected({ code }: IppMessage): void {
   if (code >= MIN_IPP_ERROR_STATUS) {
     throw new PrintError(
-      FORMAT_ERROR_STATUSES.includes(code) ? 'unsupportedFormat' : 'rejected',
+      REASONS_BY_STATUS.get(code) ?? 'rejected',
       `The IPP request got status-code=0x${code.toString(16)}`,
     );
   }

@@ -1,6 +1,10 @@
 import type { TcpSocket } from '../../device/tcpConnector';
 import { concatBytes, countBytes } from '../bytes';
-import { PrintError, throwIfCancelled } from '../printError';
+import {
+  createCancellationError,
+  PrintError,
+  throwIfCancelled,
+} from '../printError';
 import type { TransferOptions } from './types';
 
 export const SEND_TIMEOUT_MS = 10 * 60 * 1000;
@@ -15,8 +19,7 @@ export async function withConnection<Result>(
 ): Promise<Result> {
   throwIfCancelled(options.signal);
   const connection = new PrinterConnection(options);
-  const cancel = () =>
-    connection.fail(new PrintError('cancelled', 'The transfer was cancelled'));
+  const cancel = () => connection.fail(createCancellationError());
   const timer = setTimeout(
     () =>
       connection.fail(
@@ -79,7 +82,7 @@ export class PrinterConnection {
   }
 
   async write(data: Uint8Array): Promise<void> {
-    this.throwIfClosed();
+    this.throwIfFailed();
     let isWritten = false;
     this.socket?.write(data).then(
       () => {
@@ -178,7 +181,7 @@ export class PrinterConnection {
     );
   }
 
-  private throwIfClosed(): void {
+  private throwIfFailed(): void {
     if (this.failure) {
       throw this.failure;
     }
@@ -196,7 +199,7 @@ export class PrinterConnection {
     }, timeoutMs);
     try {
       while (!isSatisfied()) {
-        this.throwIfClosed();
+        this.throwIfFailed();
         if (isTimedOut) {
           return false;
         }

@@ -147,6 +147,7 @@ test('an unknown LPD queue is rejected', async () => {
 
 test.each([
   [0x040a, 'unsupportedFormat'],
+  [0x0507, 'busy'],
   [0x0000, 'connectionLost'],
 ])(
   'IPP status %d before the document was read fails as %s',

@@ -5,10 +5,10 @@ import {
 } from '../../models/printer';
 import { isIpv4Address } from '../../printing/discovery/ipv4';
 import type { DiscoveredHost } from '../../printing/discovery/scanNetwork';
+import { PRINT_HEAD_OPTIONS } from '../../printing/printHead';
 import {
   findProtocol,
   getProtocols,
-  PRINT_HEAD_OPTIONS,
   PROTOCOLS,
   suggestProtocol,
   type Protocol,
@@ -46,13 +46,13 @@ export function getTypeDefaults(
 ) {
   const { resolutions, printableWidthsMm } = PRINT_HEAD_OPTIONS[type];
   const protocol = host && suggestProtocol(type, host);
-  const guessedDpi = host?.guess.type === type ? host.guess.dpi : null;
+  const guess = host?.guess.type === type ? host.guess : null;
   return {
     type,
     protocol,
     ...getTransportDefaults(protocol ?? getProtocols(type)[0]),
-    dpi: guessedDpi ?? resolutions[0],
-    printableWidthMm: printableWidthsMm[0],
+    dpi: guess?.dpi ?? resolutions[0],
+    printableWidthMm: guess?.printableWidthMm ?? printableWidthsMm[0],
   };
 }
 

@@ -5,7 +5,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import type { Printer } from '../../models/printer';
 import type { RootNavigation } from '../../navigation/routes';
 import { confirmPrinterAddress } from '../../printing/discovery/locatePrinter';
-import { isTemplateSuitable } from '../../printing/printerProtocols';
+import { isContentClipped, isTemplateSuitable } from '../../printing/printHead';
 import type { PrintDocument, Template } from '../../printing/template/template';
 import { recordPrinterUse } from '../../services/printerService';
 import { usePrintRun } from './usePrintRun';
@@ -58,6 +58,7 @@ export function usePrintJobViewModel({ template, document }: Options) {
     selectPrinter: setSelectedPrinterId,
     copyCount,
     setCopyCount,
+    isClipped: Boolean(job && isContentClipped(job.template, job.printer)),
     canPrint: Boolean(job),
     print,
     run,

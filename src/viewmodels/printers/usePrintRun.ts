@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { showBanner } from '../../components/showBanner';
 import { useDependencies } from '../../context/DependenciesContext';
 import { usePageRendering } from '../../context/PageRenderingContext';
@@ -7,9 +7,6 @@ import type { PrintJob, PrintProgress } from '../../printing/jobs/printJob';
 import { PrintError, type PrintFailureReason } from '../../printing/printError';
 import { printDocument, type PrintResult } from '../../services/printService';
 import { useSavedPrinters } from './useSavedPrinters';
-
-/** With these reasons the printer has refused the data, so it printed none of it. */
-const REFUSAL_REASONS = ['rejected', 'unsupportedFormat'];
 
 type Failure = {
   reason: Exclude<PrintFailureReason, 'cancelled'> | 'unknown';
@@ -30,6 +27,9 @@ export function usePrintRun() {
   const { printers, reload } = useSavedPrinters();
   const [state, setState] = useState<PrintRunState | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
+
+  // Without its screen a job cannot be cancelled, and would block the printer's later jobs.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   function showResult(
     { printer }: PrintJob,
@@ -53,7 +53,7 @@ export function usePrintRun() {
     hasSentData: boolean,
   ): void {
     const reason = error instanceof PrintError ? error.reason : 'unknown';
-    const mayHavePrinted = hasSentData && !REFUSAL_REASONS.includes(reason);
+    const mayHavePrinted = hasSentData && reason !== 'unsupportedFormat';
     if (reason === 'cancelled') {
       setState(null);
       showBanner({

@@ -3,7 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useTranslation } from '../../i18n';
 import type { Printer, PrinterType } from '../../models/printer';
-import type { DiscoveredHost } from '../../printing/discovery/scanNetwork';
+import {
+  inspectHost,
+  type DiscoveredHost,
+} from '../../printing/discovery/scanNetwork';
 import { PROTOCOLS, type Protocol } from '../../printing/printerProtocols';
 import {
   createPrinterId,
@@ -21,6 +24,7 @@ import {
   isValidPort,
   LPD_QUEUE_PATTERN,
   MAX_OFFSET_MM,
+  normalizeIp,
   parseOffset,
   type PrinterFormValues,
 } from './printerForm';
@@ -37,7 +41,7 @@ export function usePrinterFormViewModel(
   onClose: () => void,
 ) {
   const { t } = useTranslation();
-  const { keyValueStore } = useDependencies();
+  const { keyValueStore, tcpConnector, udpSocketFactory } = useDependencies();
   const { reload } = useSavedPrinters();
   const [showsMoreSettings, setShowsMoreSettings] = useState(false);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
@@ -94,6 +98,30 @@ export function usePrinterFormViewModel(
     }
   }
 
+  /** With its old MAC addresses, a printer whose IP address was edited would be followed back. */
+  async function resolveMacAddresses(ip: string): Promise<string[]> {
+    if (ip === (host ?? printer).ip) {
+      return macAddresses;
+    }
+    const { signal } = new AbortController();
+    const { identity } = await inspectHost(ip, {
+      tcpConnector,
+      udpSocketFactory,
+      signal,
+    });
+    return identity.macAddresses ?? [];
+  }
+
+  async function storePrinter(
+    validValues: PrinterFormValues & { protocol: Protocol },
+  ): Promise<void> {
+    const identifiers = {
+      id: printer?.id ?? newPrinterId,
+      macAddresses: await resolveMacAddresses(normalizeIp(validValues.ip)),
+    };
+    await savePrinter(keyValueStore, buildPrinter(validValues, identifiers));
+  }
+
   async function saveValues({
     protocol,
     ...otherValues
@@ -104,13 +132,7 @@ export function usePrinterFormViewModel(
       });
       return;
     }
-    const identifiers = { id: printer?.id ?? newPrinterId, macAddresses };
-    await applyChange(
-      savePrinter(
-        keyValueStore,
-        buildPrinter({ ...otherValues, protocol }, identifiers),
-      ),
-    );
+    await applyChange(storePrinter({ ...otherValues, protocol }));
   }
 
   async function confirmDelete(): Promise<void> {

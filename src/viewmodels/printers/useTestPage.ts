@@ -4,7 +4,7 @@ import { useTranslation } from '../../i18n';
 import { describePaper } from '../../i18n/describePaper';
 import { matchLanguage } from '../../i18n/language';
 import type { Printer } from '../../models/printer';
-import { isTemplateSuitable } from '../../printing/printerProtocols';
+import { isTemplateSuitable } from '../../printing/printHead';
 import type { Template } from '../../printing/template/template';
 import { buildTestPage } from '../../printing/testPage';
 import { usePrintTemplates } from '../print/usePrintTemplates';

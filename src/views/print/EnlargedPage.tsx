@@ -9,11 +9,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageView } from '../../components/PageView';
 import { useTranslation } from '../../i18n';
-import {
-  getTextRuns,
-  type DocumentLayout,
-  type Page,
-} from '../../printing/layout/page';
+import { getTextRuns, type DocumentLayout } from '../../printing/layout/page';
+import { getMaxViewWidthPx } from '../../printing/render/capturePage';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { createThemedStyles } from '../../ui/theme';
@@ -22,8 +19,6 @@ import { elevations, palette, spacingScale } from '../../ui/tokens';
 const MAX_ZOOM = 4;
 const ZOOM_STEP_RATIO = 1.6;
 const PAGE_MARGIN = spacingScale.md;
-/** react-native-svg draws into one bitmap on Android, which refuses a bitmap over 100 MB. */
-const MAX_PIXEL_COUNT = 16_000_000;
 
 type Props = {
   layout: DocumentLayout;
@@ -32,13 +27,6 @@ type Props = {
   onClose: () => void;
 };
 
-function getMaxWidth(page: Page): number {
-  return (
-    Math.sqrt((MAX_PIXEL_COUNT * page.widthMm) / page.heightMm) /
-    PixelRatio.get()
-  );
-}
-
 /** One page on the whole screen. It starts at the screen's width; a pinch or the buttons zoom it. */
 export function EnlargedPage({ layout, pageIndex, footer, onClose }: Props) {
   const { t } = useTranslation();
@@ -46,7 +34,7 @@ export function EnlargedPage({ layout, pageIndex, footer, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const [requestedZoom, setRequestedZoom] = useState(1);
   const page = useMemo(() => layout.getPage(pageIndex), [layout, pageIndex]);
-  const maxWidth = getMaxWidth(page);
+  const maxWidth = getMaxViewWidthPx(page) / PixelRatio.get();
   const fittedWidth = Math.min(
     maxWidth,
     useWindowDimensions().width - 2 * PAGE_MARGIN,

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyList } from '../../ui/EmptyList';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Skeleton } from '../../ui/Skeleton';
 import { cornerRadii } from '../../ui/tokens';
 import { usePrintViewModel } from '../../viewmodels/print/usePrintViewModel';
@@ -49,6 +50,9 @@ export function PrintScreen({ navigation, route }: Props) {
                 viewModel={viewModel}
                 record={selectedEntry.record}
               />
+              {printJob.isClipped && (
+                <Notice tone="warning" text={t('printers.job.clipped')} />
+              )}
               <Card>
                 <ListRow
                   icon="layout"

@@ -1,7 +1,7 @@
 import { FormTextField } from '../../components/FormTextField';
 import { useTranslation } from '../../i18n';
 import type { PrinterType } from '../../models/printer';
-import { PRINT_HEAD_OPTIONS } from '../../printing/printerProtocols';
+import { PRINT_HEAD_OPTIONS } from '../../printing/printHead';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldLayout } from '../../ui/FieldLayout';
 import { SwitchRow } from '../../ui/SwitchRow';

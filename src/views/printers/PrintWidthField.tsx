@@ -1,7 +1,7 @@
 import { useTranslation } from '../../i18n';
 import type { PrinterType } from '../../models/printer';
 import { MM_PER_INCH } from '../../printing/layout/units';
-import { PRINT_HEAD_OPTIONS } from '../../printing/printerProtocols';
+import { PRINT_HEAD_OPTIONS } from '../../printing/printHead';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldLayout } from '../../ui/FieldLayout';
 import type { PrinterFormViewModel } from '../../viewmodels/printers/usePrinterFormViewModel';
