@@ -95,3 +95,11 @@ def get_field_error(response: TestResponse) -> tuple[str, str]:
 def get_day(client: ApiClient, day: str) -> Body:
     days = client.get("/attendance", query_string={"month": day[:7]}).json["days"]
     return next(result for result in days if result["date"] == day)
+
+
+def get_balance(client: ApiClient, year: int = 2026) -> Body:
+    return client.get("/leave-balances", query_string={"year": year}).json["items"][0]
+
+
+def get_interval(record: Body) -> tuple[str, str]:
+    return record["start"], record["end"]

@@ -4,15 +4,9 @@ import pytest
 
 from shiftline.approvals.approvers import move_pending_requests, reassign_request
 from shiftline.core.errors import ConflictError, InvalidFieldError
-from shiftline.core.scope import set_company_scope
 from shiftline.employees.models import Role
 from tests.approvals.builders import approve_request, get_request, submit_request
 from tests.support.builders import create_employee
-
-
-@pytest.fixture(autouse=True)
-def company_scope(company):
-    set_company_scope(company.id)
 
 
 @pytest.fixture

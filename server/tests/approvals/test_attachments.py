@@ -106,9 +106,9 @@ def test_upload_of_another_employee_cannot_be_attached(employee_client, planner_
     assert get_field_error(response) == ("attachmentIds", "attachmentUnavailable")
 
 
-def test_cleanup_deletes_the_file_of_an_abandoned_upload(clock, settings, employee_client):
-    upload_file(employee_client, name="abandoned.pdf")
-    [path] = settings.upload_directory.glob("*-abandoned.pdf")
+def test_cleanup_deletes_the_file_of_an_expired_upload(clock, settings, employee_client):
+    upload_file(employee_client, name="expired.pdf")
+    [path] = settings.upload_directory.glob("*-expired.pdf")
     clock.advance(days=2)
 
     delete_expired_request_data()

@@ -9,6 +9,7 @@ from tests.approvals.builders import (
     assign_day_shifts,
     build_exact_leave,
     build_missed_punch,
+    build_overtime,
     build_shift_leave,
     format_time,
     get_day,
@@ -193,3 +194,20 @@ def test_approver_sees_who_else_is_away(
 
 def test_requester_does_not_see_the_leave_of_teammates(employee_client, teammate):
     assert submit_request(employee_client, build_shift_leave("2026-06-03"))["teammateLeave"] is None
+
+
+def test_decided_request_omits_the_leave_of_teammates(employee_client, supervisor_client, teammate):
+    request = submit_request(employee_client, build_shift_leave("2026-06-09"))
+
+    assert approve_request(supervisor_client, request).json["teammateLeave"] is None
+
+
+def test_overtime_after_midnight_stays_on_the_date_of_its_in(
+    employee, employee_client, supervisor_client
+):
+    create_punch(employee, "in", "2026-05-30T23:30")
+    body = build_overtime("2026-05-31T00:00", "2026-05-31T04:00")
+
+    approve_request(supervisor_client, submit_request(employee_client, body))
+
+    assert get_day(employee_client, "2026-05-30")["overtimeMinutes"] == 240

@@ -2,7 +2,6 @@ from datetime import date
 
 import pytest
 
-from shiftline.approvals.leave import recalculate_leave
 from shiftline.approvals.leave_kinds import (
     create_leave_kind,
     set_allowance_override,
@@ -10,7 +9,6 @@ from shiftline.approvals.leave_kinds import (
 )
 from shiftline.attendance.models import Holiday
 from shiftline.core.errors import InvalidFieldError
-from shiftline.core.scope import set_company_scope
 from tests.approvals.builders import (
     DAY_MINUTES,
     approve_request,
@@ -18,28 +16,16 @@ from tests.approvals.builders import (
     build_exact_leave,
     build_shift_leave,
     format_time,
+    get_balance,
     get_day,
     get_field_error,
-    get_request,
+    get_interval,
     submit_request,
     withdraw_request,
 )
 from tests.attendance.builders import assign_shift
 from tests.support.builders import save_record
 from tests.support.client import run_concurrently
-
-
-@pytest.fixture(autouse=True)
-def company_scope(company):
-    set_company_scope(company.id)
-
-
-def get_balance(client, year=2026):
-    return client.get("/leave-balances", query_string={"year": year}).json["items"][0]
-
-
-def get_interval(request):
-    return request["start"], request["end"]
 
 
 @pytest.mark.parametrize(
@@ -55,7 +41,7 @@ def test_week_with_an_unrostered_wednesday_charges_four_shifts(employee, employe
     assert submit_request(employee_client, body)["durationMinutes"] == 4 * DAY_MINUTES
 
 
-def test_whole_night_shift_leaves_its_neighbours_alone(employee, employee_client):
+def test_whole_night_shift_excludes_the_adjacent_shifts(employee, employee_client):
     for day in ["2026-06-08", "2026-06-09", "2026-06-10"]:
         assign_shift(employee, day, "22:00", "06:00")
 
@@ -115,29 +101,22 @@ def test_exact_leave_beyond_the_roster_charges_at_most_a_standard_day(employee_c
     assert request["durationMinutes"] == DAY_MINUTES + 120
 
 
-@pytest.fixture
-def rostered_leave(company, employee, employee_client, supervisor_client):
-    """Approved for two unrostered days, of which the first then gets a 12-hour night shift."""
-    request = submit_request(employee_client, build_shift_leave("2026-06-18", "2026-06-19"))
-    approve_request(supervisor_client, request)
-    assign_shift(employee, "2026-06-18", "20:00", "08:00")
-    assign_shift(employee, "2026-06-20", "20:00", "08:00")
-    recalculate_leave(company, [employee.id], date(2026, 6, 18), date(2026, 6, 20))
-    return get_request(employee_client, request)
+def test_weekend_beyond_the_roster_is_accepted_at_no_charge(employee_client):
+    request = submit_request(employee_client, build_shift_leave("2026-06-20", "2026-06-21"))
+
+    assert (request["durationMinutes"], request["isProvisional"]) == (0, True)
 
 
-def test_rostering_recalculates_provisional_leave(rostered_leave):
-    assert (rostered_leave["durationMinutes"], rostered_leave["isProvisional"]) == (720, False)
+@pytest.mark.parametrize(("day", "expected_hours"), [("2026-03-28", 7), ("2026-10-24", 9)])
+def test_night_shift_across_dst_is_charged_its_elapsed_time(
+    company, employee, employee_client, day, expected_hours
+):
+    company.timezone = "Europe/Prague"
+    assign_shift(employee, day, "22:00", "06:00")
 
+    request = submit_request(employee_client, build_shift_leave(day))
 
-def test_rostering_moves_approved_leave_to_the_shift(employee_client, rostered_leave):
-    [leave] = get_day(employee_client, "2026-06-18")["leaves"]
-
-    assert get_interval(leave) == (format_time("2026-06-18T20:00"), format_time("2026-06-19T08:00"))
-
-
-def test_rostering_recalculates_the_balance(employee_client, rostered_leave):
-    assert get_balance(employee_client)["approvedMinutes"] == 720
+    assert request["durationMinutes"] == expected_hours * 60
 
 
 def test_leave_across_new_year_is_charged_by_work_date(employee, employee_client):
@@ -209,7 +188,10 @@ def test_kind_name_is_unique_regardless_of_case():
         create_leave_kind("ANNUAL LEAVE", None)
 
 
-def test_renamed_kind_shows_in_attendance(employee_client, annual_leave, rostered_leave):
+def test_renamed_kind_shows_in_attendance(employee_client, supervisor_client, annual_leave):
+    request = submit_request(employee_client, build_shift_leave("2026-06-18"))
+    approve_request(supervisor_client, request)
+
     update_leave_kind(annual_leave, name="Vacation", yearly_allowance_minutes=None, active=True)
 
     assert get_day(employee_client, "2026-06-18")["leaves"][0]["leaveKindName"] == "Vacation"

@@ -42,12 +42,39 @@ def test_new_request_is_pending_with_the_supervisor(employee_client, supervisor)
         (build_exact_leave("2026-06-02T12:00", "2026-06-02T11:00"), ("end", "endNotAfterStart")),
         (build_shift_leave("2026-06-03", "2026-06-02"), ("lastWorkDate", "endNotAfterStart")),
         (build_shift_leave("2026-06-02", "2027-06-03"), ("lastWorkDate", "leaveTooLong")),
-        (build_shift_leave("2026-06-06", "2026-06-07"), ("workDate", "noShiftInPeriod")),
         (build_shift_leave("2026-06-02", leaveKind="Nap"), ("leaveKind", "unknownLeaveKind")),
     ],
 )
 def test_invalid_request_names_its_field(employee_client, body, expected_error):
     assert get_field_error(employee_client.post("/requests", json=body)) == expected_error
+
+
+def test_shift_leave_on_rest_days_is_refused(employee, employee_client):
+    assign_day_shifts(employee, "2026-06-08")
+
+    response = employee_client.post("/requests", json=build_shift_leave("2026-06-06", "2026-06-07"))
+
+    assert get_field_error(response) == ("workDate", "noShiftInPeriod")
+
+
+def test_leave_kind_may_omit_the_word_leave(employee_client):
+    request = submit_request(employee_client, build_shift_leave("2026-06-02", leaveKind="annual"))
+
+    assert request["leaveKind"] == "Annual leave"
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"type": "leave", "leaveKind": "Annual leave"},
+        {"type": "missedPunch", "punchKind": "out"},
+        {"type": "overtime"},
+    ],
+)
+def test_fields_of_other_types_may_be_null(employee_client, fields):
+    body = build_overtime("2026-05-29T17:00", "2026-05-29T18:00", leaveKind=None, punchKind=None)
+
+    assert employee_client.post("/requests", json=body | fields).status_code == 201
 
 
 def test_overtime_may_last_exactly_12_hours(employee_client):

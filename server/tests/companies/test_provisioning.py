@@ -1,7 +1,9 @@
 import pytest
 
+from shiftline.approvals.leave_kinds import list_leave_kinds
 from shiftline.companies.service import provision_company
 from shiftline.core.errors import InvalidFieldError
+from shiftline.employees.models import Language
 from tests.support.builders import create_employee
 
 
@@ -24,3 +26,9 @@ def test_invalid_company_is_refused(company, code, timezone, expected_code):
         provision_company(code, "East Plant", timezone)
 
     assert error.value.code == expected_code
+
+
+def test_chinese_company_has_chinese_leave_kinds(app):
+    provision_company("east", "East Plant", "Asia/Taipei", Language.TRADITIONAL_CHINESE)
+
+    assert list_leave_kinds()[0].name == "特休"

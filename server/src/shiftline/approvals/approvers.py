@@ -6,8 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import exists, or_, select
 
-from shiftline.approvals.announcements import announce_reassignment
 from shiftline.approvals.models import EmployeeRequest, RequestEventKind, RequestStatus
+from shiftline.approvals.notifications import send_reassignment_notification
 from shiftline.approvals.queries import check_pending
 from shiftline.core.database import db
 from shiftline.core.errors import ForbiddenError, InvalidFieldError
@@ -55,7 +55,7 @@ def change_approver(request: EmployeeRequest, approver: Employee, now: datetime)
     )
     set_has_assigned_requests(previous_approver, bool(has_other_requests))
     set_has_assigned_requests(approver, True)
-    announce_reassignment(request, previous_approver, now)
+    send_reassignment_notification(request, previous_approver, now)
 
 
 def reassign_request(

@@ -68,7 +68,7 @@ def get_visible_attachment(actor: Employee, attachment_id: UUID) -> Attachment:
     return attachment
 
 
-def delete_abandoned_uploads(now: datetime) -> None:
+def delete_expired_uploads(now: datetime) -> None:
     storage_names = db.session.scalars(
         delete(Attachment)
         .where(IS_UNATTACHED, Attachment.created_at < now - UNATTACHED_RETENTION)

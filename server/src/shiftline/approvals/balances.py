@@ -92,7 +92,7 @@ def check_balance(
 ) -> None:
     for year, minutes in sum_by_year(charges).items():
         remaining_minutes = get_leave_balance(employee, leave_kind, year).remaining_minutes
-        if remaining_minutes is not None and minutes > remaining_minutes:
+        if remaining_minutes is not None and minutes > max(remaining_minutes, 0):
             raise InvalidFieldError(
                 "leaveKind",
                 "balanceExceeded",

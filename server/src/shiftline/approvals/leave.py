@@ -1,6 +1,7 @@
 """Applies the leave rules to stored rosters."""
 
-from collections.abc import Collection
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -9,10 +10,13 @@ from sqlalchemy.orm import selectinload
 
 from shiftline.approvals.leave_rules import (
     DailyCharge,
+    Interval,
     LeavePlan,
     Roster,
     plan_exact_leave,
+    plan_rest_days,
     plan_shift_leave,
+    subtract_intervals,
 )
 from shiftline.approvals.models import (
     ACTIVE_STATUSES,
@@ -22,6 +26,7 @@ from shiftline.approvals.models import (
     RequestStatus,
     RequestType,
 )
+from shiftline.approvals.notifications import queue_request_refresh
 from shiftline.approvals.schemas import LeavePeriod
 from shiftline.approvals.validation import require_field, require_interval
 from shiftline.attendance.models import ApprovedInterval, ShiftAssignment
@@ -29,7 +34,6 @@ from shiftline.attendance.timesheets import NEIGHBOUR_RANGE, load_timesheets
 from shiftline.core.database import db
 from shiftline.core.dates import get_day_start, get_local_date
 from shiftline.core.errors import InvalidFieldError
-from shiftline.core.events import queue_invalidation
 from shiftline.employees.models import Company, Employee
 
 MAX_LEAVE_DAYS = 366
@@ -103,8 +107,8 @@ def apply_plan(request: EmployeeRequest, plan: LeavePlan) -> None:
 def replan_request(request: EmployeeRequest, roster: Roster) -> LeavePlan:
     if request.leave_span is None or request.leave_span is LeaveSpan.EXACT_TIMES:
         return plan_exact_leave(roster, request.starts_at, request.ends_at)
-    plan = plan_shift_leave(roster, request.leave_span, request.work_date, request.last_work_date)
-    return plan or LeavePlan(request.starts_at, request.ends_at, charges=[])
+    dates = request.work_date, request.last_work_date
+    return plan_shift_leave(roster, request.leave_span, *dates) or plan_rest_days(roster, *dates)
 
 
 def get_stored_plan(request: EmployeeRequest) -> LeavePlan:
@@ -113,6 +117,16 @@ def get_stored_plan(request: EmployeeRequest) -> LeavePlan:
         for charge in request.charges
     ]
     return LeavePlan(request.starts_at, request.ends_at, charges)
+
+
+def store_plan(request: EmployeeRequest, plan: LeavePlan) -> None:
+    apply_plan(request, plan)
+    db.session.execute(
+        update(ApprovedInterval)
+        .where(ApprovedInterval.request_id == request.id)
+        .values(starts_at=plan.starts_at, ends_at=plan.ends_at)
+    )
+    queue_request_refresh(request)
 
 
 def list_boundary_dates(request: EmployeeRequest, company: Company) -> list[date]:
@@ -124,16 +138,56 @@ def list_boundary_dates(request: EmployeeRequest, company: Company) -> list[date
     ]
 
 
+def list_approved_leave(
+    employee_ids: Collection[UUID], first_date: date, last_date: date
+) -> Sequence[EmployeeRequest]:
+    """Return, in order of approval, the leave on these dates and their neighbours."""
+    return db.session.scalars(
+        select(EmployeeRequest)
+        .where(
+            EmployeeRequest.employee_id.in_(employee_ids),
+            EmployeeRequest.type == RequestType.LEAVE,
+            EmployeeRequest.status == RequestStatus.APPROVED,
+            EmployeeRequest.last_work_date >= first_date - NEIGHBOUR_RANGE,
+            EmployeeRequest.work_date <= last_date + NEIGHBOUR_RANGE,
+        )
+        .order_by(EmployeeRequest.decided_at, EmployeeRequest.id)
+    ).all()
+
+
+def recalculate_requests(company: Company, requests: Sequence[EmployeeRequest]) -> None:
+    """Recalculate locked leave requests. A new charge stands even if it exceeds the balance.
+
+    A moved shift can make two requests overlap. The one approved first is charged for that time.
+    """
+    dates = [day for request in requests for day in list_boundary_dates(request, company)]
+    employee_ids = {request.employee_id for request in requests}
+    rosters = load_rosters(company, employee_ids, min(dates), max(dates))
+    approved = list_approved_leave(employee_ids, min(dates), max(dates))
+    pending = [request for request in requests if request.status is RequestStatus.PENDING]
+    locked_ids = {request.id for request in requests}
+
+    approved_intervals: defaultdict[UUID, list[Interval]] = defaultdict(list)
+    for request in [*approved, *pending]:
+        roster, intervals = rosters[request.employee_id], approved_intervals[request.employee_id]
+        if request.id in locked_ids:
+            plan = subtract_intervals(replan_request(request, roster), roster, intervals)
+            if plan != get_stored_plan(request):
+                store_plan(request, plan)
+        if request.status is RequestStatus.APPROVED:
+            intervals.append((request.starts_at, request.ends_at))
+
+
 def lock_affected_leave(
     company: Company, employee_ids: Collection[UUID], first_date: date, last_date: date
-) -> list[EmployeeRequest]:
+) -> Sequence[EmployeeRequest]:
     start = get_day_start(first_date, company.zone)
     end = get_day_start(last_date + NEIGHBOUR_RANGE, company.zone)
     overlaps_dates = (EmployeeRequest.work_date <= last_date) & (
         EmployeeRequest.last_work_date >= first_date
     )
     overlaps_times = (EmployeeRequest.starts_at < end) & (EmployeeRequest.ends_at > start)
-    statement = (
+    return db.session.scalars(
         select(EmployeeRequest)
         .where(
             EmployeeRequest.employee_id.in_(employee_ids),
@@ -146,32 +200,12 @@ def lock_affected_leave(
         .order_by(EmployeeRequest.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(statement))
+    ).all()
 
 
 def recalculate_leave(
     company: Company, employee_ids: Collection[UUID], first_date: date, last_date: date
 ) -> None:
-    """Charge pending and approved leave again after the roster or holidays of these dates changed.
-
-    The new charge stands even where it exceeds the balance.
-    """
-    requests = lock_affected_leave(company, employee_ids, first_date, last_date)
-    if not requests:
-        return
-    dates = [day for request in requests for day in list_boundary_dates(request, company)]
-    requester_ids = {request.employee_id for request in requests}
-    rosters = load_rosters(company, requester_ids, min(dates), max(dates))
-    for request in requests:
-        plan = replan_request(request, rosters[request.employee_id])
-        if plan == get_stored_plan(request):
-            continue
-        apply_plan(request, plan)
-        if request.status is RequestStatus.APPROVED:
-            db.session.execute(
-                update(ApprovedInterval)
-                .where(ApprovedInterval.request_id == request.id)
-                .values(starts_at=plan.starts_at, ends_at=plan.ends_at)
-            )
-    queue_invalidation(["requests", "attendance", "today", "team"], [company.id])
+    """Call after the roster or the holidays from `first_date` to `last_date` have changed."""
+    if requests := lock_affected_leave(company, employee_ids, first_date, last_date):
+        recalculate_requests(company, requests)

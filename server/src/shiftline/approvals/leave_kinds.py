@@ -34,21 +34,23 @@ def find_leave_kind(name: str) -> LeaveKind | None:
 
 
 def get_active_leave_kind(name: str) -> LeaveKind:
-    leave_kind = find_leave_kind(name)
+    """`name` may omit a final "leave": "annual" selects "Annual leave"."""
+    leave_kind = find_leave_kind(name) or find_leave_kind(f"{name} leave")
     if leave_kind is None or not leave_kind.active:
-        message = f"leaveKind {name!r} is not an active leave kind"
+        active_names = [kind.name for kind in list_leave_kinds()]
+        message = f"leaveKind {name!r} must be one of {active_names}"
         raise InvalidFieldError("leaveKind", "unknownLeaveKind", message)
     return leave_kind
 
 
-def check_name_is_free(name: str, renamed_kind: LeaveKind | None = None) -> None:
+def check_name_is_unique(name: str, renamed_kind: LeaveKind | None = None) -> None:
     if find_leave_kind(name) not in (None, renamed_kind):
         message = f"name {name!r} belongs to another leave kind"
         raise InvalidFieldError("name", "leaveKindNameTaken", message)
 
 
 def create_leave_kind(name: str, yearly_allowance_minutes: int | None) -> LeaveKind:
-    check_name_is_free(name)
+    check_name_is_unique(name)
     last_sort_order = db.session.scalar(select(func.max(LeaveKind.sort_order))) or 0
     leave_kind = LeaveKind(
         name=name, yearly_allowance_minutes=yearly_allowance_minutes, sort_order=last_sort_order + 1
@@ -62,7 +64,7 @@ def create_leave_kind(name: str, yearly_allowance_minutes: int | None) -> LeaveK
 def update_leave_kind(
     leave_kind: LeaveKind, *, name: str, yearly_allowance_minutes: int | None, active: bool
 ) -> None:
-    check_name_is_free(name, leave_kind)
+    check_name_is_unique(name, leave_kind)
     if name != leave_kind.name:
         db.session.execute(
             update(ApprovedInterval)

@@ -1,6 +1,6 @@
 """Pure functions that turn a leave period and a roster into an interval and its charges."""
 
-from collections.abc import Container, Mapping
+from collections.abc import Container, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import NamedTuple
@@ -32,9 +32,11 @@ class Roster:
     # The employee's last rostered date. Leave after it is charged provisionally.
     last_date: date | None
 
+    def is_beyond_end(self, day: date) -> bool:
+        return self.last_date is None or day > self.last_date
+
     def is_provisional_workday(self, day: date) -> bool:
-        is_beyond_roster = self.last_date is None or day > self.last_date
-        return is_beyond_roster and day.weekday() < SATURDAY and day not in self.holidays
+        return self.is_beyond_end(day) and day.weekday() < SATURDAY and day not in self.holidays
 
 
 class DailyCharge(NamedTuple):
@@ -84,15 +86,18 @@ def get_unrostered_day(roster: Roster, day: date) -> Interval:
 
 
 def plan_day(roster: Roster, day: date, span: LeaveSpan) -> LeavePlan | None:
-    """Return the whole or half shift on `day`, or None for a rest day."""
+    """Return the whole or half shift on `day`, or None for a rest day.
+
+    A weekend or holiday beyond the roster can still get a shift, so it is covered at no charge.
+    """
     if shift := roster.shifts.get(day):
         start, end = get_shift_part(shift, span)
         minutes = count_paid_minutes(shift, start, end)
         return LeavePlan(start, end, [DailyCharge(day, minutes, is_provisional=False)])
-    if not roster.is_provisional_workday(day):
+    if not roster.is_beyond_end(day):
         return None
     start, end = get_unrostered_day(roster, day)
-    minutes = roster.standard_day_minutes
+    minutes = roster.standard_day_minutes if roster.is_provisional_workday(day) else 0
     if span is not LeaveSpan.WHOLE_SHIFTS:
         midpoint = start + (end - start) / 2
         start, end = (start, midpoint) if span is LeaveSpan.FIRST_HALF else (midpoint, end)
@@ -112,6 +117,13 @@ def plan_shift_leave(
     return LeavePlan(plans[0].starts_at, plans[-1].ends_at, charges)
 
 
+def plan_rest_days(roster: Roster, first_date: date, last_date: date) -> LeavePlan:
+    """Cover dates without a shift, excluding the night shift that ends on `first_date`."""
+    start, _ = get_unrostered_day(roster, first_date)
+    _, end = get_unrostered_day(roster, last_date)
+    return LeavePlan(start, end, charges=[])
+
+
 def charge_day(roster: Roster, day: date, start: datetime, end: datetime) -> DailyCharge:
     if roster.is_provisional_workday(day):
         minutes = get_overlap(start, end, *get_unrostered_day(roster, day)) // ONE_MINUTE
@@ -127,3 +139,16 @@ def plan_exact_leave(roster: Roster, start: datetime, end: datetime) -> LeavePla
     dates = list_dates(first_date, get_local_date(end, roster.zone))
     charges = [charge_day(roster, day, start, end) for day in dates]
     return LeavePlan(start, end, [charge for charge in charges if charge.minutes])
+
+
+def subtract_intervals(plan: LeavePlan, roster: Roster, intervals: Sequence[Interval]) -> LeavePlan:
+    """Remove from each charge the shift time that `intervals` already cover."""
+    charges = []
+    for charge in plan.charges:
+        minutes = charge.minutes
+        if shift := roster.shifts.get(charge.work_date):
+            for start, end in intervals:
+                overlap = max(start, plan.starts_at), min(end, plan.ends_at)
+                minutes -= count_paid_minutes(shift, *overlap)
+        charges.append(charge._replace(minutes=max(minutes, 0)))
+    return LeavePlan(plan.starts_at, plan.ends_at, charges)

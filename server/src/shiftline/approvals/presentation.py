@@ -55,6 +55,8 @@ def build_detail(request: EmployeeRequest, reader: Employee, now: datetime) -> R
     is_leave = request.type is RequestType.LEAVE
     is_pending = request.status is RequestStatus.PENDING
     is_requester = reader.id == request.employee_id
+    # After a decision the requester can move to a team that the approver does not lead.
+    shows_teammates = is_leave and is_pending and not is_requester
     work_date = request.work_date
     return RequestDetail(
         **dict(build_summary(request, reader)),
@@ -63,7 +65,7 @@ def build_detail(request: EmployeeRequest, reader: Employee, now: datetime) -> R
         can_decide=is_pending and reader.id == request.approver_id,
         can_withdraw=is_pending and is_requester,
         balances=list_charged_balances(request),
-        teammate_leave=list_teammate_leave(request) if is_leave and not is_requester else None,
+        teammate_leave=list_teammate_leave(request) if shows_teammates else None,
         day=None if is_leave else list_days(request.employee, work_date, work_date, now)[0],
     )
 

@@ -163,7 +163,7 @@ class RequestDetail(RequestSummary):
     can_withdraw: bool
     # For leave: one for each charged year.
     balances: list[LeaveBalance]
-    # For leave, and never for the requester.
+    # For pending leave, and never for the requester.
     teammate_leave: list[TeammateLeave] | None
     # For a missed punch or overtime.
     day: AttendanceDay | None

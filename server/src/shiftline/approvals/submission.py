@@ -1,15 +1,14 @@
 """Validates and stores a new request."""
 
-from collections.abc import Callable
 from datetime import date, datetime, timedelta
 
-from shiftline.approvals.announcements import announce_submission
 from shiftline.approvals.approvers import find_approver, set_has_assigned_requests
 from shiftline.approvals.attachments import get_unattached_uploads
 from shiftline.approvals.balances import check_balance
 from shiftline.approvals.leave import apply_plan, get_period_dates, plan_leave
 from shiftline.approvals.leave_kinds import get_active_leave_kind
 from shiftline.approvals.models import EmployeeRequest, RequestEventKind, RequestType
+from shiftline.approvals.notifications import send_submission_notification
 from shiftline.approvals.schemas import RequestBody
 from shiftline.approvals.validation import (
     check_draft_is_unused,
@@ -18,7 +17,7 @@ from shiftline.approvals.validation import (
     require_interval,
 )
 from shiftline.attendance.rules.records import PunchKind
-from shiftline.attendance.rules.work_dates import assign_work_dates, find_work_date
+from shiftline.attendance.rules.work_dates import assign_work_dates, find_claimed_work_date
 from shiftline.attendance.service import check_punch_time
 from shiftline.attendance.timesheets import load_timesheet
 from shiftline.core.database import db
@@ -31,14 +30,12 @@ MAX_OVERTIME_HOURS = 12
 
 
 def derive_work_date(employee: Employee, kind: PunchKind, instant: datetime) -> date:
-    """Return the work date that a punch from the app would get at `instant`."""
     local_date = get_local_date(instant, employee.company.zone)
     timesheet = load_timesheet(employee, local_date, local_date)
-    earlier = [dated for dated in assign_work_dates(timesheet) if dated.punch.server_time < instant]
-    return find_work_date(timesheet, kind, instant, earlier[-1] if earlier else None)
+    return find_claimed_work_date(timesheet, assign_work_dates(timesheet), kind, instant)
 
 
-def build_leave(actor: Employee, body: RequestBody, now: datetime) -> EmployeeRequest:
+def build_leave(actor: Employee, body: RequestBody) -> EmployeeRequest:
     leave_kind = get_active_leave_kind(require_field(body.leave_kind, "leaveKind"))
     first_date, last_date = get_period_dates(actor.company, body)
     plan = plan_leave(actor, body)
@@ -72,7 +69,7 @@ def build_missed_punch(actor: Employee, body: RequestBody, now: datetime) -> Emp
     return request
 
 
-def build_overtime(actor: Employee, body: RequestBody, now: datetime) -> EmployeeRequest:
+def build_overtime(actor: Employee, body: RequestBody) -> EmployeeRequest:
     start, end = require_interval(body.start, body.end)
     if end - start > timedelta(hours=MAX_OVERTIME_HOURS):
         message = f"end must be at most {MAX_OVERTIME_HOURS} hours after start"
@@ -90,11 +87,14 @@ def build_overtime(actor: Employee, body: RequestBody, now: datetime) -> Employe
     return request
 
 
-BUILDERS: dict[RequestType, Callable[[Employee, RequestBody, datetime], EmployeeRequest]] = {
-    RequestType.LEAVE: build_leave,
-    RequestType.MISSED_PUNCH: build_missed_punch,
-    RequestType.OVERTIME: build_overtime,
-}
+def build_request(actor: Employee, body: RequestBody, now: datetime) -> EmployeeRequest:
+    match body.type:
+        case RequestType.LEAVE:
+            return build_leave(actor, body)
+        case RequestType.MISSED_PUNCH:
+            return build_missed_punch(actor, body, now)
+        case RequestType.OVERTIME:
+            return build_overtime(actor, body)
 
 
 def submit_request(actor: Employee, body: RequestBody, now: datetime) -> EmployeeRequest:
@@ -103,7 +103,7 @@ def submit_request(actor: Employee, body: RequestBody, now: datetime) -> Employe
     actor = get_record(Employee, actor.id, lock=True)
     if body.assistant_message_id:
         check_draft_is_unused(actor.id, body.assistant_message_id)
-    request = BUILDERS[body.type](actor, body, now)
+    request = build_request(actor, body, now)
     approver = find_approver(actor)
     if approver is None:
         message = f"Employee {actor.id} has no active supervisor or administrator to decide"
@@ -118,5 +118,5 @@ def submit_request(actor: Employee, body: RequestBody, now: datetime) -> Employe
     db.session.add(request)
     db.session.flush()
     set_has_assigned_requests(approver, True)
-    announce_submission(request, now)
+    send_submission_notification(request, now)
     return request

@@ -3,16 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from shiftline.approvals.announcements import (
-    announce_decision,
-    announce_withdrawal,
-    queue_request_refresh,
-)
+from shiftline.approvals.leave import recalculate_requests
 from shiftline.approvals.models import (
     EmployeeRequest,
     RequestEventKind,
     RequestStatus,
     RequestType,
+)
+from shiftline.approvals.notifications import (
+    queue_request_refresh,
+    send_decision_notification,
+    send_withdrawal_notification,
 )
 from shiftline.approvals.queries import check_pending, get_visible_request
 from shiftline.approvals.schemas import DecisionBody
@@ -70,13 +71,16 @@ def decide_request(
         message = "rejectReason must not be blank when status is 'rejected'"
         raise InvalidFieldError("rejectReason", "rejectReasonRequired", message)
 
+    if status is RequestStatus.APPROVED and request.type is RequestType.LEAVE:
+        # Applies a roster change that was concurrent with the submission, and later approvals.
+        recalculate_requests(actor.company, [request])
     close_request(request, status, actor, now)
     request.is_unread_by_requester = True
     if status is RequestStatus.APPROVED:
         apply_to_attendance(request, now)
     else:
         request.reject_reason = decision.reject_reason
-    announce_decision(request, now)
+    send_decision_notification(request, now)
     return request
 
 
@@ -86,7 +90,7 @@ def withdraw_request(actor: Employee, request_id: UUID, now: datetime) -> Employ
         raise ForbiddenError(f"Request {request_id} belongs to another employee")
     check_pending(request)
     close_request(request, RequestStatus.WITHDRAWN, actor, now)
-    announce_withdrawal(request, now)
+    send_withdrawal_notification(request, now)
     return request
 
 

@@ -1,4 +1,4 @@
-"""An administrator's changes to the app grid. Each one reaches signed-in phones live."""
+"""An administrator's changes to the app grid. Each one sends a live update."""
 
 from typing import Annotated, Literal
 
@@ -53,7 +53,7 @@ def list_all_apps() -> list[AppEntry]:
     return list(db.session.scalars(select(AppEntry).order_by(AppEntry.order, AppEntry.title)))
 
 
-def notify_phones() -> None:
+def queue_app_refresh() -> None:
     queue_invalidation(["apps", "today"], [get_company_scope()])
 
 
@@ -71,7 +71,7 @@ def create_app_entry(app_input: DistributedAppInput) -> AppEntry:
 def update_app_entry(entry: AppEntry, app_input: AppInput) -> AppEntry:
     for name, value in app_input.model_dump(mode="json", by_alias=False).items():
         setattr(entry, name, value)
-    notify_phones()
+    queue_app_refresh()
     return entry
 
 
@@ -83,11 +83,11 @@ def move_app_entry(entry: AppEntry, offset: Literal[-1, 1]) -> None:
     entries.insert(max(index + offset, 0), entries.pop(index))
     for order, moved_entry in enumerate(entries, start=1):
         moved_entry.order = order
-    notify_phones()
+    queue_app_refresh()
 
 
 def delete_app_entry(entry: AppEntry) -> None:
     if entry.kind is AppKind.BUILT_IN:
         raise ConflictError("builtInApp", f"App {entry.id} is built in and cannot be deleted")
     db.session.delete(entry)
-    notify_phones()
+    queue_app_refresh()

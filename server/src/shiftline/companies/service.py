@@ -7,7 +7,7 @@ from shiftline.apps.service import create_built_in_apps
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
 from shiftline.core.scope import set_company_scope
-from shiftline.employees.models import Company, normalize_company_code
+from shiftline.employees.models import Company, Language, normalize_company_code
 from shiftline.employees.service import find_company
 from shiftline.print_templates.service import create_default_templates
 
@@ -17,8 +17,13 @@ CODE_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9_-]{1,31}")
 list_timezones = cache(available_timezones)
 
 
-def provision_company(code: str, name: str, timezone: str) -> Company:
-    """Create a company with each feature's defaults, and scope the session to it."""
+def provision_company(
+    code: str, name: str, timezone: str, language: Language = Language.ENGLISH
+) -> Company:
+    """Create a company with each feature's defaults, and scope the session to it.
+
+    `language` names the leave kinds. Built-in apps and templates follow each user's language.
+    """
     if not CODE_PATTERN.fullmatch(normalize_company_code(code)):
         message = f"code {code!r} must be 2 to 32 letters, digits, hyphens or underscores"
         raise InvalidFieldError("code", "invalidCompanyCode", message)
@@ -33,6 +38,6 @@ def provision_company(code: str, name: str, timezone: str) -> Company:
     db.session.flush()
     set_company_scope(company.id)
     create_built_in_apps(company)
-    create_default_leave_kinds()
+    create_default_leave_kinds(language)
     create_default_templates()
     return company

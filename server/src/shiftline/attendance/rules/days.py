@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
-from datetime import date, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from shiftline.attendance.rules.records import (
     IntervalRecord,
@@ -21,7 +22,7 @@ from shiftline.attendance.rules.shifts import (
 from shiftline.attendance.rules.work_dates import (
     DatedPunch,
     assign_work_dates,
-    find_work_date,
+    find_claimed_work_date,
     is_open_in,
 )
 from shiftline.core.dates import (
@@ -29,7 +30,6 @@ from shiftline.core.dates import (
     ONE_MINUTE,
     ZERO_DURATION,
     get_day_start,
-    get_overlap,
     list_dates,
 )
 
@@ -143,35 +143,45 @@ def build_day_interval(interval: IntervalRecord, duration: timedelta) -> DayInte
     )
 
 
+def overlaps_calendar_date(interval: IntervalRecord, day: date, zone: ZoneInfo) -> bool:
+    day_start, day_end = get_day_start(day, zone), get_day_start(day + ONE_DAY, zone)
+    return interval.start < day_end and interval.end > day_start
+
+
 def group_leaves(timesheet: Timesheet, dates: list[date]) -> dict[date, list[DayInterval]]:
-    """Leave shows on each shift that it overlaps, or else on its calendar dates with no time."""
+    """Leave shows on each shift that it overlaps, or else on its rest days with no time.
+
+    Where two leaves overlap, the shared time counts for the one that starts first.
+    """
     leaves_by_date = defaultdict(list)
-    for leave in timesheet.leaves:
+    counted_until = datetime.min.replace(tzinfo=UTC)
+    for leave in sorted(timesheet.leaves, key=lambda leave: leave.start):
+        start = max(leave.start, counted_until)
+        counted_until = max(leave.end, counted_until)
         durations = {
             shift.date: duration
             for shift in timesheet.shifts.values()
-            if (duration := get_paid_overlap(shift, leave.start, leave.end))
-        } or {
-            day: ZERO_DURATION
-            for day in dates
-            if day not in timesheet.shifts
-            and get_overlap(
-                leave.start,
-                leave.end,
-                get_day_start(day, timesheet.zone),
-                get_day_start(day + ONE_DAY, timesheet.zone),
-            )
+            if (duration := get_paid_overlap(shift, start, leave.end))
         }
+        if not durations:
+            durations = {
+                day: ZERO_DURATION
+                for day in dates
+                if day not in timesheet.shifts
+                and overlaps_calendar_date(leave, day, timesheet.zone)
+            }
         for day, duration in durations.items():
             leaves_by_date[day].append(build_day_interval(leave, duration))
     return leaves_by_date
 
 
-def group_overtimes(timesheet: Timesheet) -> dict[date, list[DayInterval]]:
+def group_overtimes(
+    timesheet: Timesheet, dated_punches: list[DatedPunch]
+) -> dict[date, list[DayInterval]]:
     """Overtime belongs to the work date of an in at its start."""
     overtimes_by_date = defaultdict(list)
     for overtime in timesheet.overtimes:
-        day = find_work_date(timesheet, PunchKind.IN, overtime.start, previous=None)
+        day = find_claimed_work_date(timesheet, dated_punches, PunchKind.IN, overtime.start)
         overtimes_by_date[day].append(build_day_interval(overtime, overtime.end - overtime.start))
     return overtimes_by_date
 
@@ -195,7 +205,7 @@ def build_days(
     timesheet: Timesheet, dated_punches: list[DatedPunch], dates: list[date], now: datetime
 ) -> list[DayResult]:
     leaves_by_date = group_leaves(timesheet, dates)
-    overtimes_by_date = group_overtimes(timesheet)
+    overtimes_by_date = group_overtimes(timesheet, dated_punches)
 
     punches_by_date = defaultdict(list)
     for punch, work_date in dated_punches:

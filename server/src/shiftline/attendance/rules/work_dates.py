@@ -1,5 +1,6 @@
 """Decides which work date a punch belongs to. The step numbers match docs/attendance.md."""
 
+from bisect import bisect_left
 from datetime import date, datetime, timedelta
 from typing import NamedTuple
 
@@ -91,3 +92,11 @@ def assign_work_dates(timesheet: Timesheet) -> list[DatedPunch]:
         previous = DatedPunch(punch, work_date)
         dated_punches.append(previous)
     return dated_punches
+
+
+def find_claimed_work_date(
+    timesheet: Timesheet, dated_punches: list[DatedPunch], kind: PunchKind, instant: datetime
+) -> date:
+    """Return the work date that a further punch at `instant` would get."""
+    index = bisect_left(dated_punches, instant, key=lambda dated: dated.punch.server_time)
+    return find_work_date(timesheet, kind, instant, dated_punches[index - 1] if index else None)

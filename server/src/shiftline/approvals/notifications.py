@@ -1,4 +1,4 @@
-"""Tells the people concerned about a change to a request: live update, notification and mail."""
+"""Sends the live update, notification and mail for each change to a request."""
 
 from datetime import datetime
 
@@ -36,12 +36,12 @@ def send_notification(
     queue_request_refresh(request)
 
 
-def announce_submission(request: EmployeeRequest, now: datetime) -> None:
+def send_submission_notification(request: EmployeeRequest, now: datetime) -> None:
     send_notification(request, request.approver, NotificationKind.REQUEST_SUBMITTED, now)
     queue_approval_mail(request)
 
 
-def announce_reassignment(
+def send_reassignment_notification(
     request: EmployeeRequest, previous_approver: Employee, now: datetime
 ) -> None:
     # The previous approver can no longer open the request.
@@ -51,7 +51,7 @@ def announce_reassignment(
     queue_approval_mail(request)
 
 
-def announce_decision(request: EmployeeRequest, now: datetime) -> None:
+def send_decision_notification(request: EmployeeRequest, now: datetime) -> None:
     is_approved = request.status is RequestStatus.APPROVED
     kind = NotificationKind.REQUEST_APPROVED if is_approved else NotificationKind.REQUEST_REJECTED
     mark_notifications_read(request.approver_id, request.id)
@@ -59,6 +59,6 @@ def announce_decision(request: EmployeeRequest, now: datetime) -> None:
     queue_decision_mail(request)
 
 
-def announce_withdrawal(request: EmployeeRequest, now: datetime) -> None:
+def send_withdrawal_notification(request: EmployeeRequest, now: datetime) -> None:
     mark_notifications_read(request.approver_id, request.id)
     send_notification(request, request.approver, NotificationKind.REQUEST_WITHDRAWN, now)
