@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -11,14 +11,19 @@ import type { Job } from '../../models/schedule';
 import { Touchable } from '../../ui/Touchable';
 import { Typography } from '../../ui/Typography';
 import { useTheme } from '../../ui/theme';
-import { cornerRadii, elevations, MIN_TOUCH_TARGET } from '../../ui/tokens';
+import {
+  cornerRadii,
+  elevations,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+} from '../../ui/tokens';
 import { useIntervalFormatter } from '../../viewmodels/schedule/useIntervalFormatter';
 import type { JobMove } from '../../viewmodels/schedule/useJobMove';
 import { jobTones } from './JobStatusPill';
 import { TOP_PADDING, type Frame } from './timelineLayout';
 
 const TEXT_LINE_HEIGHT = 16;
-const MAX_TEXT_HEIGHT = 5 * TEXT_LINE_HEIGHT;
+const MAX_LINE_COUNT = 5;
 const PADDING = 6;
 
 type Props = {
@@ -47,13 +52,15 @@ export function JobBlock({
   const formatInterval = useIntervalFormatter();
   const { fill, strip } = useTheme().tones[jobTones[job.status]];
   const status = t(`schedule.statuses.${job.status}`);
-  const lineCount = Math.floor((frame.height - PADDING) / TEXT_LINE_HEIGHT);
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = TEXT_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineCount = Math.floor((frame.height - PADDING) / lineHeight);
   const slop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
   const { top, height } = frame;
   // The text stays in view while the block's start is scrolled past.
   const textStyle = useAnimatedStyle(() => {
     const hiddenHeight = scrollOffsetY.get() - TOP_PADDING - top;
-    const maxOffset = height - MAX_TEXT_HEIGHT;
+    const maxOffset = height - MAX_LINE_COUNT * lineHeight;
     const translateY = Math.max(0, Math.min(hiddenHeight, maxOffset));
     return { transform: [{ translateY }] };
   });
@@ -92,7 +99,7 @@ export function JobBlock({
               <Typography
                 variant="caption"
                 color="textBody"
-                numberOfLines={lineCount >= 5 ? 2 : 1}
+                numberOfLines={lineCount >= MAX_LINE_COUNT ? 2 : 1}
               >
                 {job.product}
               </Typography>
@@ -101,7 +108,7 @@ export function JobBlock({
               <Typography
                 variant="caption"
                 color="textBody"
-                numberOfLines={lineCount >= 5 ? 2 : 1}
+                numberOfLines={lineCount >= MAX_LINE_COUNT ? 2 : 1}
               >
                 {`${formatNumber(job.qty)} · ${status}`}
               </Typography>
