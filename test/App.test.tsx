@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeTokenStore } from './fakes/createFakeTokenStore';
 import { createMemoryKeyValueStore } from './fakes/createMemoryKeyValueStore';
 import { renderApp } from './renderApp';
@@ -52,4 +52,14 @@ test('starts with the default preferences when the stored ones are unreadable', 
   });
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('hides the screen behind an open sheet from TalkBack', async () => {
+  await renderApp();
+
+  fireEvent.press(screen.getByRole('button', { name: /shiftline\.example/ }));
+  // The sheet presents itself in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
+
+  expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
 });

@@ -1,5 +1,10 @@
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subscribeToLiveUpdates } from '../src/services/liveUpdateService';
 import { TodayScreen } from '../src/views/today/TodayScreen';
 import {
   installSampleApi,
@@ -55,8 +60,11 @@ function listStringsOutsideText(node) {
       );
 }
 
-// Cancels the cache's timers, which would keep Jest running.
-afterEach(() => queryClient.clear());
+afterEach(() => {
+  // Cancels the cache's timers, which would keep Jest running.
+  queryClient.clear();
+  focusManager.setFocused(undefined);
+});
 
 test('shows Today without loading a PDF library or a print font', async () => {
   installSampleApi();
@@ -80,6 +88,18 @@ test("shows Today's content and app grid from one call", async () => {
   await signIn();
 
   expect(screen.getByRole('button', { name: /^Clock/ })).toBeVisible();
+});
+
+test('closes the live-update socket in the background', async () => {
+  installSampleApi();
+  const closeSocket = jest.fn();
+  subscribeToLiveUpdates.mockReturnValue(closeSocket);
+  await signIn();
+  await waitForQueries();
+
+  act(() => focusManager.setFocused(false));
+
+  expect(closeSocket).toHaveBeenCalledTimes(1);
 });
 
 test.each([false, true])(
