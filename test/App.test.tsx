@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeTokenStore } from './fakes/createFakeTokenStore';
 import { createMemoryKeyValueStore } from './fakes/createMemoryKeyValueStore';
 import { renderApp } from './renderApp';
@@ -56,10 +56,10 @@ test('starts with the default preferences when the stored ones are unreadable', 
 
 test('hides the screen behind an open sheet from TalkBack', async () => {
   await renderApp();
+  // Skips the frame in which the sheet would attach its native scroll view.
+  jest.spyOn(global, 'requestAnimationFrame').mockReturnValueOnce(0);
 
   fireEvent.press(screen.getByRole('button', { name: /shiftline\.example/ }));
-  // The sheet presents itself in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
 
   expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
 });
