@@ -7,6 +7,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { AttendanceDay } from '../../models/attendance';
 import type { RootNavigation } from '../../navigation/routes';
 import { getAttendanceMonth } from '../../services/attendanceService';
+import { useToday } from '../today/useToday';
 import { listMissingKinds } from './describeDay';
 
 export type AttendanceViewModel = ReturnType<typeof useAttendanceViewModel>;
@@ -18,7 +19,9 @@ export function useAttendanceViewModel(employeeId?: string) {
   const today = toIsoDate(useServerTime(MINUTE_MS));
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const [selectedDate, setSelectedDate] = useState<string>();
-  const month = selectedMonth ?? toMoment(today).format('YYYY-MM');
+  // A night shift that is in progress on the 1st belongs to the previous month.
+  const workDate = useToday().data?.workDate ?? today;
+  const month = selectedMonth ?? toMoment(workDate).format('YYYY-MM');
   const attendance = useRemoteQuery({
     queryKey: ['attendance', month, employeeId],
     load: api => getAttendanceMonth(api, month, employeeId),
