@@ -154,9 +154,16 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payroll_exports")),
     )
+    op.create_index(
+        "ix_employee_requests_pending",
+        "employee_requests",
+        ["company_id", "created_at"],
+        postgresql_where=sa.text("status = 'pending'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_employee_requests_pending", table_name="employee_requests")
     op.drop_table("payroll_exports")
     op.drop_table("employee_imports")
     op.drop_index(op.f("ix_audit_entries_company_id_sequence_number"), table_name="audit_entries")

@@ -68,6 +68,7 @@ CSV_VARIANTS = {
     "reordered and extra columns": (
         'Hire date,Locker,Name,Employee no.,Role,Account\n2026/4/3,12,"Reyes, Ana",007,admin,ana'
     ),
+    "full-width": f'{HEADER}\nａｎａ,"Reyes, Ana",ａｄｍｉｎ,００７,２０２６／４／３',
     "Chinese": '帳號,姓名,角色,員工編號,到職日\nana,"Reyes, Ana",管理員,007,2026年4月3日',
 }
 

@@ -111,7 +111,7 @@ def describe_error(error: RowError) -> str:
 def print_rows(parsed: ParsedFile, plan: ImportPlan, salt: str | None) -> None:
     """Print tab-separated values. With `salt`, a new employee's row has their password."""
     names = list(EmployeeFields.model_fields)
-    writer = csv.writer(sys.stdout, delimiter="\t", lineterminator="\n")
+    writer = csv.writer(click.get_text_stream("stdout", encoding="utf-8"), delimiter="\t", lineterminator="\n")
     writer.writerow([*(labels.FIELDS[name] for name in names), "Result", "Temporary password"])
     for row, planned_row in zip(parsed.rows, plan.rows, strict=True):
         password = None

@@ -1,6 +1,7 @@
 """Turns a spreadsheet into validated rows. It does not read the database."""
 
 import re
+from unicodedata import normalize
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
@@ -25,6 +26,9 @@ FIELD_HEADERS = {
 }
 HEADER_FIELDS = {header: field for field, headers in FIELD_HEADERS.items() for header in headers}
 
+# A Chinese input method types full-width letters and digits, which NFKC converts to ASCII.
+CODE_FIELDS = {"account", "supervisor_account", "role", "employee_number", "email", "hire_date"}
+
 ROLE_ALIASES = {
     "administrator": Role.ADMIN,
     "production planner": Role.PLANNER,
@@ -39,7 +43,7 @@ DAMAGED_CELL = re.compile(r"#(N/A|NAME\?|(REF|VALUE|NUM|NULL|DIV/0)!)|\d\.\d+E\+
 
 
 def find_header_field(header: str) -> str | None:
-    return HEADER_FIELDS.get("".join(filter(str.isalnum, header.casefold())))
+    return HEADER_FIELDS.get("".join(filter(str.isalnum, normalize("NFKC", header).casefold())))
 
 
 def is_header_row(cells: list[str]) -> bool:
@@ -61,6 +65,7 @@ def map_columns(header: Row) -> dict[str, int]:
 
 def parse_row(number: int, cells: dict[str, str]) -> ImportRow | list[RowError]:
     """`cells` holds the row's non-blank values by field."""
+    cells = cells | {field: normalize("NFKC", cells[field]) for field in CODE_FIELDS & cells.keys()}
     values: dict[str, object] = dict(cells)
     errors = [
         RowError(row_number=number, field=field, code="damagedCell", value=text)

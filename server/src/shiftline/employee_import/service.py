@@ -6,7 +6,7 @@ from functools import partial
 from sqlalchemy import ARRAY, Text, any_, delete, literal, select
 
 from shiftline.audit.service import AuditLog
-from shiftline.core.concurrency import create_thread_pool
+from shiftline.core.concurrency import call_in_thread
 from shiftline.core.database import db
 from shiftline.core.errors import ConflictError
 from shiftline.core.jobs import JobState, report_progress
@@ -26,16 +26,15 @@ def create_draft(actor: Employee, file_name: str, content: bytes, now: datetime)
     stored = load_stored_employees()
     # A large file takes seconds of CPU, which must hold neither a connection nor the event loop.
     commit_transaction()
-    with create_thread_pool(1) as pool:
-        preview = pool.submit(lambda: plan_import(parse_file(content), stored).build_preview())
-        job = EmployeeImport(
-            created_by_id=actor.id,
-            created_at=now,
-            file_name=file_name,
-            content=content,
-            preview=preview.result().model_dump(mode="json"),
-            total_count=preview.result().outcome_counts[Outcome.CREATE],
-        )
+    preview = call_in_thread(lambda: plan_import(parse_file(content), stored).build_preview())
+    job = EmployeeImport(
+        created_by_id=actor.id,
+        created_at=now,
+        file_name=file_name,
+        content=content,
+        preview=preview.model_dump(mode="json"),
+        total_count=preview.outcome_counts[Outcome.CREATE],
+    )
     db.session.add(job)
     db.session.flush()
     return job

@@ -46,11 +46,13 @@ window.addEventListener('pageshow', () => {
   }
 });
 
-document.addEventListener('input', ({ target }) => {
-  if (target.form?.matches('[data-warn-unsaved]')) {
-    editedForms.add(target.form);
+function markEdited(form) {
+  if (form?.matches('[data-warn-unsaved]')) {
+    editedForms.add(form);
   }
-});
+}
+
+document.addEventListener('input', ({ target }) => markEdited(target.form));
 
 window.addEventListener('beforeunload', event => {
   if (editedForms.size > 0) {
@@ -102,4 +104,11 @@ for (const type of ['input', 'focusin']) {
 }
 
 updateConditionalElements();
-document.querySelector('[aria-invalid]')?.focus();
+
+// A refused form comes back with input that is not saved.
+const invalidControl = document.querySelector('[aria-invalid]');
+if (invalidControl) {
+  invalidControl.focus();
+  invalidControl.parentElement.scrollIntoView({ block: 'nearest' });
+  markEdited(invalidControl.form);
+}

@@ -13,6 +13,9 @@
   gap: 4px 12px;
   padding: 16px 20px 12px;
 }
+.card h2 .secondary {
+  margin-left: 4px;
+}
 .card-body {
   display: flex;
   flex-direction: column;

@@ -41,6 +41,11 @@ tbody :is(th, td) {
   border-top: 1px solid var(--border);
   font-weight: 400;
 }
+@media (width < 800px) {
+  td {
+    white-space: nowrap;
+  }
+}
 tbody tr:hover {
   background: var(--field);
 }
