@@ -1,7 +1,7 @@
 import csv
-import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from io import StringIO
 from typing import BinaryIO
 
 import click
@@ -111,7 +111,8 @@ def describe_error(error: RowError) -> str:
 def print_rows(parsed: ParsedFile, plan: ImportPlan, salt: str | None) -> None:
     """Print tab-separated values. With `salt`, a new employee's row has their password."""
     names = list(EmployeeFields.model_fields)
-    writer = csv.writer(click.get_text_stream("stdout", encoding="utf-8"), delimiter="\t", lineterminator="\n")
+    output = StringIO()
+    writer = csv.writer(output, delimiter="\t", lineterminator="\n")
     writer.writerow([*(labels.FIELDS[name] for name in names), "Result", "Temporary password"])
     for row, planned_row in zip(parsed.rows, plan.rows, strict=True):
         password = None
@@ -120,5 +121,7 @@ def print_rows(parsed: ParsedFile, plan: ImportPlan, salt: str | None) -> None:
         writer.writerow(
             [*(getattr(row.fields, name) for name in names), planned_row.outcome, password]
         )
+    # As bytes, because an encoding error here would lose the passwords of a stored import.
+    click.echo(output.getvalue().encode(), nl=False)
     if parsed.ignored_columns:
         click.echo(f"Ignored columns: {', '.join(parsed.ignored_columns)}", err=True)

@@ -8,7 +8,6 @@ from shiftline.approvals.models import EmployeeRequest
 from shiftline.core.database import Base
 from shiftline.core.scope import CompanyScoped
 
-
 # Finds a company's pending requests without reading its decided ones.
 Index(
     "ix_employee_requests_pending",

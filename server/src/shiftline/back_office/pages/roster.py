@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, cast
 
 from flask import Blueprint, render_template, request, url_for
 from flask_babel import format_decimal, get_locale, gettext
@@ -77,7 +77,7 @@ class PatternForm(SchemaForm[PatternInput]):
         description=_("Paste a column from a spreadsheet, or separate them with commas."),
     )
     kind = RadioField(_("Repeat"), choices=build_choices(PATTERN_KINDS), default=PatternKind.WEEKLY)
-    weekdays: Any = FieldList(SelectField(), min_entries=7, max_entries=7)
+    weekdays = FieldList(SelectField(), min_entries=7, max_entries=7)
     steps = FieldList(
         FormField(StepForm),
         min_entries=MAX_ROTATION_STEP_COUNT,
@@ -99,7 +99,7 @@ class PatternForm(SchemaForm[PatternInput]):
         for field in (self.department, self.supervisor_account, self.accounts):
             # Each is shown only for the audience that needs it.
             field.flags.optional = False
-        for index, weekday in enumerate(self.weekdays):
+        for index, weekday in enumerate(cast(list[SelectField], self.weekdays.entries)):
             weekday.label.text = get_locale().days["format"]["wide"][index]
             weekday.choices = build_choices(shifts)
         for number, step in enumerate(self.steps, start=1):

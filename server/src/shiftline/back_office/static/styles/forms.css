@@ -58,7 +58,8 @@ select {
 select {
   appearance: none;
   padding-right: 32px;
-  background: var(--card) url('../icons/chevron-down.svg') no-repeat right 10px center / 16px;
+  background: var(--card) url('../icons/chevron-down.svg') no-repeat right 10px
+    center / 16px;
 }
 ::placeholder {
   color: var(--text-secondary);
