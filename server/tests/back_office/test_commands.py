@@ -1,5 +1,6 @@
 import pytest
 
+from shiftline.approvals.leave_kinds import list_leave_kinds
 from shiftline.employees.service import find_company
 from shiftline.personnel.directory import find_employee
 from tests.back_office.browser import Browser
@@ -53,6 +54,12 @@ def test_invalid_option_creates_nothing(app, changes):
     result = run_create_company(app, changes)
 
     assert (result.stderr[:6], find_company("east")) == ("Error:", None)
+
+
+def test_language_names_the_default_leave_kinds(app):
+    run_create_company(app, {"--language": "zh-Hant"})
+
+    assert list_leave_kinds()[0].name == "特休"
 
 
 def test_dry_run_prints_the_rows_as_read(app, admin):

@@ -23,7 +23,7 @@ from shiftline.employee_import.parser import parse_file
 from shiftline.employee_import.planning import ImportPlan, plan_import
 from shiftline.employee_import.schemas import Outcome, ParsedFile, RowError
 from shiftline.employee_import.spreadsheet import UnreadableFileError
-from shiftline.employees.models import Role
+from shiftline.employees.models import Language, Role
 from shiftline.employees.service import find_company
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
 from shiftline.personnel.service import create_employee
@@ -52,15 +52,22 @@ def run_command() -> Iterator[None]:
 @click.option("--timezone", required=True, help="An IANA name, such as Asia/Taipei.")
 @click.option("--admin-account", required=True)
 @click.option("--admin-name", required=True)
+@click.option(
+    "--language",
+    type=click.Choice([language.value for language in Language]),
+    default=Language.ENGLISH.value,
+    help="The language of the default leave kinds.",
+)
 @with_appcontext
 def create_company(
-    code: str, name: str, timezone: str, admin_account: str, admin_name: str
+    code: str, name: str, timezone: str, admin_account: str, admin_name: str, language: str
 ) -> None:
     """Create a company with its defaults and its first administrator."""
     with run_command():
         values = {"account": admin_account, "display_name": admin_name, "role": Role.ADMIN}
         admin_input = parse_values(EmployeeInput, values)
-        company = provision_company(code, parse_values(CompanyName, {"name": name}).name, timezone)
+        company_name = parse_values(CompanyName, {"name": name}).name
+        company = provision_company(code, company_name, timezone, Language(language))
         admin, password = create_employee(admin_input)
     click.echo(f"Created {company.name}. Sign in at /admin and choose a new password.")
     click.echo(f"Company code: {company.code}")

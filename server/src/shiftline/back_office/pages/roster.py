@@ -1,4 +1,4 @@
-from typing import Any, cast
+from typing import Any
 
 from flask import Blueprint, render_template, request, url_for
 from flask_babel import format_decimal, get_locale, gettext
@@ -99,12 +99,12 @@ class PatternForm(SchemaForm[PatternInput]):
         for field in (self.department, self.supervisor_account, self.accounts):
             # Each is shown only for the audience that needs it.
             field.flags.optional = False
-        for index, weekday in enumerate(cast(list[SelectField], self.weekdays.entries)):
+        for index, weekday in enumerate(self.weekdays):
             weekday.label.text = get_locale().days["format"]["wide"][index]
             weekday.choices = build_choices(shifts)
         for number, step in enumerate(self.steps, start=1):
-            step.shift.label.text = gettext("Step %(number)s", number=number)
-            step.shift.choices = build_choices({"": _("Choose a shift")} | shifts)
+            step.form.shift.label.text = gettext("Step %(number)s", number=number)
+            step.form.shift.choices = build_choices({"": _("Choose a shift")} | shifts)
 
 
 def finish_change(change: service.RosterChange, dates: DateRange, url: str) -> PageResult:
