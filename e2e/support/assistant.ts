@@ -51,7 +51,9 @@ export async function ask(page, text) {
       candidate.url().endsWith('/assistant') &&
       candidate.request().method() === 'POST',
   );
-  await sendQuestion(page, text);
+  await page.getByTestId('question').fill(text);
+  // The click waits while the button is disabled by the previous question.
+  await getButton(page, /^(Send|傳送)$/).click();
   await response;
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
