@@ -8,7 +8,11 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Typography } from '../../ui/Typography';
 import { createThemedStyles, useTheme } from '../../ui/theme';
-import { MIN_TOUCH_TARGET, spacingScale } from '../../ui/tokens';
+import {
+  MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  spacingScale,
+} from '../../ui/tokens';
 
 type Props = {
   suggestions: string[];
@@ -67,6 +71,7 @@ export function Composer({ suggestions, isSending, onSend }: Props) {
               aria-label={t('assistant.placeholder')}
               placeholder={t('assistant.placeholder')}
               placeholderTextColor={colors.textSecondary}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               value={text}
               onChangeText={setText}
               onFocus={() => setIsFocused(true)}
