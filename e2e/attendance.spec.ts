@@ -3,8 +3,10 @@ import {
   buildShift,
   signInAt,
   submitPunch,
+  toTaipeiTime,
 } from './support/attendance';
-import { openTab, updatePhoneSettings } from './support/phone';
+import { openTab, signIn, updatePhoneSettings } from './support/phone';
+import { createCompany, setServerTime } from './support/server';
 import { expect, test } from './support/test';
 
 const HISTORY = {
@@ -45,6 +47,22 @@ test('a punch appears in the history', async ({ page }) => {
   await expect(page.getByTestId('day-2026-06-10')).toContainText(
     /08:5\d – now/,
   );
+});
+
+test('a night shift across the end of a month opens that month', async ({
+  page,
+}) => {
+  await setServerTime(toTaipeiTime('01:00', '2026-07-01'));
+  const company = await createCompany({
+    employees: [{ account: 'ana', name: 'Ana Reyes' }],
+    shifts: [buildShift('2026-06-30', { start: '22:00', end: '06:00' })],
+    punches: [buildPunch('in', '21:55', '2026-06-30')],
+  });
+  await signIn(page, company.getLogin('ana'));
+
+  await openTab(page, 'Attendance');
+
+  await expect(page.getByTestId('day-2026-06-30')).toContainText('21:55 – now');
 });
 
 test.describe('with history', () => {

@@ -1,12 +1,6 @@
-import { buildPunch, buildShift, toTaipeiTime } from './support/attendance';
+import { buildPunch, toTaipeiTime } from './support/attendance';
+import { openTab, signIn, updatePhoneSettings } from './support/phone';
 import {
-  openTab,
-  pickDateTime,
-  signIn,
-  updatePhoneSettings,
-} from './support/phone';
-import {
-  attachFiles,
   buildLeave,
   confirmAction,
   createTeam,
@@ -14,10 +8,32 @@ import {
   openFirstRequest,
   openRequestForm,
   OVERTIME,
-  PDF_FILE,
 } from './support/requests';
+import { createApiCaller } from './support/server';
 import { pressButton } from './support/session';
 import { expect, test } from './support/test';
+
+const PAGE_SIZE = 30;
+
+/** The preview's `AppState` follows the document's visibility. */
+function setVisibilityState(page, state) {
+  return page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+async function openEmptyApprovalList(page) {
+  const team = await createTeam();
+  await signIn(page, team.getLogin('mei'));
+  await openTab(page, 'Requests');
+  await page.getByRole('tab', { name: 'To approve' }).click();
+  await expect(page.getByText('All caught up')).toBeVisible();
+  return team;
+}
 
 test('acceptance 4: an approved missed out completes yesterday', async ({
   page,
@@ -71,11 +87,7 @@ test('a request arrives and its decision returns with no reload', async ({
 test('the list and the tab badge catch up after a reconnect', async ({
   page,
 }) => {
-  const team = await createTeam();
-  await signIn(page, team.getLogin('mei'));
-  await openTab(page, 'Requests');
-  await page.getByRole('tab', { name: 'To approve' }).click();
-  await expect(page.getByText('All caught up')).toBeVisible();
+  const team = await openEmptyApprovalList(page);
 
   await updatePhoneSettings(page, { isOffline: true });
   await team.submitAs('ana', OVERTIME);
@@ -83,179 +95,6 @@ test('the list and the tab badge catch up after a reconnect', async ({
 
   await expect(page.getByTestId('request-card')).toContainText('New');
   await expect(page.getByTestId('tab-Requests')).toContainText('1');
-});
-
-test.describe('the form', () => {
-  let team;
-
-  test.beforeEach(async ({ page }) => {
-    team = await createTeam();
-    await signIn(page, team.getLogin('ana'));
-  });
-
-  test('shows the time charged and the balance before submitting', async ({
-    page,
-  }) => {
-    await openRequestForm(page);
-    await pickDateTime(page, 'Last day', '2026-06-12');
-
-    await expect(page.getByTestId('leave-preview')).toContainText(
-      'Time charged3 days',
-    );
-    await expect(page.getByTestId('leave-preview')).toContainText(
-      '11 of 14 days',
-    );
-  });
-
-  test('files half a shift of the chosen leave kind', async ({ page }) => {
-    await openRequestForm(page);
-    await page
-      .getByRole('combobox', { name: 'Leave kind' })
-      .selectOption('Sick leave');
-    await page.getByRole('radio', { name: 'Half shift' }).click();
-    await page.getByRole('tab', { name: 'Second half' }).click();
-    await pressButton(page, 'Submit request');
-
-    await expect(page.getByTestId('request-summary')).toContainText(
-      /4 h.*Sick leave.*14:00.*18:00/,
-    );
-  });
-
-  test('keeps its content when overtime is too long', async ({ page }) => {
-    await openRequestForm(page, 'Overtime');
-    await page.getByTestId('reason').fill('Rush order');
-    await pickDateTime(page, 'End date', '2026-06-11');
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText('Overtime is limited to 12 hours per request.'),
-    ).toBeVisible();
-    await expect(page.getByTestId('reason')).toHaveValue('Rush order');
-  });
-
-  test('refuses an end before the start', async ({ page }) => {
-    await openRequestForm(page, 'Overtime');
-    await pickDateTime(page, 'End time', '17:00');
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText('The end must be after the start.'),
-    ).toBeVisible();
-  });
-
-  test('refuses a future missed punch', async ({ page }) => {
-    await openRequestForm(page, 'Missed punch');
-    await pickDateTime(page, 'Time', '12:00');
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText('A missed punch cannot be in the future.'),
-    ).toBeVisible();
-  });
-
-  test('names the request that it overlaps', async ({ page }) => {
-    await team.submitAs('ana', OVERTIME);
-    await openRequestForm(page, 'Overtime');
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText('Overtime, Wed 10 Jun, 18:00 – 21:00 (Pending)'),
-    ).toBeVisible();
-  });
-
-  test('gives the remaining balance when leave exceeds it', async ({
-    page,
-  }) => {
-    await openRequestForm(page);
-    await pickDateTime(page, 'Last day', '2026-06-30');
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText(
-        'Only 14 days of Annual leave left in 2026; this needs 15 days.',
-      ),
-    ).toBeVisible();
-  });
-
-  test('names each refused attachment and keeps the others', async ({
-    page,
-  }) => {
-    await openRequestForm(page);
-    await attachFiles(page, [
-      { ...PDF_FILE, name: 'big.pdf', buffer: Buffer.alloc(11 * 1024 * 1024) },
-      { ...PDF_FILE, name: 'text.pdf', buffer: Buffer.from('plain text') },
-      PDF_FILE,
-    ]);
-
-    await expect(
-      page.getByText('big.pdf: The file is larger than 10 MB.'),
-    ).toBeVisible();
-    await expect(
-      page.getByText('text.pdf: Only images and PDFs can be attached.'),
-    ).toBeVisible();
-    await expect(
-      page.getByRole('button', { name: 'Remove Clinic note.pdf' }),
-    ).toBeVisible();
-  });
-
-  test('explains that nothing is sent offline', async ({ page }) => {
-    await openRequestForm(page, 'Overtime');
-    await updatePhoneSettings(page, { isOffline: true });
-    await pressButton(page, 'Submit request');
-
-    await expect(
-      page.getByText('No connection. Nothing was sent.'),
-    ).toBeVisible();
-  });
-
-  test('asks before discarding a typed reason', async ({ page }) => {
-    await openRequestForm(page);
-    await page.getByTestId('reason').fill('Family trip');
-    await pressButton(page, 'Back');
-
-    await expect(page.getByText('Discard changes?')).toBeVisible();
-  });
-
-  test('sends an attachment that the approver can open', async ({ page }) => {
-    await openRequestForm(page);
-    await attachFiles(page, [PDF_FILE]);
-    await expect(
-      page.getByRole('button', { name: 'Remove Clinic note.pdf' }),
-    ).toBeVisible();
-    await pressButton(page, 'Submit request');
-    await expectRequestStatus(page, 'Pending');
-    await signIn(page, team.getLogin('mei'));
-    await openFirstRequest(page);
-    const viewedUrl = page.evaluate(
-      () => new Promise(resolve => (window.open = resolve)),
-    );
-
-    await page.getByRole('button', { name: /Clinic note\.pdf/ }).click();
-
-    const viewedText = await page.evaluate(
-      async url => (await fetch(url)).text(),
-      await viewedUrl,
-    );
-    expect(viewedText).toBe(PDF_FILE.buffer.toString());
-  });
-});
-
-test('a missed out after a night shift is filed for the next morning', async ({
-  page,
-}) => {
-  const team = await createTeam({
-    shifts: [buildShift('2026-06-09', { start: '22:00', end: '06:00' })],
-  });
-  await signIn(page, team.getLogin('ana'));
-  await openRequestForm(page, 'Missed punch');
-  await page.getByRole('radio', { name: 'Clock out' }).click();
-  await pickDateTime(page, 'Work day', '2026-06-09');
-  await pickDateTime(page, 'Time', '06:05');
-  await pressButton(page, 'Submit request');
-  await expectRequestStatus(page, 'Pending');
-
-  const [request] = (await team.callAs('ana', 'GET', '/requests')).items;
-  expect(Date.parse(request.start)).toBe(Date.parse(toTaipeiTime('06:05')));
 });
 
 test('rejecting needs a reason, which the detail then shows', async ({
@@ -340,4 +179,39 @@ test('the bell lists a notification that opens its request', async ({
   await page.getByTestId('notification-card').click();
 
   await expect(page.getByText('Waiting for your decision')).toBeVisible();
+});
+
+test('the list catches up after a return to the foreground', async ({
+  page,
+}) => {
+  const team = await openEmptyApprovalList(page);
+
+  await setVisibilityState(page, 'hidden');
+  await team.submitAs('ana', OVERTIME);
+  await setVisibilityState(page, 'visible');
+
+  await expect(page.getByTestId('request-card')).toContainText('Ana Reyes');
+});
+
+test('scrolling to the end loads the next page', async ({ page }) => {
+  const team = await createTeam();
+  const callApi = await createApiCaller(team.getLogin('ana'));
+  for (let day = 1; day <= PAGE_SIZE + 1; day++) {
+    const date = new Date(Date.UTC(2026, 6, day)).toISOString().slice(0, 10);
+    await callApi('POST', '/requests', {
+      type: 'overtime',
+      start: toTaipeiTime('18:00', date),
+      end: toTaipeiTime('20:00', date),
+    });
+  }
+  await signIn(page, team.getLogin('ana'));
+  await openTab(page, 'Requests');
+  await page.getByTestId('request-card').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Wed 1 Jul, 18:00')).toBeVisible({
+      timeout: 500,
+    });
+  }).toPass();
 });

@@ -50,3 +50,17 @@ test('gives the date of a missed punch that is after its work date', () => {
     { label: 'Time', value: 'Wed 10 Jun, 06:05' },
   ]);
 });
+
+test('gives no times for one provisional shift', () => {
+  const request = {
+    leaveSpan: 'wholeShifts',
+    workDate: '2026-06-09',
+    lastWorkDate: '2026-06-09',
+    isProvisional: true,
+  };
+
+  expect(listTimeCells(request, true)).toEqual([
+    { label: 'Day', value: 'Tue 9 Jun' },
+    { label: 'Time', value: 'Whole shift' },
+  ]);
+});

@@ -119,22 +119,22 @@ export function createRequestFormatter(
 
   /** Returns the two cells that say when. `isBrief` leaves out the times of several whole shifts. */
   function listTimeCells(request: RequestSummary, isBrief: boolean): Cell[] {
-    const { leaveSpan, workDate, isProvisional, start } = request;
-    const isOneShift = workDate === request.lastWorkDate && !isProvisional;
+    const { leaveSpan, workDate, lastWorkDate, isProvisional, start, end } =
+      request;
     if (request.type === 'missedPunch') {
       return createDayCells(
         workDate,
         formatEnd({ start: workDate, end: start }),
       );
     }
-    if (leaveSpan === 'wholeShifts' && isBrief && isOneShift) {
-      return createDayCells(workDate, formatTimeRange(start, request.end));
-    }
     // Provisional leave has no shift to take its times from.
     if (leaveSpan === 'wholeShifts' && (isBrief || isProvisional)) {
-      return createRangeCells(
-        formatDate(workDate),
-        formatDate(request.lastWorkDate),
+      if (workDate !== lastWorkDate) {
+        return createRangeCells(formatDate(workDate), formatDate(lastWorkDate));
+      }
+      return createDayCells(
+        workDate,
+        isProvisional ? t('requests.wholeShift') : formatTimeRange(start, end),
       );
     }
     if (

@@ -35,7 +35,8 @@ export type LeavePeriod = Pick<
   'leaveSpan' | 'workDate' | 'lastWorkDate' | 'start' | 'end'
 >;
 
-// The server enforces these limits. The app checks them to spare a refused upload.
+// The server enforces these limits. The app uses them to guide input.
 export const MAX_ATTACHMENT_COUNT = 5;
 export const MAX_ATTACHMENT_MEGABYTES = 10;
 export const MAX_REASON_LENGTH = 1000;
+export const MAX_OVERTIME_HOURS = 12;

@@ -17,6 +17,7 @@ export const requests = {
   to: 'To',
   day: 'Day',
   time: 'Time',
+  wholeShift: 'Whole shift',
   reason: 'Reason',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

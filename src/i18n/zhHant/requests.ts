@@ -22,6 +22,7 @@ export const requests: typeof english = {
   to: '結束',
   day: '日期',
   time: '時間',
+  wholeShift: '整班',
   reason: '事由',
   days_one: '{{count}} 天',
   days_other: '{{count}} 天',

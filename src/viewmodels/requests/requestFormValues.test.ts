@@ -2,8 +2,10 @@ import { i18next } from '../../i18n';
 import { createFormatter } from '../../i18n/format';
 import {
   createFormValues,
+  getFormDefaults,
   listMissingFields,
   moveEndDate,
+  resolveOvertimeEnd,
   resolvePunchTime,
   toRequestInput,
 } from './requestFormValues';
@@ -69,7 +71,9 @@ test.each([
       start: { date: '', time },
     };
 
-    expect(resolvePunchTime(values, shift, formatter)).toEqual(expectedTime);
+    expect(resolvePunchTime(values, { shift }, formatter)).toEqual(
+      expectedTime,
+    );
   },
 );
 
@@ -80,4 +84,39 @@ test('moving the start date keeps the length', () => {
     date: '2026-07-01',
     time: '06:00',
   });
+});
+
+test('a missed out on a rest day follows the in of that day', () => {
+  const values = {
+    ...createValues({ type: 'missedPunch', punchKind: 'out' }),
+    start: { date: '', time: '02:00' },
+  };
+  const day = { shift: null, inAt: '2026-06-09T20:00:00+08:00' };
+
+  expect(resolvePunchTime(values, day, formatter).date).toBe('2026-06-10');
+});
+
+test.each([
+  ['23:30', '2026-06-10', '2026-06-09'],
+  ['01:00', '2026-06-09', '2026-06-10'],
+  ['21:00', '2026-06-09', '2026-06-09'],
+])(
+  'overtime from 22:00 to %s with end date %s ends on %s',
+  (time, date, expectedDate) => {
+    const start = { date: '2026-06-09', time: '22:00' };
+
+    const end = resolveOvertimeEnd({ start, end: { date, time } }, formatter);
+
+    expect(end).toEqual({ date: expectedDate, time });
+  },
+);
+
+test.each([
+  ['leave', '2026-06-09'],
+  ['missedPunch', '2026-06-07'],
+])('on a rest day, %s defaults to %s', (type, expectedDate) => {
+  const nextShift = { ...NIGHT_SHIFT, date: '2026-06-09' };
+  const restDay = { workDate: '2026-06-07', shift: null, nextShift };
+
+  expect(getFormDefaults(type, restDay).workDate).toBe(expectedDate);
 });

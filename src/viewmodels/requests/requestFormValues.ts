@@ -1,11 +1,16 @@
 import type { Formatter } from '../../i18n/format';
-import type { DayShift, PunchKind } from '../../models/attendance';
 import type {
-  Attachment,
-  LeavePeriod,
-  LeaveSpan,
-  RequestInput,
-  RequestType,
+  AttendanceDay,
+  DayShift,
+  PunchKind,
+} from '../../models/attendance';
+import {
+  MAX_OVERTIME_HOURS,
+  type Attachment,
+  type LeavePeriod,
+  type LeaveSpan,
+  type RequestInput,
+  type RequestType,
 } from '../../models/employeeRequest';
 
 /** `YYYY-MM-DD` and `HH:mm` in the company's time zone. An empty string is not chosen yet. */
@@ -24,6 +29,8 @@ export type RequestFormValues = {
   reason: string;
   attachmentIds: Attachment['id'][];
 };
+
+type Interval = Pick<RequestFormValues, 'start' | 'end'>;
 
 /** Values that a link or the assistant supplies. A null value is left for the user to choose. */
 export type RequestDraft = {
@@ -51,12 +58,26 @@ function toTimestamp(
   return date && time ? formatter.toTimestamp(date, time) : undefined;
 }
 
+/** Returns the current work date and shift, or for leave on a rest day the next shift. */
+export function getFormDefaults(
+  type: RequestType,
+  {
+    workDate,
+    shift,
+    nextShift,
+  }: FormDefaults & { nextShift?: DayShift | null },
+): FormDefaults {
+  return type === 'leave' && !shift && nextShift
+    ? { workDate: nextShift.date, shift: nextShift }
+    : { workDate, shift };
+}
+
 /** Leave starts as the shift, and overtime as the hours after it. */
 export function getDefaultTimes(
   type: RequestType,
   { workDate, shift }: FormDefaults,
   formatter: Formatter,
-): Pick<RequestFormValues, 'start' | 'end'> {
+): Interval {
   if (!shift || type === 'missedPunch') {
     return {
       start: { date: workDate, time: '' },
@@ -110,20 +131,33 @@ export function createFormValues(
   };
 }
 
+/** Returns the first occurrence of the local `time` that is after `start`. */
+function findNextTime(
+  start: LocalTime,
+  time: string,
+  { toMoment }: Formatter,
+): LocalTime {
+  const dayCount = time > start.time ? 0 : 1;
+  const date = toMoment(start.date).add(dayCount, 'days').format('YYYY-MM-DD');
+  return { date, time };
+}
+
 /**
  * Returns the claimed time of a missed punch. `time` defaults to the shift's
  * boundary, and takes the date that is nearest to it, so that 06:05 after a
- * night shift is on the next day.
+ * night shift is on the next day. On a rest day, an out follows the day's in.
  */
 export function resolvePunchTime(
   { workDate, punchKind, start: { time } }: RequestFormValues,
-  shift: DayShift | null | undefined,
+  day: Pick<AttendanceDay, 'shift' | 'inAt'> | undefined,
   formatter: Formatter,
 ): LocalTime {
-  if (!shift) {
-    return { date: workDate, time };
+  if (!day?.shift) {
+    return punchKind === 'out' && day?.inAt && time
+      ? findNextTime(toLocalTime(day.inAt, formatter), time, formatter)
+      : { date: workDate, time };
   }
-  const boundary = punchKind === 'in' ? shift.start : shift.end;
+  const boundary = punchKind === 'in' ? day.shift.start : day.shift.end;
   const boundaryTime = toLocalTime(boundary, formatter);
   if (!time) {
     return boundaryTime;
@@ -137,9 +171,25 @@ export function resolvePunchTime(
   return toLocalTime(sameDay.add(dayOffset, 'days').format(), formatter);
 }
 
+/**
+ * Returns `end` on the date that makes valid overtime, so that changing a time
+ * across midnight needs no second edit. Without such a date, returns `end`.
+ */
+export function resolveOvertimeEnd(
+  { start, end }: Interval,
+  formatter: Formatter,
+): LocalTime {
+  if (!start.date || !start.time || !end.time) {
+    return end;
+  }
+  const nextEnd = findNextTime(start, end.time, formatter);
+  const minutes = countMinutes({ start, end: nextEnd }, formatter);
+  return minutes <= MAX_OVERTIME_HOURS * 60 ? nextEnd : end;
+}
+
 /** Returns `end` moved by as many days as the start moves, so that the length is kept. */
 export function moveEndDate(
-  { start, end }: Pick<RequestFormValues, 'start' | 'end'>,
+  { start, end }: Interval,
   startDate: string,
   { toMoment }: Formatter,
 ): LocalTime {
@@ -154,10 +204,7 @@ export function moveEndDate(
 }
 
 /** Returns 0 until both times are chosen and `end` is after `start`. */
-export function countMinutes(
-  values: RequestFormValues,
-  formatter: Formatter,
-): number {
+export function countMinutes(values: Interval, formatter: Formatter): number {
   const start = toTimestamp(values.start, formatter);
   const end = toTimestamp(values.end, formatter);
   return start && end

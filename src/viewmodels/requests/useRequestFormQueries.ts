@@ -31,18 +31,20 @@ export function useLeavePreview(
 }
 
 /** Returns the attendance of a missed punch's work date, once it is loaded. */
-export function useMissedPunchDay({
-  type,
-  workDate,
-}: RequestFormValues): AttendanceDay | undefined {
+export function useMissedPunchDay({ type, workDate }: RequestFormValues): {
+  day?: AttendanceDay;
+  isDayLoading: boolean;
+} {
+  const isEnabled = type === 'missedPunch' && workDate !== '';
   const month = workDate.slice(0, 'YYYY-MM'.length);
-  const { data } = useRemoteQuery({
+  const { data, isLoading } = useRemoteQuery({
     // The Attendance tab has the same key, so its cached month is used.
     queryKey: ['attendance', month, undefined],
     load: api => getAttendanceMonth(api, month),
-    enabled: type === 'missedPunch' && workDate !== '',
+    enabled: isEnabled,
   });
-  return type === 'missedPunch'
-    ? data?.days.find(day => day.date === workDate)
-    : undefined;
+  return {
+    day: isEnabled ? data?.days.find(day => day.date === workDate) : undefined,
+    isDayLoading: isEnabled && isLoading,
+  };
 }

@@ -17,11 +17,12 @@ import {
   countMinutes,
   createFormValues,
   getDefaultTimes,
+  getFormDefaults,
   listMissingFields,
   moveEndDate,
+  resolveOvertimeEnd,
   resolvePunchTime,
   toRequestInput,
-  type LocalTime,
   type RequestDraft,
   type RequestFormValues,
 } from './requestFormValues';
@@ -42,13 +43,13 @@ export function useRequestFormViewModel(draft: RequestDraft) {
   const formatter = useFormatter();
   const getRefusalText = useRefusalText();
   const today = formatter.toIsoDate(useSession().serverClock.getTime());
-  const current = useToday().data;
-  const defaults = {
-    workDate: current?.workDate ?? today,
-    shift: current?.shift,
-  };
+  const currentDay = useToday().data ?? { workDate: today };
   const form = useForm({
-    defaultValues: createFormValues(draft, defaults, formatter),
+    defaultValues: createFormValues(
+      draft,
+      getFormDefaults(draft.type ?? 'leave', currentDay),
+      formatter,
+    ),
   });
   const { errors, dirtyFields } = form.formState;
   const uploads = useAttachmentUploads();
@@ -56,13 +57,13 @@ export function useRequestFormViewModel(draft: RequestDraft) {
   const [submitted, setSubmitted] = useState<RequestDetail>();
 
   const entered = form.watch();
-  const day = useMissedPunchDay(entered);
+  const { day, isDayLoading } = useMissedPunchDay(entered);
   const values: RequestFormValues = {
     ...entered,
     leaveKind: entered.leaveKind || (balances.data?.[0]?.leaveKind ?? ''),
     start:
       entered.type === 'missedPunch'
-        ? resolvePunchTime(entered, day?.shift, formatter)
+        ? resolvePunchTime(entered, day, formatter)
         : entered.start,
     attachmentIds: uploads.attachments.map(({ id }) => id),
   };
@@ -96,7 +97,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     },
   });
 
-  // An effect, so that the discard dialog has stopped guarding the screen.
+  // Navigates in an effect, after `hasChanges` has turned off the discard dialog.
   useEffect(() => {
     if (submitted && draft.assistantMessageId) {
       navigation.goBack();
@@ -117,12 +118,21 @@ export function useRequestFormViewModel(draft: RequestDraft) {
   }
 
   function changeType(type: RequestType): void {
-    if (type !== values.type) {
-      changeValues(
-        { type, ...getDefaultTimes(type, defaults, formatter) },
-        false,
-      );
+    if (type === values.type) {
+      return;
     }
+    const defaults = getFormDefaults(type, currentDay);
+    const { workDate } = defaults;
+    const hasChosenDate =
+      draft.workDate || dirtyFields.workDate || dirtyFields.lastWorkDate;
+    changeValues(
+      {
+        type,
+        ...getDefaultTimes(type, defaults, formatter),
+        ...(!hasChosenDate && { workDate, lastWorkDate: workDate }),
+      },
+      false,
+    );
   }
 
   function changeWorkDate(workDate: string): void {
@@ -134,12 +144,19 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     });
   }
 
-  function changeStart(start: LocalTime): void {
-    const hasMoved = start.date !== values.start.date;
+  function changeDate(name: 'start' | 'end', date: string): void {
     changeValues({
-      start,
-      end: hasMoved ? moveEndDate(values, start.date, formatter) : values.end,
+      ...(name === 'start' && { end: moveEndDate(values, date, formatter) }),
+      [name]: { ...values[name], date },
     });
+  }
+
+  function changeTime(name: 'start' | 'end', time: string): void {
+    const changes = { [name]: { ...values[name], time } };
+    if (values.type === 'overtime') {
+      changes.end = resolveOvertimeEnd({ ...values, ...changes }, formatter);
+    }
+    changeValues(changes);
   }
 
   async function submit(): Promise<void> {
@@ -175,11 +192,14 @@ export function useRequestFormViewModel(draft: RequestDraft) {
       errors.root?.message ??
       (hasErrors ? t('errors.validationFailed') : undefined),
     hasChanges: !submitted && (isEdited || uploads.attachments.length > 0),
+    // The date of a missed punch depends on the shift of `day`.
+    canSubmit: uploads.uploadingName === undefined && !isDayLoading,
     isSubmitting: submission.isSubmitting,
     changeValues,
     changeType,
     changeWorkDate,
-    changeStart,
+    changeDate,
+    changeTime,
     submit,
     goBack: () => navigation.goBack(),
   };

@@ -2,7 +2,7 @@ import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useTranslation } from '../../i18n';
 import type { LeaveBalance } from '../../models/employeeRequest';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { FactRow } from './FactRow';
+import { LabeledValue } from './LabeledValue';
 
 type Props = { label: string; balances: LeaveBalance[] };
 
@@ -34,12 +34,12 @@ function BalanceRow({
   const { allowanceMinutes, remainingMinutes } = balance;
 
   if (allowanceMinutes === null || remainingMinutes === null) {
-    return <FactRow label={label} value={t('requests.balance.noLimit')} />;
+    return <LabeledValue label={label} value={t('requests.balance.noLimit')} />;
   }
   if (remainingMinutes < 0) {
     const excess = formatLeave(-remainingMinutes);
     return (
-      <FactRow
+      <LabeledValue
         label={label}
         value={t('requests.balance.exceeded', { excess })}
         valueColor="danger"
@@ -48,7 +48,7 @@ function BalanceRow({
   }
   return (
     <>
-      <FactRow
+      <LabeledValue
         label={label}
         value={formatBalance(remainingMinutes, allowanceMinutes)}
       />

@@ -1,17 +1,13 @@
 import { DateField } from '../../components/DateField';
 import { TimeField } from '../../components/TimeField';
 import { useTranslation } from '../../i18n';
-import type { LocalTime } from '../../viewmodels/requests/requestFormValues';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
 import { FieldPair } from './FieldPair';
 
 export function IntervalFields({ form }: { form: RequestFormViewModel }) {
   const { t } = useTranslation();
 
-  function renderFields(
-    name: 'start' | 'end',
-    onChange: (value: LocalTime) => void,
-  ) {
+  function renderFields(name: 'start' | 'end') {
     const value = form.values[name];
     return (
       <FieldPair
@@ -21,7 +17,7 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
             label={t(`requests.form.${name}Date`)}
             value={value.date}
             invalid={form.hasError(name)}
-            onChange={date => onChange({ ...value, date })}
+            onChange={date => form.changeDate(name, date)}
           />
         }
         second={
@@ -29,7 +25,7 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
             label={t(`requests.form.${name}Time`)}
             value={value.time}
             invalid={form.hasError(name)}
-            onChange={time => onChange({ ...value, time })}
+            onChange={time => form.changeTime(name, time)}
           />
         }
       />
@@ -38,8 +34,8 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
 
   return (
     <>
-      {renderFields('start', form.changeStart)}
-      {renderFields('end', end => form.changeValues({ end }))}
+      {renderFields('start')}
+      {renderFields('end')}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ColorName } from '../../ui/theme';
 
 type Props = { label: string; value: string; valueColor?: ColorName };
 
-export function FactRow({ label, value, valueColor }: Props) {
+export function LabeledValue({ label, value, valueColor }: Props) {
   return (
     <Row accessible align="flex-start">
       <Typography color="textSecondary" style={styles.label}>

@@ -7,10 +7,10 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { StatusPill } from '../../ui/StatusPill';
 import { BalanceRows } from './BalanceRows';
-import { FactRow } from './FactRow';
+import { LabeledValue } from './LabeledValue';
 
 /** The balance, and for an approver also who else is away. */
-export function LeaveFacts({ request }: { request: RequestDetail }) {
+export function LeaveDetails({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const { formatDateRange } = useRequestFormatter();
   const { status, balances, teammateLeave, isProvisional } = request;
@@ -34,7 +34,7 @@ export function LeaveFacts({ request }: { request: RequestDetail }) {
             balances={balances}
           />
           {teammateLeave && (
-            <FactRow
+            <LabeledValue
               label={t('requests.detail.teammatesAway')}
               value={
                 awayCount > 0 ? String(awayCount) : t('requests.detail.noOne')

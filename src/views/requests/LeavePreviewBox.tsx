@@ -9,7 +9,7 @@ import { Typography } from '../../ui/Typography';
 import { createThemedStyles } from '../../ui/theme';
 import { cornerRadii, spacingScale } from '../../ui/tokens';
 import { BalanceRows } from './BalanceRows';
-import { FactRow } from './FactRow';
+import { LabeledValue } from './LabeledValue';
 
 export function LeavePreviewBox({
   preview,
@@ -39,7 +39,7 @@ export function LeavePreviewBox({
   return (
     <View testID="leave-preview" aria-live="polite" style={styles.box}>
       <View>
-        <FactRow
+        <LabeledValue
           label={t('requests.form.timeCharged')}
           value={formatLeave(data.durationMinutes)}
         />

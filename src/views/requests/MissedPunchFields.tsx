@@ -51,7 +51,7 @@ export function MissedPunchFields({ form }: { form: RequestFormViewModel }) {
             label={t('requests.time')}
             value={start.time}
             invalid={form.hasError('start')}
-            onChange={time => form.changeValues({ start: { ...start, time } })}
+            onChange={time => form.changeTime('start', time)}
           />
         }
       />

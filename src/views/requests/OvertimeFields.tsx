@@ -1,7 +1,7 @@
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
-import { FactRow } from './FactRow';
+import { LabeledValue } from './LabeledValue';
 import { IntervalFields } from './IntervalFields';
 
 export function OvertimeFields({ form }: { form: RequestFormViewModel }) {
@@ -12,7 +12,7 @@ export function OvertimeFields({ form }: { form: RequestFormViewModel }) {
     <>
       <IntervalFields form={form} />
       {form.overtimeMinutes > 0 && (
-        <FactRow
+        <LabeledValue
           label={t('requests.form.duration')}
           value={formatDuration(form.overtimeMinutes)}
         />

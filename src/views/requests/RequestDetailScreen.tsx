@@ -21,12 +21,12 @@ import {
 import { PunchRow } from '../attendance/PunchRow';
 import { AttachmentRow } from './AttachmentRow';
 import { DaySummary } from './DaySummary';
-import { LeaveFacts } from './LeaveFacts';
+import { LeaveDetails } from './LeaveDetails';
 import { RequestActions } from './RequestActions';
 import { fitsInSummary, RequestSummaryCard } from './RequestSummaryCard';
 import { RequestTimeline } from './RequestTimeline';
 
-/** Below this window height the summary scrolls with the content, which it would otherwise crowd out. */
+/** Below this window height the summary scrolls with the content instead of staying in the header. */
 const COMPACT_HEIGHT = 640;
 
 export function RequestDetailScreen() {
@@ -111,7 +111,7 @@ function RequestSections({ request, detail }: Props) {
           </Card>
         </>
       )}
-      {request.type === 'leave' && <LeaveFacts request={request} />}
+      {request.type === 'leave' && <LeaveDetails request={request} />}
       {day && (
         <>
           <SectionTitle title={t('requests.detail.punches')} />

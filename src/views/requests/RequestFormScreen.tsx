@@ -49,7 +49,7 @@ function RequestForm({ draft }: { draft: RequestDraft }) {
               icon="send"
               label={t('requests.form.submit')}
               busy={form.isSubmitting}
-              disabled={form.uploads.uploadingName !== undefined}
+              disabled={!form.canSubmit}
               onPress={form.submit}
             />
           </ActionBar>

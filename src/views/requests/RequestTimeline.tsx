@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MINUTE_MS } from '../../config/time';
 import { useProfile } from '../../context/ProfileProvider';
 import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useServerTime } from '../../context/useServerTime';
@@ -11,8 +12,6 @@ import { Row } from '../../ui/Row';
 import { Typography } from '../../ui/Typography';
 import { createThemedStyles } from '../../ui/theme';
 import { spacingScale, type Tone } from '../../ui/tokens';
-
-const MINUTE_MS = 60_000;
 
 type Appearance = { icon: IconName; tone: Tone };
 
@@ -33,7 +32,7 @@ export function RequestTimeline({ request }: { request: RequestDetail }) {
   const now = useServerTime(MINUTE_MS);
   const { events, approver, canDecide } = request;
   const isPending = request.status === 'pending';
-  const waitedMinutes = Math.floor(
+  const pendingMinutes = Math.floor(
     (now - Date.parse(request.createdAt)) / MINUTE_MS,
   );
 
@@ -63,10 +62,10 @@ export function RequestTimeline({ request }: { request: RequestDetail }) {
               : t('requests.detail.waitingFor', { name: approver.displayName })
           }
           caption={
-            waitedMinutes < 1
+            pendingMinutes < 1
               ? t('requests.detail.justNow')
               : t('requests.detail.waitingTime', {
-                  duration: formatElapsedTime(waitedMinutes),
+                  duration: formatElapsedTime(pendingMinutes),
                 })
           }
           isLast
@@ -86,7 +85,7 @@ function TimelineStep({ icon, tone, title, caption, isLast }: StepProps) {
   const styles = useStyles();
   return (
     <Row accessible gap="md" align="stretch">
-      <View style={styles.rail}>
+      <View style={styles.marker}>
         <IconBadge round size={30} icon={icon} tone={tone} />
         {!isLast && <View style={styles.connector} />}
       </View>
@@ -100,7 +99,7 @@ function TimelineStep({ icon, tone, title, caption, isLast }: StepProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0 },
-  rail: { alignItems: 'center' },
+  marker: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { flex: 1 },
   spaced: { paddingBottom: spacingScale.lg },
