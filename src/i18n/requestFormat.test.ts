@@ -2,7 +2,7 @@ import { createFormatter } from './format';
 import { createRequestFormatter } from './requestFormat';
 import { i18next } from '.';
 
-const { formatLeave, formatBalance, formatPeriod, listTimeCells } =
+const { formatLeave, formatBalance, formatPeriod, getAmount, listTimeCells } =
   createRequestFormatter(
     createFormatter('Asia/Taipei', 'en', i18next.t),
     i18next.t,
@@ -63,4 +63,10 @@ test('gives no times for one provisional shift', () => {
     { label: 'Day', value: 'Tue 9 Jun' },
     { label: 'Time', value: 'Whole shift' },
   ]);
+});
+
+test('says that uncharged provisional leave is not rostered yet', () => {
+  const request = { type: 'leave', durationMinutes: 0, isProvisional: true };
+
+  expect(getAmount(request)).toBe('Not rostered yet');
 });

@@ -94,9 +94,13 @@ export function createRequestFormatter(
     type,
     punchKind,
     durationMinutes,
+    isProvisional,
   }: RequestSummary): string {
     if (punchKind) {
       return t(`requests.punchKinds.${punchKind}`);
+    }
+    if (isProvisional && durationMinutes === 0) {
+      return t('requests.notRostered');
     }
     return type === 'leave'
       ? formatLeave(durationMinutes)

@@ -18,6 +18,7 @@ export const requests = {
   day: 'Day',
   time: 'Time',
   wholeShift: 'Whole shift',
+  notRostered: 'Not rostered yet',
   reason: 'Reason',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -23,6 +23,7 @@ export const requests: typeof english = {
   day: '日期',
   time: '時間',
   wholeShift: '整班',
+  notRostered: '尚未排班',
   reason: '事由',
   days_one: '{{count}} 天',
   days_other: '{{count}} 天',

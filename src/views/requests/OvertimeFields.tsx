@@ -1,8 +1,8 @@
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
-import { LabeledValue } from './LabeledValue';
 import { IntervalFields } from './IntervalFields';
+import { LabeledValue } from './LabeledValue';
 
 export function OvertimeFields({ form }: { form: RequestFormViewModel }) {
   const { t } = useTranslation();
