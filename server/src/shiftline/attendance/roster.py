@@ -10,6 +10,7 @@ from shiftline.attendance.rules.shifts import schedule_shift
 from shiftline.core.database import db
 from shiftline.core.events import queue_invalidation
 from shiftline.employees.models import Company
+from shiftline.employees.service import build_employment_condition
 
 SNAPSHOT_COLUMNS = (
     "shift_id",
@@ -20,6 +21,9 @@ SNAPSHOT_COLUMNS = (
     "break_starts_at",
     "break_ends_at",
 )
+
+# An assignment outside the employment is ignored, not deleted, so a corrected date restores it.
+IS_WITHIN_EMPLOYMENT = build_employment_condition(ShiftAssignment.date, ShiftAssignment.date)
 
 
 class RosterEntry(NamedTuple):

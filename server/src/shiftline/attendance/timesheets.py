@@ -22,6 +22,7 @@ from sqlalchemy import (
 )
 
 from shiftline.attendance.models import ApprovedInterval, Holiday, Punch, ShiftAssignment
+from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT
 from shiftline.attendance.rules.records import (
     IntervalKind,
     IntervalRecord,
@@ -58,6 +59,7 @@ SHIFTS = aggregate_rows(
     ShiftAssignment.employee_id == Employee.id,
     ShiftAssignment.date.between(bindparam("first_date"), bindparam("last_date")),
     ShiftAssignment.shift_id.is_not(None),
+    IS_WITHIN_EMPLOYMENT,
 )
 
 parse_punches = TypeAdapter(list[PunchRecord]).validate_json

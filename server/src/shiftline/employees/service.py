@@ -1,7 +1,8 @@
 from collections.abc import Collection
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select
 
 from shiftline.core.database import db
 from shiftline.core.errors import ForbiddenError
@@ -63,3 +64,11 @@ def lock_company() -> None:
     """Serialize the administrative changes of the company in scope until the transaction ends."""
     statement = select(Company.id).where(Company.id == get_company_scope())
     db.session.execute(statement.with_for_update(key_share=True))
+
+
+def build_employment_condition(
+    first_date: date | SQLColumnExpression[date], last_date: date | SQLColumnExpression[date]
+) -> ColumnElement[bool]:
+    """Match those who are employed on at least one day of the range."""
+    is_hired = func.coalesce(Employee.hire_date, date.min) <= last_date
+    return is_hired & (func.coalesce(Employee.end_date, date.max) >= first_date)
