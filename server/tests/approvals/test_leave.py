@@ -101,6 +101,14 @@ def test_exact_leave_beyond_the_roster_charges_at_most_a_standard_day(employee_c
     assert request["durationMinutes"] == DAY_MINUTES + 120
 
 
+def test_leave_after_the_end_of_employment_is_not_charged(employee, employee_client):
+    employee.end_date = date(2026, 6, 18)
+
+    request = submit_request(employee_client, build_shift_leave("2026-06-18", "2026-06-19"))
+
+    assert request["durationMinutes"] == DAY_MINUTES
+
+
 def test_weekend_beyond_the_roster_is_accepted_at_no_charge(employee_client):
     request = submit_request(employee_client, build_shift_leave("2026-06-20", "2026-06-21"))
 

@@ -57,6 +57,7 @@ def load_rosters(
             shifts=timesheet.shifts,
             holidays=timesheet.holidays,
             last_date=last_dates[timesheet.employee_id],
+            end_date=timesheet.end_date,
         )
         for timesheet in load_timesheets(company, is_selected, first_date, last_date)
     }

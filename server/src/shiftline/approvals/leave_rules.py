@@ -31,12 +31,14 @@ class Roster:
     holidays: Container[date]
     # The employee's last rostered date. Leave after it is charged provisionally.
     last_date: date | None
+    # The last date of employment. Leave after it is not charged.
+    end_date: date | None = None
 
-    def is_beyond_end(self, day: date) -> bool:
-        return self.last_date is None or day > self.last_date
+    def is_provisional(self, day: date) -> bool:
+        return (self.last_date or date.min) < day <= (self.end_date or date.max)
 
     def is_provisional_workday(self, day: date) -> bool:
-        return self.is_beyond_end(day) and day.weekday() < SATURDAY and day not in self.holidays
+        return self.is_provisional(day) and day.weekday() < SATURDAY and day not in self.holidays
 
 
 class DailyCharge(NamedTuple):
@@ -94,7 +96,7 @@ def plan_day(roster: Roster, day: date, span: LeaveSpan) -> LeavePlan | None:
         start, end = get_shift_part(shift, span)
         minutes = count_paid_minutes(shift, start, end)
         return LeavePlan(start, end, [DailyCharge(day, minutes, is_provisional=False)])
-    if not roster.is_beyond_end(day):
+    if not roster.is_provisional(day):
         return None
     start, end = get_unrostered_day(roster, day)
     minutes = roster.standard_day_minutes if roster.is_provisional_workday(day) else 0
