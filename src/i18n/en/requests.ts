@@ -143,7 +143,7 @@ export const requests = {
     keep: 'Keep it',
     notChanged: 'The request was not changed',
   },
-  refusals: {
+  errorDetails: {
     overlap:
       'This overlaps another request of yours: {{type}}, {{period}} ({{status}}).',
     balance:

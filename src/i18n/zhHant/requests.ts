@@ -141,7 +141,7 @@ export const requests: typeof english = {
     keep: '保留',
     notChanged: '申請未變更',
   },
-  refusals: {
+  errorDetails: {
     overlap: '與您的另一份申請重疊：{{type}}，{{period}}（{{status}}）。',
     balance:
       '{{year}} 年的{{leaveKind}}只剩 {{remaining}}，這份申請需要 {{requested}}。',

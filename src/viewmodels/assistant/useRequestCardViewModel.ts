@@ -9,7 +9,7 @@ import type {
 import type { RequestDetail, RequestInput } from '../../models/employeeRequest';
 import type { RootNavigation } from '../../navigation/routes';
 import { submitRequest, withdrawRequest } from '../../services/requestService';
-import { useRefusalText } from '../requests/useRefusalText';
+import { useRequestErrorMessage } from '../requests/useRequestErrorMessage';
 
 function toRequestInput(
   draft: CardValues,
@@ -43,7 +43,7 @@ function toRequestInput(
 /** Submits a card's draft, or withdraws its request, through the ordinary request calls. */
 export function useRequestCardViewModel(message: AssistantMessage) {
   const { navigate } = useNavigation<RootNavigation>();
-  const getRefusalText = useRefusalText();
+  const getRequestErrorMessage = useRequestErrorMessage();
   // Shown from the call's response until the history is refetched.
   const [result, setResult] = useState<CardRequest>();
 
@@ -70,7 +70,7 @@ export function useRequestCardViewModel(message: AssistantMessage) {
   return {
     request,
     isSubmitting: submission.isSubmitting || withdrawal.isSubmitting,
-    errorMessage: error ? getRefusalText(error) : undefined,
+    errorMessage: error ? getRequestErrorMessage(error) : undefined,
     confirm: (draft: CardValues) =>
       submission.submit(toRequestInput(draft, message.id)),
     withdraw: withdrawal.submit,

@@ -28,8 +28,8 @@ import {
 } from './requestFormValues';
 import { useAttachmentUploads } from './useAttachmentUploads';
 import { useLeaveBalances } from './useLeaveBalances';
-import { useRefusalText } from './useRefusalText';
 import { getRequestKey } from './useRequestDetailViewModel';
+import { useRequestErrorMessage } from './useRequestErrorMessage';
 import { useLeavePreview, useMissedPunchDay } from './useRequestFormQueries';
 
 export type RequestFormViewModel = ReturnType<typeof useRequestFormViewModel>;
@@ -41,7 +41,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
   const navigation = useNavigation<RootNavigation>();
   const queryClient = useQueryClient();
   const formatter = useFormatter();
-  const getRefusalText = useRefusalText();
+  const getRequestErrorMessage = useRequestErrorMessage();
   const today = formatter.toIsoDate(useSession().serverClock.getTime());
   const currentDay = useToday().data ?? { workDate: today };
   const form = useForm({
@@ -89,7 +89,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
         hasErrorCode(error, 'requestOverlap', 'balanceExceeded')
       ) {
         form.setError(error.fields[0].field as FieldName, {
-          message: getRefusalText(error),
+          message: getRequestErrorMessage(error),
         });
       } else {
         showFormErrors(form, error);

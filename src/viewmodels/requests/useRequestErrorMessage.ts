@@ -14,14 +14,14 @@ type BalanceParams = {
 };
 
 /** Returns `getErrorMessage`, extended to name an overlapping request and a remaining balance. */
-export function useRefusalText(): (error: unknown) => string {
+export function useRequestErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { formatLeave, formatPeriod } = useRequestFormatter();
 
-  return function getRefusalText(error) {
+  return function getRequestErrorMessage(error) {
     if (error instanceof ApiError && error.code === 'requestOverlap') {
       const other = error.params as OverlapParams;
-      return t('requests.refusals.overlap', {
+      return t('requests.errorDetails.overlap', {
         type: t(`requests.types.${other.type}`),
         status: t(`requests.statuses.${other.status}`),
         period: formatPeriod(other),
@@ -29,7 +29,7 @@ export function useRefusalText(): (error: unknown) => string {
     }
     if (error instanceof ApiError && error.code === 'balanceExceeded') {
       const balance = error.params as BalanceParams;
-      return t('requests.refusals.balance', {
+      return t('requests.errorDetails.balance', {
         leaveKind: balance.leaveKind,
         year: balance.year,
         remaining: formatLeave(balance.remainingMinutes),
