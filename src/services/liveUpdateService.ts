@@ -2,7 +2,12 @@ import { io } from 'socket.io-client';
 import type { Topic } from '../models/remoteState';
 import { createTopicBatcher } from './topicBatcher';
 
-const MIN_REFETCH_INTERVAL_MS = 1000;
+/** A supervisor receives these for every punch in the team. */
+const PUNCH_TOPICS: Topic[] = ['today', 'attendance', 'team'];
+
+function getMinRefetchIntervalMs(topic: Topic): number {
+  return PUNCH_TOPICS.includes(topic) ? 5000 : 1000;
+}
 
 type Options = {
   serverUrl: string;
@@ -19,7 +24,7 @@ export function subscribeToLiveUpdates({
   onInvalidate,
   onConnect,
 }: Options): () => void {
-  const batcher = createTopicBatcher(onInvalidate, MIN_REFETCH_INTERVAL_MS);
+  const batcher = createTopicBatcher(onInvalidate, getMinRefetchIntervalMs);
   const socket = io(serverUrl, {
     transports: ['websocket'],
     auth: { token },

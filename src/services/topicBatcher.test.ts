@@ -8,7 +8,7 @@ let batcher;
 beforeEach(() => {
   jest.useFakeTimers();
   deliver = jest.fn();
-  batcher = createTopicBatcher(deliver, INTERVAL_MS);
+  batcher = createTopicBatcher(deliver, () => INTERVAL_MS);
 });
 
 test('delivers the first event of each topic at once', () => {

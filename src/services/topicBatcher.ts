@@ -6,12 +6,12 @@ export type TopicBatcher = {
 };
 
 /**
- * Delivers a topic at once, and then at most once per `intervalMs`, so that a
+ * Delivers a topic at once, and then at most once per interval, so that a
  * shift change causes a few refetches instead of one per punch.
  */
 export function createTopicBatcher(
   deliver: (topic: Topic) => void,
-  intervalMs: number,
+  getIntervalMs: (topic: Topic) => number,
 ): TopicBatcher {
   const timers = new Map<Topic, ReturnType<typeof setTimeout>>();
   const delayedTopics = new Set<Topic>();
@@ -27,7 +27,7 @@ export function createTopicBatcher(
       if (delayedTopics.delete(topic)) {
         addTopic(topic);
       }
-    }, intervalMs);
+    }, getIntervalMs(topic));
     timers.set(topic, timer);
   }
 
