@@ -7,7 +7,7 @@ function getPlaceholders(messages) {
     Object.entries(messages).map(([key, value]) => [
       key,
       typeof value === 'string'
-        ? new Set(value.match(/{{(?!count}})\w+/g))
+        ? [...new Set(value.match(/{{(?!count}})\w+/g))].sort()
         : getPlaceholders(value),
     ]),
   );

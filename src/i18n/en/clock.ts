@@ -1,7 +1,7 @@
 export const clock = {
   confirmation: 'Confirm your punch',
   action: { in: 'Clock in', out: 'Clock out' },
-  serverTime: 'Server time · {{city}}',
+  serverTime: 'Server time · {{city}} (UTC{{offset}})',
   location: 'Location',
   locationStatus: {
     locating: 'Finding…',

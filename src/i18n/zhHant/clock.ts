@@ -6,7 +6,7 @@ import type {
 export const clock: typeof english = {
   confirmation: '確認打卡',
   action: { in: '上班打卡', out: '下班打卡' },
-  serverTime: '伺服器時間 · UTC{{offset}}',
+  serverTime: '伺服器時間 · {{city}}（UTC{{offset}}）',
   location: '位置',
   locationStatus: {
     locating: '定位中…',
