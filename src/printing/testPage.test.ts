@@ -101,16 +101,20 @@ test('offsets move the frame by their distance in dots', async () => {
   });
 });
 
-test('page 3 starts where page 1 did', async () => {
-  const pages = await printOnReportPaper(
+function printLongOrder() {
+  return printOnReportPaper(
     {},
     { document: buildOrderPrintDocument({ rowCount: 30 }) },
   );
+}
 
-  expect([pages[0].heightDots, pages[1].heightDots]).toEqual([
-    FORM_LENGTH_DOTS,
-    FORM_LENGTH_DOTS,
-  ]);
+test('each page feeds exactly one form', async () => {
+  const heightsDots = (await printLongOrder()).map(page => page.heightDots);
+  expect(new Set(heightsDots)).toEqual(new Set([FORM_LENGTH_DOTS]));
+});
+
+test('page 3 starts where page 1 did', async () => {
+  const pages = await printLongOrder();
   expect(findFrame(pages[2])).toEqual(findFrame(pages[0]));
 });
 

@@ -38,7 +38,7 @@ function* decodePwgPages(printer: SimulatedPrinter): Decoder {
     const page = new PageBuffer(widthDots);
     while (page.y < heightDots) {
       const [repeatCount] = yield 1;
-      const row = yield* readGreyRow(widthDots);
+      const row = yield* readGrayRow(widthDots);
       for (let index = 0; index <= repeatCount; index++) {
         page.drawRows(row, row.length);
       }
@@ -48,7 +48,7 @@ function* decodePwgPages(printer: SimulatedPrinter): Decoder {
 }
 
 /** Reads one row of 8-bit runs, and returns it with one bit a dot. */
-function* readGreyRow(widthDots: number): Decoder<Uint8Array> {
+function* readGrayRow(widthDots: number): Decoder<Uint8Array> {
   const row = new Uint8Array(Math.ceil(widthDots / 8));
   for (let x = 0; x < widthDots;) {
     const [control] = yield 1;

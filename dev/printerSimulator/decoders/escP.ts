@@ -18,6 +18,7 @@ export const decodeEscP: LanguageDecoder = printer => {
   let x = 0;
 
   return decodeCommands(printer, {
+    '\0': ignoreCommand,
     '\x1b@': ignoreCommand,
     '\x1bO': ignoreCommand,
     '\x1bU': () => readBytes(1),

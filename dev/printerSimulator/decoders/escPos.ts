@@ -17,6 +17,7 @@ export const decodeEscPos: LanguageDecoder = (printer, sendReply) => {
   let lineSpacingDots = DEFAULT_LINE_SPACING_DOTS;
 
   return decodeCommands(printer, {
+    '\0': ignoreCommand,
     '\x1b@': ignoreCommand,
     '\x1bp': () => readBytes(3),
     '\x1b2': () => {

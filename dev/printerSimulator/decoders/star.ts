@@ -36,6 +36,7 @@ export const decodeStar: LanguageDecoder = (printer, sendReply) => {
   // Star printers send their status as soon as a client connects.
   sendStatus();
   return decodeCommands(printer, {
+    '\0': ignoreCommand,
     '\x1b@': ignoreCommand,
     '\x1b\x06\x01': sendStatus,
     '\x17': () => {

@@ -114,16 +114,25 @@ test('keeps the number of simultaneous probes within the limit', async () => {
   expect(maxActiveCount).toBe(PROBE_CONCURRENCY);
 });
 
-test('reports no progress after it is stopped', async () => {
+function runStoppedScan(onProgress = () => {}) {
   const controller = new AbortController();
-  const onProgress = jest.fn(() => controller.abort());
-
-  const { outcome } = await runScan(createNetwork(), {
+  return runScan(createNetwork(), {
     signal: controller.signal,
-    onProgress,
+    onProgress() {
+      onProgress();
+      controller.abort();
+    },
   });
+}
 
-  expect([outcome, onProgress.mock.calls.length]).toEqual(['stopped', 1]);
+test('an aborted scan ends as stopped', async () => {
+  expect((await runStoppedScan()).outcome).toBe('stopped');
+});
+
+test('reports no progress after it is stopped', async () => {
+  const onProgress = jest.fn();
+  await runStoppedScan(onProgress);
+  expect(onProgress).toHaveBeenCalledTimes(1);
 });
 
 test('closes every socket', async () => {
@@ -132,11 +141,13 @@ test('closes every socket', async () => {
   expect(network.openSocketCount).toBe(0);
 });
 
-test('tells a denied permission from an empty network', async () => {
-  const deniedNetwork = createNetwork();
-  deniedNetwork.isPermissionDenied = true;
+test('reports a denied permission', async () => {
+  const network = createNetwork();
+  network.isPermissionDenied = true;
+  expect((await runScan(network)).outcome).toBe('permissionDenied');
+});
 
-  expect((await runScan(deniedNetwork)).outcome).toBe('permissionDenied');
+test('an empty network is not a denied permission', async () => {
   expect((await runScan(createNetwork([]))).outcome).toBe('completed');
 });
 

@@ -105,6 +105,34 @@ test.each([...PRINTERS_WITH_STATUS, ...PRINTERS_WITHOUT_STATUS])(
   },
 );
 
+test.each([
+  ['ESC/POS', createEpsonReceiptPrinter, {}, '\x1dv0\x00\x48\x00\x80\x00'],
+  [
+    'StarPRNT',
+    createStarReceiptPrinter,
+    { ip: STAR_IP, commandLanguage: 'starPrnt' },
+    '\x1b\x1dS\x01\x48\x00\x80\x00\x00',
+  ],
+  [
+    'ESC/P',
+    createDotMatrixPrinter,
+    PRINTER_SETTINGS.dotMatrix,
+    '\x1b*\x27\xa0\x05',
+  ],
+])(
+  '%s prints no text after a job that was interrupted inside an image',
+  async (_name, createPrinter, settings, imageHeader) => {
+    const printer = createPrinter();
+    const session = printer.tcpServices[9100]({ send: () => {} });
+    session.receive(toBytes(imageHeader));
+    printer.tcpServices[9100] = () => session;
+
+    await printOn(printer, buildJob(settings));
+
+    expect(getPrintoutKinds(printer)).toEqual(['bitmap']);
+  },
+);
+
 test('a printer command in the document stays text in the image', async () => {
   const printer = createLabelPrinter();
   const document = buildOrderPrintDocument({

@@ -40,13 +40,8 @@ export async function runPrintJob(
     return runPdfJob(job, context);
   }
   const language = RASTER_LANGUAGES[printer.commandLanguage];
-  const { checkStatus, drainBytesPerSecond } = language;
   const chunks = await renderRasterJob(job, language, context);
-  return sendStream(
-    printer,
-    { chunks, checkStatus, drainBytesPerSecond },
-    context,
-  );
+  return sendStream(printer, { ...language, chunks }, context);
 }
 
 /** PDF has no copy command, so each copy is its own job. */

@@ -3,6 +3,10 @@ import type { MonochromeBitmap } from '../render/bitmap';
 /** The pin count of a 24-pin head, and the height of an ESC * strip. */
 export const STRIP_HEIGHT_DOTS = 24;
 export const BYTES_PER_COLUMN = STRIP_HEIGHT_DOTS / 8;
+/** Small enough for the receive buffer of inexpensive receipt printers. */
+export const BAND_HEIGHT_DOTS = 128;
+/** One band on the widest receipt head, which has 832 dots. */
+export const MAX_BAND_BYTE_COUNT = (BAND_HEIGHT_DOTS * 832) / 8;
 
 /** Splits `bitmap` into bands of `rowCount` rows that share its memory. The last can be shorter. */
 export function splitIntoBands(

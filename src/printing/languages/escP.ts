@@ -23,6 +23,7 @@ const TRIPLE_DENSITY_24_DOT = 39;
 const DOTS_PER_POSITION_UNIT = 3;
 const MAX_FEED_DOTS = 255;
 const SIXTH_INCH_DOTS = 30;
+const WIDE_CARRIAGE_DOTS = 2448;
 const MAX_FORM_LINE_COUNT = 127;
 
 const INITIALIZE = toBytes(ESC, '@');
@@ -43,6 +44,7 @@ export const escP: RasterLanguage = {
   encodePage,
   hasCopyCommand: false,
   drainBytesPerSecond: 6_000,
+  paddingByteCount: WIDE_CARRIAGE_DOTS * BYTES_PER_COLUMN,
 };
 
 /**

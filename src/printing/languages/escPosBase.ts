@@ -1,4 +1,5 @@
 import { encodeUint16LE, ESC, GS, toBytes } from '../bytes';
+import { MAX_BAND_BYTE_COUNT } from './bitmapSlices';
 import { checkEscPosStatus } from './escPosStatus';
 import type { RasterLanguage } from './rasterLanguage';
 
@@ -21,4 +22,5 @@ export const escPosBase: Omit<RasterLanguage, 'encodePage'> = {
   hasCopyCommand: false,
   checkStatus: checkEscPosStatus,
   drainBytesPerSecond: 24_000,
+  paddingByteCount: MAX_BAND_BYTE_COUNT,
 };

@@ -1,11 +1,9 @@
 import { encodeUint16LE, GS, toBytes } from '../bytes';
 import type { MonochromeBitmap } from '../render/bitmap';
-import { splitIntoBands } from './bitmapSlices';
+import { BAND_HEIGHT_DOTS, splitIntoBands } from './bitmapSlices';
 import { escPosBase, FEED_AND_CUT } from './escPosBase';
 import type { RasterLanguage } from './rasterLanguage';
 
-/** Small enough for the receive buffer of inexpensive printers. */
-const BAND_HEIGHT_DOTS = 128;
 const NORMAL_SCALE = 0;
 
 /** ESC/POS raster bit images (GS v 0). */

@@ -95,7 +95,7 @@ function areRowsEqual(first: Uint8Array, second: Uint8Array): boolean {
   return first.every((byte, index) => byte === second[index]);
 }
 
-/** Each run is its length minus 1, then its grey level. */
+/** Each run is its length minus 1, then its gray level. */
 function encodeRuns(row: Uint8Array, widthDots: number): Uint8Array {
   const runs: number[] = [];
   for (let start = 0; start < widthDots;) {

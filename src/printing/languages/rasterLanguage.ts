@@ -1,5 +1,5 @@
 import type { MonochromeBitmap } from '../render/bitmap';
-import type { StatusCheck } from '../transports/types';
+import type { RawJob } from '../transports/raw';
 
 /** How long an idle printer gets to answer a status query. */
 export const STATUS_TIMEOUT_MS = 1500;
@@ -14,13 +14,10 @@ export type JobSetup = {
 };
 
 /** A command language that prints one bitmap a page. */
-export type RasterLanguage = {
+export type RasterLanguage = Omit<RawJob, 'chunks'> & {
   encodeJobStart(setup: JobSetup): Uint8Array;
   /** Includes the cut or form feed that ends the page. */
   encodePage(bitmap: MonochromeBitmap, setup: JobSetup): Uint8Array;
   /** True when the encoded commands make the printer repeat each page `copyCount` times. */
   hasCopyCommand: boolean;
-  checkStatus?: StatusCheck;
-  /** A low estimate of the rate at which such printers consume data. */
-  drainBytesPerSecond: number;
 };

@@ -7,7 +7,7 @@ import {
   toBytes,
 } from '../bytes';
 import type { MonochromeBitmap } from '../render/bitmap';
-import { splitIntoBands } from './bitmapSlices';
+import { MAX_BAND_BYTE_COUNT, splitIntoBands } from './bitmapSlices';
 import type { RasterLanguage } from './rasterLanguage';
 import { checkStarStatus } from './starStatus';
 
@@ -29,6 +29,7 @@ export const starGraphic: RasterLanguage = {
   hasCopyCommand: false,
   checkStatus: checkStarStatus,
   drainBytesPerSecond: 24_000,
+  paddingByteCount: MAX_BAND_BYTE_COUNT,
 };
 
 /** Trailing white is omitted, but a row has at least one byte. */

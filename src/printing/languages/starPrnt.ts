@@ -1,10 +1,13 @@
 import { encodeUint16LE, ESC, GS, toBytes } from '../bytes';
 import type { MonochromeBitmap } from '../render/bitmap';
-import { splitIntoBands } from './bitmapSlices';
+import {
+  BAND_HEIGHT_DOTS,
+  MAX_BAND_BYTE_COUNT,
+  splitIntoBands,
+} from './bitmapSlices';
 import type { RasterLanguage } from './rasterLanguage';
 import { checkStarStatus } from './starStatus';
 
-const BAND_HEIGHT_DOTS = 128;
 const ONE_BIT_PER_DOT = 1;
 const BLACK = 0;
 const FEED_AND_CUT = toBytes(ESC, 'd', 3);
@@ -20,6 +23,7 @@ export const starPrnt: RasterLanguage = {
   hasCopyCommand: false,
   checkStatus: checkStarStatus,
   drainBytesPerSecond: 24_000,
+  paddingByteCount: MAX_BAND_BYTE_COUNT,
 };
 
 function encodeBand({

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { thresholdImage } from './thresholdImage';
 
-function buildGreyImage(width: number, levels: number[]) {
+function buildGrayImage(width: number, levels: number[]) {
   const data = Uint8Array.from(
     levels.flatMap(level => [level, level, level, 255]),
   );
@@ -9,7 +9,7 @@ function buildGreyImage(width: number, levels: number[]) {
 }
 
 test('a pixel is black only below the threshold', () => {
-  const bitmap = thresholdImage(buildGreyImage(3, [127, 128, 129]), 128);
+  const bitmap = thresholdImage(buildGrayImage(3, [127, 128, 129]), 128);
   expect([...bitmap.data]).toEqual([0b1000_0000]);
 });
 
@@ -57,7 +57,7 @@ test('every bit equals the comparison of its pixel, and row padding is white', (
           }
         });
         expect(
-          thresholdImage(buildGreyImage(width, imageLevels), bwThreshold).data,
+          thresholdImage(buildGrayImage(width, imageLevels), bwThreshold).data,
         ).toEqual(expectedData);
       },
     ),

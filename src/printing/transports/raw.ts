@@ -9,6 +9,8 @@ export type RawJob = {
   checkStatus?: StatusCheck;
   /** A low estimate of the rate at which the printer consumes data. */
   drainBytesPerSecond: number;
+  /** The data length of the longest image command, for a language that ignores NUL bytes. */
+  paddingByteCount?: number;
 };
 
 /**
@@ -22,6 +24,11 @@ export function sendRaw(
 ): Promise<PrintOutcome> {
   return withConnection(options, async connection => {
     const waitForCompletion = await job.checkStatus?.(connection);
+    if (!waitForCompletion && job.paddingByteCount) {
+      // An interrupted job can leave the printer inside an image command. Without padding it
+      // would take this job's first commands as image data, and print the rest as text.
+      await connection.write(new Uint8Array(job.paddingByteCount));
+    }
     const startTime = Date.now();
     await connection.writeJob(job.chunks);
     if (waitForCompletion) {

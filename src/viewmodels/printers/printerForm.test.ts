@@ -36,11 +36,14 @@ test('an IP address typed on a keypad with a decimal comma is valid', () => {
   expect(isValidIp(' 192,0,2,31')).toBe(true);
 });
 
-test.each(['/print\r\nHost: other', '/a b', '/佇列'])(
-  '%j is neither a queue nor a path',
-  text => {
-    expect([LPD_QUEUE_PATTERN.test(text), IPP_PATH_PATTERN.test(text)]).toEqual(
-      [false, false],
-    );
-  },
-);
+describe.each([
+  ['an LPD queue', LPD_QUEUE_PATTERN],
+  ['an IPP path', IPP_PATH_PATTERN],
+])('%s', (_name, pattern) => {
+  test.each(['/print\r\nHost: other', '/a b', '/佇列'])(
+    'cannot be %j',
+    text => {
+      expect(text).not.toMatch(pattern);
+    },
+  );
+});

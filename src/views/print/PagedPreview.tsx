@@ -15,8 +15,8 @@ import {
 import { EnlargedPage } from './EnlargedPage';
 import { PageStepper } from './PageStepper';
 
-/** A long receipt shows its top at this width, instead of all of it as a sliver. */
-const MIN_PAGE_WIDTH = 140;
+/** A longer receipt is cropped to this ratio of width to height, so that its top stays legible. */
+const MIN_ASPECT_RATIO = 0.44;
 const PAGE_MARGIN = spacingScale.lg;
 
 type Props = {
@@ -123,11 +123,8 @@ function PageThumbnail({
   const styles = useStyles();
   const page = useMemo(() => layout.getPage(pageIndex), [layout, pageIndex]);
   const maxHeight = height - PAGE_MARGIN - spacingScale.xs;
-  const fittedWidth = (maxHeight * page.widthMm) / page.heightMm;
-  const pageWidth = Math.min(
-    width - 2 * PAGE_MARGIN,
-    Math.max(MIN_PAGE_WIDTH, fittedWidth),
-  );
+  const aspectRatio = Math.max(MIN_ASPECT_RATIO, page.widthMm / page.heightMm);
+  const pageWidth = Math.min(width - 2 * PAGE_MARGIN, maxHeight * aspectRatio);
 
   return (
     <Touchable

@@ -13,10 +13,19 @@ import type { PrintViewModel } from '../../viewmodels/print/usePrintViewModel';
 import { PagedPreview } from './PagedPreview';
 
 const WINDOW_HEIGHT_RATIO = 0.4;
+/** The header, page stepper, template and printer rows, and action bar. */
+const OTHER_CONTENT_HEIGHT = 470;
+const MIN_HEIGHT = 140;
 const A4_ASPECT_RATIO = 210 / 297;
 
+/** Shrinks on a short screen, so that the selected printer is visible beside Print. */
 function usePreviewHeight(): number {
-  return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const { height } = useWindowDimensions();
+  const availableHeight = Math.min(
+    height * WINDOW_HEIGHT_RATIO,
+    height - OTHER_CONTENT_HEIGHT,
+  );
+  return Math.round(Math.max(MIN_HEIGHT, availableHeight));
 }
 
 type Props = { viewModel: PrintViewModel; record: PrintTemplate };
