@@ -8,6 +8,7 @@ import type { AttendanceDay } from '../../models/attendance';
 import type { RootNavigation } from '../../navigation/routes';
 import { getAttendanceMonth } from '../../services/attendanceService';
 import { useToday } from '../today/useToday';
+import { getAttendanceMonthKey } from './attendanceKeys';
 import { listMissingKinds } from './describeDay';
 
 export type AttendanceViewModel = ReturnType<typeof useAttendanceViewModel>;
@@ -23,7 +24,7 @@ export function useAttendanceViewModel(employeeId?: string) {
   const workDate = useToday().data?.workDate ?? today;
   const month = selectedMonth ?? toMoment(workDate).format('YYYY-MM');
   const attendance = useRemoteQuery({
-    queryKey: ['attendance', month, employeeId],
+    queryKey: getAttendanceMonthKey(month, employeeId),
     load: api => getAttendanceMonth(api, month, employeeId),
   });
   const days = attendance.data?.days ?? [];

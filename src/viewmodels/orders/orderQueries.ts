@@ -22,10 +22,14 @@ export function useCanPlan(): boolean {
   return role === 'planner' || role === 'admin';
 }
 
+export function getOrderKey(orderId: string) {
+  return ['orders', 'detail', orderId] as const;
+}
+
 /** Loads nothing while `orderId` is empty. */
 export function useOrderQuery(orderId = '') {
   return useRemoteQuery({
-    queryKey: ['orders', 'detail', orderId],
+    queryKey: getOrderKey(orderId),
     load: api => getOrder(api, orderId),
     enabled: orderId !== '',
   });

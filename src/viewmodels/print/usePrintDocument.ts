@@ -14,6 +14,8 @@ import type { ApiClient } from '../../services/apiClient';
 import { getAttendanceMonth } from '../../services/attendanceService';
 import { getOrder } from '../../services/orderService';
 import { getRequest } from '../../services/requestService';
+import { getAttendanceMonthKey } from '../attendance/attendanceKeys';
+import { getOrderKey } from '../orders/orderQueries';
 import { getRequestKey } from '../requests/useRequestDetailViewModel';
 import { buildAttendanceDocument } from './documents/buildAttendanceDocument';
 import { buildOrderDocument } from './documents/buildOrderDocument';
@@ -32,7 +34,7 @@ type DocumentSource<Data> = {
 
 const DOCUMENT_SOURCES: Record<DocumentType, DocumentSource<unknown>> = {
   order: {
-    getQueryKey: orderId => ['orders', 'detail', orderId],
+    getQueryKey: getOrderKey,
     load: getOrder,
     build: buildOrderDocument,
   },
@@ -42,7 +44,7 @@ const DOCUMENT_SOURCES: Record<DocumentType, DocumentSource<unknown>> = {
     build: buildRequestDocument,
   },
   attendance: {
-    getQueryKey: month => ['attendance', month, undefined],
+    getQueryKey: getAttendanceMonthKey,
     load: getAttendanceMonth,
     build: buildAttendanceDocument,
   },

@@ -5,6 +5,7 @@ import type { LeavePreview } from '../../models/employeeRequest';
 import type { RemoteState } from '../../models/remoteState';
 import { getAttendanceMonth } from '../../services/attendanceService';
 import { previewLeave } from '../../services/requestService';
+import { getAttendanceMonthKey } from '../attendance/attendanceKeys';
 import {
   listMissingFields,
   toLeavePeriod,
@@ -38,8 +39,7 @@ export function useMissedPunchDay({ type, workDate }: RequestFormValues): {
   const isEnabled = type === 'missedPunch' && workDate !== '';
   const month = workDate.slice(0, 'YYYY-MM'.length);
   const { data, isLoading } = useRemoteQuery({
-    // The Attendance tab has the same key, so its cached month is used.
-    queryKey: ['attendance', month, undefined],
+    queryKey: getAttendanceMonthKey(month),
     load: api => getAttendanceMonth(api, month),
     enabled: isEnabled,
   });
