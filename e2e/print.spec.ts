@@ -55,7 +55,9 @@ test('acceptance 11: Export hands a PDF to the share sheet', async ({
   const { fileName, bytes } = await exportPdf(page);
 
   expect(fileName).toBe('Attendance Wei Chen 2026-06.pdf');
-  expect(measureDarkPixelRatio(bytes)).toBeGreaterThan(MIN_DARK_PIXEL_RATIO);
+  expect(await measureDarkPixelRatio(bytes)).toBeGreaterThan(
+    MIN_DARK_PIXEL_RATIO,
+  );
 });
 
 test('an exported PDF has selectable text', async ({ page }) => {
@@ -64,7 +66,7 @@ test('an exported PDF has selectable text', async ({ page }) => {
 
   const { bytes } = await exportPdf(page);
 
-  expect(extractPdfText(bytes)).toContain('Wei Chen');
+  expect(await extractPdfText(bytes)).toContain('Wei Chen');
 });
 
 test('a name outside the bundled fonts is exported as an image PDF', async ({
@@ -75,8 +77,10 @@ test('a name outside the bundled fonts is exported as an image PDF', async ({
 
   const { bytes } = await exportPdf(page);
 
-  expect(extractPdfText(bytes)).toBe('');
-  expect(measureDarkPixelRatio(bytes)).toBeGreaterThan(MIN_DARK_PIXEL_RATIO);
+  expect(await extractPdfText(bytes)).toBe('');
+  expect(await measureDarkPixelRatio(bytes)).toBeGreaterThan(
+    MIN_DARK_PIXEL_RATIO,
+  );
 });
 
 test('a failed export says so', async ({ page }) => {
@@ -203,7 +207,7 @@ test('a cached document is exported offline', async ({ page }) => {
 
   const { bytes } = await exportPdf(page);
 
-  expect(extractPdfText(bytes)).toContain('Late 7 min');
+  expect(await extractPdfText(bytes)).toContain('Late 7 min');
 });
 
 test('an unreadable template gives a message', async ({ page }) => {

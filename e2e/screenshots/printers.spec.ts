@@ -111,6 +111,14 @@ test('printer section of the Print screen', async ({ page }) => {
   await captureScreen(page, 'printers/print-choose-printer');
 });
 
+test('a page that the printer cuts off', async ({ page }) => {
+  await storePrinters(page, [{ ...PRINTER_SETTINGS.a4, offsetXmm: 25 }]);
+  await signIn(page, login);
+  await openAttendancePrint(page);
+  await page.getByText('Online').waitFor();
+  await captureScreen(page, 'printers/print-clipped');
+});
+
 test('unreadable saved printers', async ({ page }) => {
   await page.addInitScript(() =>
     localStorage.setItem('asyncStorage:printers', '{"formatVersion":2}'),

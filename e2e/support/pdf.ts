@@ -1,17 +1,24 @@
-import { execFileSync } from 'node:child_process';
+/** Reads exported PDFs with PDFium, the engine of Chrome's and Android's viewers. */
+import { PDFiumLibrary } from '@hyzyla/pdfium';
 
 const DARK_GRAY_LEVEL = 128;
 
-function runPoppler(tool: string, options: string[], pdf: Uint8Array): Buffer {
-  return execFileSync(tool, options, { input: pdf, maxBuffer: 1e8 });
+async function loadFirstPage(pdf: Uint8Array) {
+  const library = await PDFiumLibrary.init();
+  return (await library.loadDocument(pdf)).getPage(0);
 }
 
-export function extractPdfText(pdf: Uint8Array): string {
-  return runPoppler('pdftotext', ['-', '-'], pdf).toString().trim();
+export async function extractPdfText(pdf: Uint8Array): Promise<string> {
+  return (await loadFirstPage(pdf)).getText();
 }
 
 /** Renders the first page, and returns the fraction of its pixels that are dark. */
-export function measureDarkPixelRatio(pdf: Uint8Array): number {
-  const image = runPoppler('pdftoppm', ['-gray', '-singlefile', '-'], pdf);
-  return image.filter(level => level < DARK_GRAY_LEVEL).length / image.length;
+export async function measureDarkPixelRatio(pdf: Uint8Array): Promise<number> {
+  const page = await loadFirstPage(pdf);
+  const { data } = await page.render({
+    scale: 2,
+    render: 'bitmap',
+    colorSpace: 'Gray',
+  });
+  return data.filter(level => level < DARK_GRAY_LEVEL).length / data.length;
 }
