@@ -129,7 +129,9 @@ def plan_past_order(context: SeedContext, day_offset: int) -> OrderPlan:
 
 
 def seed_orders(context: SeedContext) -> None:
-    planner = next(person for person in context.employees.values() if person.role is Role.PLANNER)
+    planner = next(
+        employee for employee in context.employees.values() if employee.role is Role.PLANNER
+    )
     seed_lines(LINE_NAMES)
     for day_offset in range(-HISTORY_DAY_COUNT, -1):
         seed_order(context, planner, plan_past_order(context, day_offset))

@@ -35,7 +35,7 @@ def upgrade() -> None:
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("output_without_job", sa.Integer(), nullable=False),
+        sa.Column("baseline_qty", sa.Integer(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(

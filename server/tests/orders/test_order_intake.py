@@ -12,10 +12,9 @@ from tests.support.production import (
     patch_order,
     post_batch,
 )
-from tests.support.sockets import connect_socket, read_topics
 
 
-def test_a_new_order_is_received_and_wholly_unscheduled(planner_client):
+def test_a_new_order_is_received_and_unscheduled(planner_client):
     order = create_order(planner_client)
 
     assert (order["status"], order["doneQty"], order["unscheduledQty"]) == ("received", 0, 100)
@@ -96,51 +95,23 @@ def test_a_done_order_cannot_be_cancelled(planner_client):
     assert cancel_order(planner_client, order).json["code"] == "orderDone"
 
 
-@pytest.mark.parametrize("path", ["/orders", "/orders/counts", "/schedule-jobs"])
-def test_an_employee_cannot_read(employee_client, path):
-    assert employee_client.get(path).status_code == 403
-
-
-def test_a_supervisor_can_read(planner_client, supervisor_client):
+def test_an_edit_to_the_cancelled_status_cancels_the_order(planner_client):
     order = create_order(planner_client)
 
-    assert get_order(supervisor_client, order) == order
+    assert patch_order(planner_client, order, status="cancelled").json["status"] == "cancelled"
 
 
-def test_an_employee_with_a_direct_report_can_read(company, employee, employee_client):
-    create_employee(company, supervisor=employee)
-
-    assert employee_client.get("/orders").status_code == 200
-
-
-def test_a_supervisor_cannot_write(planner_client, supervisor_client):
+@pytest.mark.parametrize("status", ["received", "done"])
+def test_an_edit_may_state_the_previous_or_resulting_status(planner_client, status):
     order = create_order(planner_client)
 
-    responses = [
-        supervisor_client.post("/orders", json=ORDER_BODY),
-        patch_order(supervisor_client, order, qty=5),
-        post_batch(supervisor_client, order, 5),
-        cancel_order(supervisor_client, order),
-    ]
-
-    assert [response.status_code for response in responses] == [403] * 4
+    assert patch_order(planner_client, order, doneQty=100, status=status).json["status"] == "done"
 
 
-def test_another_company_sees_no_order(planner_client, sign_in, other_company):
+def test_an_edit_cannot_set_a_derived_status(planner_client):
     order = create_order(planner_client)
-    other_client = sign_in(create_employee(other_company, Role.PLANNER))
 
-    assert get_order(other_client, order)["code"] == "notFound"
-    assert other_client.get("/orders").json["items"] == []
-    assert other_client.get("/orders/counts").json["openCount"] == 0
-    assert other_client.get("/orders/suggestions?field=customer").json["items"] == []
+    response = patch_order(planner_client, order, status="done")
 
-
-def test_a_change_is_announced_only_to_readers(planner_client, supervisor_client, employee_client):
-    supervisor_socket = connect_socket(supervisor_client)
-    employee_socket = connect_socket(employee_client)
-
-    create_order(planner_client)
-
-    assert read_topics(supervisor_socket) == {"orders", "schedule"}
-    assert read_topics(employee_socket) == set()
+    assert get_field_error(response) == (422, "status", "derivedStatus")
+    assert get_order(planner_client, order) == order

@@ -1,4 +1,4 @@
-"""Who reads and writes orders and the schedule, and who is told about a change."""
+"""Who reads and writes orders and the schedule, and who receives their invalidation events."""
 
 from uuid import UUID
 

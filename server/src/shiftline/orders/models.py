@@ -20,8 +20,6 @@ from shiftline.core.database import Base
 from shiftline.core.scope import CompanyModel, CompanyScoped
 from shiftline.employees.models import Employee
 
-LINE_OVERLAP_CONSTRAINT = "ex_schedule_jobs_line_overlap"
-
 
 class OrderStatus(StrEnum):
     RECEIVED = "received"
@@ -58,7 +56,10 @@ class Order(CompanyModel):
         Index(None, "company_id", "status", "year", "sequence"),
         Index(
             "ix_orders_open",
-            *("company_id", "due_date", "year", "sequence"),
+            "company_id",
+            "due_date",
+            "year",
+            "sequence",
             postgresql_include=["unscheduled_qty", "last_job_date"],
             postgresql_where=text("is_open"),
         ),
@@ -89,8 +90,8 @@ class Order(CompanyModel):
     created_at: Mapped[datetime]
     # Increases with each edit, output report and cancellation.
     version: Mapped[int] = mapped_column(default=1)
-    # Output that was reported before a job existed for it, so that no job is credited with it.
-    output_without_job: Mapped[int] = mapped_column(default=0)
+    # The part of `done_qty` that belongs to no planned or running job.
+    baseline_qty: Mapped[int] = mapped_column(default=0)
 
     # `state.update_derived_fields` writes these three.
     status: Mapped[OrderStatus]
@@ -153,7 +154,7 @@ class ScheduleJob(CompanyModel):
         ExcludeConstraint(
             ("line_id", "="),
             (text("tstzrange(starts_at, ends_at, '[)')"), "&&"),
-            name=LINE_OVERLAP_CONSTRAINT,
+            name="ex_schedule_jobs_line_overlap",
         ),
         Index(None, "company_id", "ends_at", "starts_at"),
     )

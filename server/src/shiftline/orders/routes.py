@@ -35,7 +35,7 @@ def get_company_date(actor: Employee) -> date:
     return get_local_date(get_current_time(), actor.company.zone)
 
 
-def describe_order(actor: Employee, order: Order) -> OrderDetail:
+def build_order_detail(actor: Employee, order: Order) -> OrderDetail:
     entry_count = queries.count_progress_entries(order.id)
     return OrderDetail.build_detail(order, get_company_date(actor), entry_count)
 
@@ -66,32 +66,36 @@ def list_suggestions(actor: Employee, query: OrderSuggestionQuery) -> OrderSugge
 @route(blueprint, "POST", "/orders", roles=WRITER_ROLES, status=201)
 def create_order(actor: Employee, body: OrderCreateBody) -> OrderDetail:
     """Create an order with the company's next number."""
-    return describe_order(actor, service.create_order(actor, body, get_current_time()))
+    order = service.create_order(actor, body, get_current_time())
+    return build_order_detail(actor, order)
 
 
 @route(blueprint, "GET", ORDER_PATH)
 def get_order(actor: Employee, order_id: UUID) -> OrderDetail:
     """Return an order with its jobs."""
     require_read_access(actor)
-    return describe_order(actor, get_record(Order, order_id))
+    return build_order_detail(actor, get_record(Order, order_id))
 
 
 @route(blueprint, "PATCH", ORDER_PATH, roles=WRITER_ROLES, errors=[409])
 def update_order(actor: Employee, order_id: UUID, body: OrderUpdateBody) -> OrderDetail:
-    """Edit an order or set its total output."""
-    return describe_order(actor, service.update_order(actor, order_id, body, get_current_time()))
+    """Edit an order, set its total output, or cancel it."""
+    order = service.update_order(actor, order_id, body, get_current_time())
+    return build_order_detail(actor, order)
 
 
 @route(blueprint, "POST", f"{ORDER_PATH}/cancel", roles=WRITER_ROLES, errors=[409])
 def cancel_order(actor: Employee, order_id: UUID) -> OrderDetail:
     """Cancel an order, remove its planned jobs and end its running ones."""
-    return describe_order(actor, service.cancel_order(actor, order_id, get_current_time()))
+    order = service.cancel_order(actor, order_id, get_current_time())
+    return build_order_detail(actor, order)
 
 
 @route(blueprint, "POST", f"{ORDER_PATH}/progress", roles=WRITER_ROLES, status=201)
 def add_batch(actor: Employee, order_id: UUID, body: BatchBody) -> OrderDetail:
     """Add a batch to the order's output."""
-    return describe_order(actor, service.add_batch(actor, order_id, body.qty, get_current_time()))
+    order = service.add_batch(actor, order_id, body.qty, get_current_time())
+    return build_order_detail(actor, order)
 
 
 @route(blueprint, "GET", f"{ORDER_PATH}/progress")

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -33,6 +33,9 @@ class OrderUpdateBody(Schema):
     qty: Quantity | None = None
     due_date: CalendarDate | None = None
     done_qty: OutputQuantity | None = None
+    status: OrderStatus | None = Field(
+        default=None, description="Only cancelled can be set; the other statuses are derived"
+    )
     version: Version | None = None
 
 
@@ -137,9 +140,9 @@ class OrderDetail(OrderSummary):
     progress_entry_count: int
 
     @classmethod
-    def build_detail(cls, order: Order, today: date, progress_entry_count: int) -> Self:
+    def build_detail(cls, order: Order, today: date, progress_entry_count: int) -> "OrderDetail":
         is_cancelled = order.status is OrderStatus.CANCELLED
-        return cls(
+        return OrderDetail(
             **dict(OrderSummary.from_order(order, today)),
             scheduled_qty=order.done_qty if is_cancelled else order.qty - order.unscheduled_qty,
             jobs=[

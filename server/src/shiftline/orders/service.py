@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from shiftline.core.database import db
+from shiftline.core.dates import ONE_MINUTE
 from shiftline.core.errors import ConflictError, InvalidFieldError
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee
@@ -22,7 +23,7 @@ from shiftline.orders.models import (
     ProgressKind,
 )
 from shiftline.orders.schemas import OrderCreateBody, OrderUpdateBody
-from shiftline.orders.state import update_derived_fields
+from shiftline.orders.state import finish_job, list_unfinished_jobs, update_derived_fields
 
 
 def lock_order(order_id: UUID) -> Order:
@@ -91,7 +92,7 @@ def create_order(actor: Employee, body: OrderCreateBody, now: datetime) -> Order
         product=body.product,
         qty=body.qty,
         done_qty=0,
-        output_without_job=0,
+        baseline_qty=0,
         due_date=body.due_date,
         created_at=now,
     )
@@ -138,6 +139,7 @@ def update_order(actor: Employee, order_id: UUID, body: OrderUpdateBody, now: da
     order = lock_order(order_id)
     require_not_cancelled(order)
     require_version(f"Order {order.number}", order.version, body.version)
+    previous_status = order.status
     qty = body.qty or order.qty
     done_qty = order.done_qty if body.done_qty is None else body.done_qty
     if done_qty > qty and body.done_qty is not None:
@@ -156,6 +158,12 @@ def update_order(actor: Employee, order_id: UUID, body: OrderUpdateBody, now: da
     else:
         record_output(actor, order, ProgressKind.TOTAL, done_qty, now)
     save_order(actor, order)
+
+    if body.status is OrderStatus.CANCELLED:
+        return cancel_order(actor, order_id, now)
+    if body.status not in (None, previous_status, order.status):
+        message = f"status {body.status} cannot be set: it derives from doneQty and the jobs"
+        raise InvalidFieldError("status", "derivedStatus", message)
     return order
 
 
@@ -165,12 +173,11 @@ def cancel_order(actor: Employee, order_id: UUID, now: datetime) -> Order:
     if order.status is OrderStatus.CANCELLED:
         return order
     require_open(order)
-    unfinished_jobs = [job for job in order.jobs if job.status is not JobStatus.FINISHED]
+    unfinished_jobs = list_unfinished_jobs(order)
     lock_lines({job.line_id for job in unfinished_jobs})
     for job in unfinished_jobs:
-        if job.status is JobStatus.RUNNING and job.starts_at < now:
-            job.status = JobStatus.FINISHED
-            job.ends_at = min(job.ends_at, now)
+        if job.status is JobStatus.RUNNING and job.starts_at + ONE_MINUTE <= now:
+            finish_job(job, now)
             job.version += 1
         else:
             order.jobs.remove(job)

@@ -1,4 +1,4 @@
-"""Derives an order's status, quantities and risk from its output and jobs. No I/O."""
+"""The rules that relate an order's status, quantities and risk to its output and jobs. No I/O."""
 
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -17,8 +17,12 @@ class Risk:
     day_count: int
 
 
-def sum_job_qty(order: Order, *statuses: JobStatus) -> int:
-    return sum(job.qty for job in order.jobs if job.status in statuses)
+def list_unfinished_jobs(order: Order) -> list[ScheduleJob]:
+    return [job for job in order.jobs if job.status is not JobStatus.FINISHED]
+
+
+def sum_unfinished_qty(order: Order) -> int:
+    return sum(job.qty for job in list_unfinished_jobs(order))
 
 
 def calculate_status(order: Order) -> OrderStatus:
@@ -31,17 +35,11 @@ def calculate_status(order: Order) -> OrderStatus:
     return OrderStatus.SCHEDULED if order.jobs else OrderStatus.RECEIVED
 
 
-def calculate_settled_qty(order: Order) -> int:
-    """Return the output that does not belong to a planned or running job."""
-    return min(order.done_qty, order.output_without_job + sum_job_qty(order, JobStatus.FINISHED))
-
-
 def calculate_unscheduled_qty(order: Order) -> int:
     """Return what neither output nor an unfinished job covers, such as a job's shortfall."""
     if order.status is OrderStatus.CANCELLED:
         return 0
-    unfinished_qty = sum_job_qty(order, JobStatus.PLANNED, JobStatus.RUNNING)
-    covered_qty = max(order.done_qty, calculate_settled_qty(order) + unfinished_qty)
+    covered_qty = max(order.done_qty, order.baseline_qty + sum_unfinished_qty(order))
     return max(0, order.qty - covered_qty)
 
 
@@ -50,7 +48,7 @@ def calculate_unreported_qty(job: ScheduleJob) -> int:
     order = job.order
     if job.status is JobStatus.FINISHED:
         return 0
-    expected_total = min(order.qty, calculate_settled_qty(order) + job.qty)
+    expected_total = min(order.qty, order.baseline_qty + job.qty)
     return max(0, expected_total - order.done_qty)
 
 
@@ -62,11 +60,24 @@ def find_last_job_date(order: Order, zone: ZoneInfo) -> date | None:
     return get_local_date(last_end - datetime.resolution, zone)
 
 
+def add_job(order: Order, job: ScheduleJob) -> None:
+    """Output in excess of the existing jobs predates `job`, so it joins the baseline."""
+    order.baseline_qty = max(order.baseline_qty, order.done_qty - sum_unfinished_qty(order))
+    order.jobs.append(job)
+
+
+def finish_job(job: ScheduleJob, now: datetime) -> None:
+    """If `now` is inside the job's interval, end it there, which frees the rest of the line."""
+    job.status = JobStatus.FINISHED
+    job.order.baseline_qty += job.qty
+    # The app shows and enters whole minutes, so the next job must be able to start on one.
+    current_minute = now.replace(second=0, microsecond=0)
+    if job.starts_at < current_minute < job.ends_at:
+        job.ends_at = current_minute
+
+
 def update_derived_fields(order: Order, zone: ZoneInfo) -> None:
-    output_beyond_jobs = order.done_qty - sum_job_qty(order, *JobStatus)
-    order.output_without_job = min(
-        order.done_qty, max(order.output_without_job, output_beyond_jobs)
-    )
+    order.baseline_qty = min(order.baseline_qty, order.done_qty)
     order.status = calculate_status(order)
     order.unscheduled_qty = calculate_unscheduled_qty(order)
     order.last_job_date = find_last_job_date(order, zone)

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from shiftline.core.database import db
 from shiftline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from shiftline.core.scope import get_company_scope, get_record
-from shiftline.employees.models import Company
+from shiftline.employees.service import lock_company
 from shiftline.orders.access import notify_readers
 from shiftline.orders.models import JobStatus, ProductionLine, ScheduleJob
 from shiftline.scheduling.schemas import LineInput
@@ -46,12 +46,6 @@ def get_line_by_name(name: str) -> ProductionLine:
     return line
 
 
-def lock_line_list() -> None:
-    """Serialize changes to the company's line names and positions."""
-    statement = select(Company.id).where(Company.id == get_company_scope())
-    db.session.execute(statement.with_for_update(key_share=True))
-
-
 def require_unused_name(name: str, line: ProductionLine | None = None) -> None:
     if find_line_by_name(name) not in (None, line):
         message = f"name {name!r} belongs to another production line"
@@ -59,7 +53,7 @@ def require_unused_name(name: str, line: ProductionLine | None = None) -> None:
 
 
 def create_line(line_input: LineInput) -> ProductionLine:
-    lock_line_list()
+    lock_company()
     require_unused_name(line_input.name)
     lines = list_lines()
     if len(lines) >= MAX_LINE_COUNT:
@@ -73,7 +67,7 @@ def create_line(line_input: LineInput) -> ProductionLine:
 
 
 def rename_line(line_id: UUID, line_input: LineInput) -> ProductionLine:
-    lock_line_list()
+    lock_company()
     line = get_line(line_id)
     require_unused_name(line_input.name, line)
     line.name = line_input.name
@@ -83,7 +77,7 @@ def rename_line(line_id: UUID, line_input: LineInput) -> ProductionLine:
 
 def move_line(line_id: UUID, offset: Literal[-1, 1]) -> None:
     """Swap a line with its neighbour. At either end of the list, nothing changes."""
-    lock_line_list()
+    lock_company()
     line = get_line(line_id)
     lines = list_lines()
     neighbour_index = lines.index(line) + offset
@@ -102,7 +96,7 @@ def count_unfinished_jobs(line_id: UUID) -> int:
 
 def remove_line(line_id: UUID) -> None:
     """Deactivate a line. Its finished jobs stay in the schedule."""
-    lock_line_list()
+    lock_company()
     line = get_line(line_id, lock=True)
     job_count = count_unfinished_jobs(line_id)
     if job_count:

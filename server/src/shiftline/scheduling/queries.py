@@ -26,7 +26,7 @@ def select_overlapping_jobs(start: datetime, end: datetime) -> Select[ScheduleJo
     return (
         select(ScheduleJob)
         .where(ScheduleJob.starts_at < end, ScheduleJob.ends_at > start)
-        # The line above implies this bound, which stops the index scan early.
+        # Implied by the maximum job duration; it bounds the index scan on `ends_at`.
         .where(ScheduleJob.ends_at < end + MAX_JOB_DURATION)
         .options(joinedload(ScheduleJob.order, innerjoin=True))
         .order_by(ScheduleJob.starts_at)

@@ -22,6 +22,7 @@ from shiftline.orders.service import (
     require_version,
     save_order,
 )
+from shiftline.orders.state import add_job, finish_job
 from shiftline.scheduling.lines import UnknownLineError, get_line_by_name
 from shiftline.scheduling.queries import find_free_interval, get_conflicting_job
 from shiftline.scheduling.schemas import (
@@ -57,7 +58,7 @@ def validate_job_qty(order: Order, qty: int) -> None:
 def report_line_busy(
     line: ProductionLine, start: datetime, end: datetime, job_id: UUID | None = None
 ) -> Iterator[None]:
-    """Write the block's changes, and turn PostgreSQL's overlap refusal into "Line busy"."""
+    """Write the block's changes, and convert an exclusion violation into "Line busy"."""
     try:
         with db.session.begin_nested():
             yield
@@ -94,7 +95,7 @@ def create_job(actor: Employee, body: JobCreateBody) -> ScheduleJob:
         line=line, starts_at=body.start, ends_at=body.end, qty=body.qty, status=JobStatus.PLANNED
     )
     with report_line_busy(line, body.start, body.end):
-        order.jobs.append(job)
+        add_job(order, job)
     save_order(actor, order)
     return job
 
@@ -114,11 +115,14 @@ def reschedule_job(job: ScheduleJob, line: ProductionLine, body: JobUpdateBody) 
         job.line, job.starts_at, job.ends_at, job.qty = line, start, end, qty
 
 
-def advance_status(job: ScheduleJob, status: JobStatus) -> None:
+def advance_status(job: ScheduleJob, status: JobStatus, now: datetime) -> None:
     if NEXT_STATUSES.get(job.status) is not status:
         message = f"Job status cannot change from {job.status} to {status}"
         raise ConflictError("invalidJobTransition", message, {"status": job.status})
-    job.status = status
+    if status is JobStatus.FINISHED:
+        finish_job(job, now)
+    else:
+        job.status = status
 
 
 def update_job(actor: Employee, job_id: UUID, body: JobUpdateBody, now: datetime) -> ScheduleJob:
@@ -133,8 +137,9 @@ def update_job(actor: Employee, job_id: UUID, body: JobUpdateBody, now: datetime
     lock_lines({job.line_id, line.id})
 
     reschedule_job(job, line, body)
-    if body.status is not None:
-        advance_status(job, body.status)
+    # The current status may be repeated, but not with output, which would then count twice.
+    if body.status and (body.status is not job.status or body.output_qty):
+        advance_status(job, body.status, now)
     if body.output_qty:
         record_batch(actor, order, "outputQty", body.output_qty, now)
     job.version += 1
