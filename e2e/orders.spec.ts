@@ -129,7 +129,7 @@ test.describe('the order form', () => {
     );
   });
 
-  test('names the fault of each invalid quantity', async ({ page }) => {
+  test('names the error of each invalid quantity', async ({ page }) => {
     await openOrders(page);
     await getButton(page, 'New order').click();
     await getButton(page, 'Create order').click();

@@ -45,7 +45,7 @@ async function saveOverlappingJob(page) {
 }
 
 test.describe('adding a job', () => {
-  test('acceptance 7: a job at 10:00–11:00 on a line that is taken 08:00–12:00 shows "Line busy"', async ({
+  test('acceptance 7: a job at 10:00–11:00 on a line that is occupied 08:00–12:00 shows "Line busy"', async ({
     page,
   }) => {
     await saveOverlappingJob(page);
@@ -85,7 +85,6 @@ test.describe('adding a job', () => {
     await openSchedule(page);
 
     await page.getByTestId('hourCell-Line A-13').click();
-    await getButton(page, 'Order').click();
     await page.getByRole('dialog').getByText('Hinge bracket').click();
     await getButton(page, 'Save job').click();
 
@@ -191,6 +190,36 @@ test.describe('a job’s sheet', () => {
     await expect(getJobBlock(page, 'Line A', '10:00 – 14:00')).toBeVisible();
   });
 
+  test('after a stale edit is refused, saving again keeps both planners’ changes', async ({
+    page,
+  }) => {
+    await openSheet(page);
+    await getButton(page, 'Move or edit').click();
+    await pickDateTime(page, 'Start time', '10:00');
+    await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, {
+      line: 'Line B',
+    });
+    await expect(getButton(page, 'Line, Line B')).toBeVisible();
+
+    await getButton(page, 'Save job').click();
+    await expect(page.getByText(/Someone else changed this/)).toBeVisible();
+    await getButton(page, 'Save job').click();
+
+    await expect(getJobBlock(page, 'Line B', '10:00 – 14:00')).toBeVisible();
+  });
+
+  test('offers no move once the order is done', async ({ page }) => {
+    await plant.addBatch(order, 100);
+
+    await openSheet(page);
+
+    await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+      /Open order/,
+      /Remove job/,
+      /Start job/,
+    ]);
+  });
+
   test('starts the job', async ({ page }) => {
     await openSheet(page);
 
@@ -211,7 +240,9 @@ test.describe('a job’s sheet', () => {
     await expect(page.getByText('25 / 100')).toBeVisible();
     await getButton(page, 'Finish job').click();
 
-    await expect(getFirstBlock(page)).toContainText('Finished');
+    await expect(getJobBlock(page, 'Line A', '08:00')).toContainText(
+      'Finished',
+    );
     const { doneQty } = await plant.callApi('GET', `/orders/${order.id}`);
     expect(doneQty).toBe(40);
   });
@@ -233,6 +264,16 @@ test.describe('a job’s sheet', () => {
       /Open order/,
     ]);
   });
+});
+
+test('an empty tray leads to the order form', async ({ page }) => {
+  await plant.addBatch(order, 100);
+  await openSchedule(page);
+
+  await page.getByRole('button', { name: /Everything is scheduled/ }).click();
+  await getButton(page, 'New order').click();
+
+  await expect(getButton(page, 'Create order')).toBeVisible();
 });
 
 test('a 22:00–06:00 job shows on both days', async ({ page }) => {

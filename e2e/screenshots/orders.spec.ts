@@ -30,6 +30,8 @@ test('orders', async ({ page }) => {
   await captureScreen(page, 'orders/detail-loaded');
 
   await getButton(page, 'Report output').click();
+  // Unlike `fill`, `click` waits for the sheet's animation to end.
+  await page.getByLabel('Batch quantity').click();
   await page.getByLabel('Batch quantity').fill('20');
   await captureScreen(page, 'orders/output-sheet');
 

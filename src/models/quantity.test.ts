@@ -1,5 +1,5 @@
 import openApi from '../../server/openapi.json';
-import { findQuantityFault, MAX_QTY } from './quantity';
+import { findQuantityError, MAX_QTY } from './quantity';
 
 test.each([
   [' ', 'missing'],
@@ -11,12 +11,12 @@ test.each([
   ['1000001', 'tooLarge'],
   ['1000000', undefined],
   [' 8 ', undefined],
-])('the fault of "%s" is %s', (text, expectedFault) => {
-  expect(findQuantityFault(text)).toBe(expectedFault);
+])('the error of "%s" is %s', (text, expectedError) => {
+  expect(findQuantityError(text)).toBe(expectedError);
 });
 
 test('zero is valid where it is allowed', () => {
-  expect(findQuantityFault('0', true)).toBeUndefined();
+  expect(findQuantityError('0', true)).toBeUndefined();
 });
 
 test('MAX_QTY equals the server limit', () => {

@@ -1,13 +1,13 @@
 export const MAX_QTY = 1_000_000;
 
-export type QuantityFault =
+export type QuantityError =
   'missing' | 'notWhole' | 'negative' | 'zero' | 'tooLarge';
 
 /** Returns why typed `text` is not a quantity, or undefined if it is one. */
-export function findQuantityFault(
+export function findQuantityError(
   text: string,
   allowsZero = false,
-): QuantityFault | undefined {
+): QuantityError | undefined {
   const trimmedText = text.trim();
   if (trimmedText === '') {
     return 'missing';

@@ -1,10 +1,6 @@
+import { MINUTE_MS } from '../config/time';
 import type { DaySchedule, Job } from './schedule';
-import {
-  calculateDropPlacement,
-  findGap,
-  listHourStarts,
-  MINUTE_MS,
-} from './timeline';
+import { calculateDropPlacement, findGap, listHourStarts } from './timeline';
 
 const toTimestamp = (time: string) => `2026-06-01T${time}:00.000Z`;
 

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '../config/time';
 import type { DaySchedule, Job, Placement } from './schedule';
 
-export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
-export const STEP_MS = 15 * MINUTE_MS;
+const STEP_MS = 15 * MINUTE_MS;
 export const DEFAULT_JOB_DURATION_MS = 2 * HOUR_MS;
 
 /** How far a job is dragged: in columns to the right, and in milliseconds. */

@@ -45,7 +45,9 @@ def test_the_shortfall_of_a_finished_job_becomes_unscheduled(planner_client, ord
 
 
 def test_output_of_an_unfinished_job_is_not_covered_twice(planner_client, order, job):
-    assert post_batch(planner_client, order, 45).json["unscheduledQty"] == 40
+    detail = post_batch(planner_client, order, 45).json
+
+    assert (detail["scheduledQty"], detail["unscheduledQty"]) == (15, 40)
 
 
 def test_output_before_the_first_job_is_not_credited_to_it(planner_client, order):

@@ -28,7 +28,7 @@ export const orders = {
     noMatchMessage: 'Try another search or filter.',
     showAll: 'Show all orders',
   },
-  quantityFaults: {
+  quantityErrors: {
     missing: 'Enter a quantity.',
     notWhole: 'Enter a whole number, using digits only.',
     negative: 'A quantity can’t be negative.',

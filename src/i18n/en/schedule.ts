@@ -19,7 +19,7 @@ export const schedule = {
     count_other: '{{count}} orders to schedule',
     earliestDue: 'Earliest due {{date}}',
     emptyTitle: 'Everything is scheduled',
-    emptyMessage: 'New orders appear here until they are on a line.',
+    emptyMessage: 'Only orders with a quantity left to schedule appear here.',
     unscheduledQty: '{{qty}} to schedule',
     showMore: 'Show more',
   },

@@ -33,7 +33,7 @@ export const orders: typeof english = {
     noMatchMessage: '請改用其他關鍵字或篩選條件。',
     showAll: '顯示所有訂單',
   },
-  quantityFaults: {
+  quantityErrors: {
     missing: '請輸入數量。',
     notWhole: '請輸入整數，且只使用數字。',
     negative: '數量不可為負數。',

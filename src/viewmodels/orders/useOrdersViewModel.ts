@@ -35,7 +35,7 @@ export function useOrdersViewModel() {
     counts: counts.data,
     orders: { ...list, refresh },
     criteria,
-    isNarrowed: Boolean(criteria.filter || criteria.status || searchText),
+    hasCriteria: Boolean(criteria.filter || criteria.status || searchText),
     searchText,
     setSearchText,
     clearCriteria,

@@ -4,7 +4,7 @@ import { showBanner } from '../../components/showBanner';
 import { useRemoteMutation } from '../../context/useRemoteMutation';
 import { useTranslation } from '../../i18n';
 import type { OrderDetail } from '../../models/order';
-import { findQuantityFault } from '../../models/quantity';
+import { findQuantityError } from '../../models/quantity';
 import { addBatch, updateOrder } from '../../services/orderService';
 import { showFormErrors } from '../showFormErrors';
 import { PRODUCTION_TOPICS } from './orderQueries';
@@ -54,7 +54,7 @@ export function useOutputForm(order: OrderDetail, onSaved: () => void) {
 
   const text = form.watch(fieldName);
   const total = Number(text) + (isBatch ? order.doneQty : 0);
-  const isValid = !findQuantityFault(text, !isBatch) && total <= order.qty;
+  const isValid = !findQuantityError(text, !isBatch) && total <= order.qty;
   const remainingQty = order.qty - order.doneQty;
 
   return {

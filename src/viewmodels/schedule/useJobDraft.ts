@@ -1,4 +1,5 @@
 import { useId, useState } from 'react';
+import { MINUTE_MS } from '../../config/time';
 import { useSession } from '../../context/SessionProvider';
 import { useRemoteQuery } from '../../context/useRemoteQuery';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -8,7 +9,6 @@ import type { Job, Placement, ProductionLine } from '../../models/schedule';
 import {
   buildPlacement,
   DEFAULT_JOB_DURATION_MS,
-  MINUTE_MS,
   roundUpToStep,
 } from '../../models/timeline';
 import type { RouteParams } from '../../navigation/routes';
@@ -25,7 +25,7 @@ export type JobDraft = {
   job?: Job;
 };
 
-type Result =
+type JobDraftState =
   | { state: 'pending'; query: RemoteState<unknown> }
   | { state: 'noLines' | 'jobRemoved' }
   | { state: 'ready'; draft: JobDraft };
@@ -39,7 +39,7 @@ function useEarliestStart(date: string | undefined): number {
     : roundUpToStep(now);
 }
 
-export function useJobDraft(params: RouteParams['JobForm']): Result {
+export function useJobDraft(params: RouteParams['JobForm']): JobDraftState {
   const { orderId, jobId, date, line, start, end } = params;
   const tappedPlacement = line && start && end ? { line, start, end } : null;
   const needsFreeInterval = !jobId && !tappedPlacement;
@@ -49,7 +49,7 @@ export function useJobDraft(params: RouteParams['JobForm']): Result {
     queryKey: ['schedule', 'lines'],
     load: listLines,
   });
-  // The form's ID keeps an earlier form's interval, now taken, out of this one.
+  // Keyed by `formId`, because an interval cached for an earlier form may be occupied now.
   const formId = useId();
   const freeIntervalQuery = useRemoteQuery({
     queryKey: ['schedule', 'freeInterval', formId],

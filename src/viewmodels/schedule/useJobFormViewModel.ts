@@ -57,16 +57,21 @@ export function useJobFormViewModel(draft: JobDraft) {
   const { baseVersion, adoptReportedVersion } = useBaseVersion(job?.version);
   const [chosenOrder, setChosenOrder] = useState<OrderSummary>();
   const [savedJob, setSavedJob] = useState<Job>();
-  const [defaultValues] = useState<FormValues>({
+  const draftValues: FormValues = {
     orderId: draft.order?.id ?? '',
     line: draft.placement.line,
     start: draft.placement.start,
     end: draft.placement.end,
     qty: job ? String(job.qty) : suggestQty(draft.order),
+  };
+  const form = useForm({
+    defaultValues: draftValues,
+    // Another planner's change to `job` reaches the fields that this user has not edited.
+    values: job && draftValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const form = useForm({ defaultValues });
   const { control } = form;
-  const { errors, isDirty } = form.formState;
+  const { errors, dirtyFields } = form.formState;
   const values = form.watch();
   const order = draft.order ?? chosenOrder;
   useController({
@@ -131,7 +136,7 @@ export function useJobFormViewModel(draft: JobDraft) {
     setField('qty', suggestQty(nextOrder));
   }
 
-  function acceptOffer(): void {
+  function acceptFreeInterval(): void {
     if (conflict) {
       setField('start', conflict.nextFreeInterval.start);
       setField('end', conflict.nextFreeInterval.end);
@@ -154,9 +159,9 @@ export function useJobFormViewModel(draft: JobDraft) {
     setEnd: (end: string) => setField('end', end),
     endsAfterDueDate: order !== undefined && lastDate > order.dueDate,
     conflict,
-    acceptOffer,
+    acceptFreeInterval,
     dismissConflict: saving.clearError,
-    hasChanges: isDirty && !savedJob,
+    hasChanges: Object.keys(dirtyFields).length > 0 && !savedJob,
     isSubmitting: saving.isSubmitting,
     submit,
   };

@@ -23,7 +23,7 @@ export function useJobMove(dayQueryKey: QueryKey) {
   const formatInterval = useIntervalFormatter();
   const queryClient = useQueryClient();
   const [pendingMove, setPendingMove] = useState<JobMove>();
-  const [refusal, setRefusal] = useState<{
+  const [rejectedMove, setRejectedMove] = useState<{
     job: Job;
     conflict: LineConflict;
   }>();
@@ -53,7 +53,7 @@ export function useJobMove(dayQueryKey: QueryKey) {
     onError(error, { job }) {
       const conflict = getLineConflict(error);
       if (conflict) {
-        setRefusal({ job, conflict });
+        setRejectedMove({ job, conflict });
       } else {
         showBanner({
           tone: 'danger',
@@ -65,7 +65,7 @@ export function useJobMove(dayQueryKey: QueryKey) {
   });
 
   async function moveJob(move: JobMove): Promise<void> {
-    setRefusal(undefined);
+    setRejectedMove(undefined);
     setPendingMove(move);
     await saving.submit(move);
     setPendingMove(undefined);
@@ -74,13 +74,13 @@ export function useJobMove(dayQueryKey: QueryKey) {
   return {
     pendingMove,
     moveJob,
-    conflict: refusal?.conflict,
-    acceptOffer: () =>
-      refusal &&
+    conflict: rejectedMove?.conflict,
+    acceptFreeInterval: () =>
+      rejectedMove &&
       moveJob({
-        job: refusal.job,
-        placement: refusal.conflict.nextFreeInterval,
+        job: rejectedMove.job,
+        placement: rejectedMove.conflict.nextFreeInterval,
       }),
-    dismissConflict: () => setRefusal(undefined),
+    dismissConflict: () => setRejectedMove(undefined),
   };
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { MINUTE_MS } from '../../config/time';
 import { useRemoteQuery } from '../../context/useRemoteQuery';
 import { useServerTime } from '../../context/useServerTime';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Placement } from '../../models/schedule';
-import { MINUTE_MS } from '../../models/timeline';
 import type { RootNavigation, RouteParams } from '../../navigation/routes';
 import { getDaySchedule } from '../../services/scheduleService';
 import { useCanPlan, useOrderCountsQuery } from '../orders/orderQueries';
@@ -26,7 +26,7 @@ export function useScheduleViewModel(params: RouteParams['Schedule']) {
   const canPlan = useCanPlan();
   const jobMove = useJobMove(queryKey);
   const [selectedJobId, selectJob] = useState<string>();
-  const lacksLines = query.data?.lines.every(line => !line.active) ?? false;
+  const hasActiveLine = query.data?.lines.some(line => line.active) ?? true;
   // Stable, so that a drag does not render the memoized hour cells.
   const addJobAt = useCallback(
     (placement: Placement) => navigation.navigate('JobForm', placement),
@@ -36,12 +36,15 @@ export function useScheduleViewModel(params: RouteParams['Schedule']) {
   return {
     query,
     counts,
-    canPlan: canPlan && !lacksLines,
+    canPlan: canPlan && hasActiveLine,
     now,
     today,
     date,
-    selectDate: (nextDate: string) =>
-      navigation.setParams({ date: nextDate, jobId: undefined }),
+    selectDate(nextDate: string) {
+      // A job that another planner moved to that day must not reopen its sheet.
+      selectJob(undefined);
+      navigation.setParams({ date: nextDate, jobId: undefined });
+    },
     selectedJob: query.data?.items.find(job => job.id === selectedJobId),
     selectJob,
     jobMove,

@@ -35,17 +35,6 @@ export function OrderDetailContent({ order, viewModel }: Props) {
         <Card>
           <Row align="stretch">
             <InfoCell
-              label={t('orders.detail.scheduled')}
-              value={formatNumber(order.scheduledQty)}
-            />
-            <InfoCell
-              label={t('orders.detail.unscheduled')}
-              value={formatNumber(order.unscheduledQty)}
-              valueColor={order.unscheduledQty > 0 ? 'warning' : undefined}
-            />
-          </Row>
-          <Row align="stretch">
-            <InfoCell
               label={t('orders.detail.remaining')}
               value={formatNumber(order.qty - order.doneQty)}
             />
@@ -53,6 +42,17 @@ export function OrderDetailContent({ order, viewModel }: Props) {
               label={t('orders.detail.dueDate')}
               value={formatDateWithYear(order.dueDate)}
               valueColor={order.risk ? 'danger' : undefined}
+            />
+          </Row>
+          <Row align="stretch">
+            <InfoCell
+              label={t('orders.detail.scheduled')}
+              value={formatNumber(order.scheduledQty)}
+            />
+            <InfoCell
+              label={t('orders.detail.unscheduled')}
+              value={formatNumber(order.unscheduledQty)}
+              valueColor={order.unscheduledQty > 0 ? 'warning' : undefined}
             />
           </Row>
         </Card>

@@ -24,6 +24,12 @@ export function OrdersScreen() {
   const { formatNumber } = useFormatter();
   const viewModel = useOrdersViewModel();
   const { counts, criteria, canPlan } = viewModel;
+  const hasFloatingButton = canPlan && Boolean(viewModel.orders.data?.length);
+  const createAction = {
+    label: t('orders.newOrder'),
+    icon: 'plus' as const,
+    onPress: viewModel.openOrderForm,
+  };
 
   const statusOptions = [
     { value: 'all' as const, label: t('common.all') },
@@ -33,7 +39,7 @@ export function OrdersScreen() {
     })),
   ];
 
-  const emptyList = viewModel.isNarrowed ? (
+  const emptyList = viewModel.hasCriteria ? (
     <EmptyList
       icon="search"
       title={t('orders.empty.noMatchTitle')}
@@ -48,6 +54,7 @@ export function OrdersScreen() {
       icon="package"
       title={t('orders.empty.title')}
       message={t(`orders.empty.${canPlan ? 'message' : 'readOnlyMessage'}`)}
+      action={canPlan ? createAction : undefined}
     />
   );
 
@@ -110,9 +117,9 @@ export function OrdersScreen() {
           </Card>
         ))}
         empty={emptyList}
-        hasFloatingButton={canPlan}
+        hasFloatingButton={hasFloatingButton}
       />
-      {canPlan && (
+      {hasFloatingButton && (
         <FloatingButton
           label={t('orders.newOrder')}
           onPress={viewModel.openOrderForm}

@@ -55,7 +55,8 @@ export function JobBlock({
   const { fontScale } = useWindowDimensions();
   const lineHeight = TEXT_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const lineCount = Math.floor((frame.height - PADDING) / lineHeight);
-  const slop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
+  const fitsAllLines = lineCount >= MAX_LINE_COUNT;
+  const hitSlop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
   const { top, height } = frame;
   // The text stays in view while the block's start is scrolled past.
   const textStyle = useAnimatedStyle(() => {
@@ -77,7 +78,7 @@ export function JobBlock({
             status,
           ].join(', ')}
           disabled={isMoving}
-          hitSlop={{ top: slop, bottom: slop }}
+          hitSlop={{ top: hitSlop, bottom: hitSlop }}
           onPress={onPress}
           style={[
             styles.block,
@@ -99,7 +100,7 @@ export function JobBlock({
               <Typography
                 variant="caption"
                 color="textBody"
-                numberOfLines={lineCount >= MAX_LINE_COUNT ? 2 : 1}
+                numberOfLines={fitsAllLines ? 2 : 1}
               >
                 {job.product}
               </Typography>
@@ -108,9 +109,11 @@ export function JobBlock({
               <Typography
                 variant="caption"
                 color="textBody"
-                numberOfLines={lineCount >= MAX_LINE_COUNT ? 2 : 1}
+                numberOfLines={fitsAllLines ? 2 : 1}
               >
-                {`${formatNumber(job.qty)} · ${status}`}
+                {[formatNumber(job.qty), status].join(
+                  fitsAllLines ? '\n' : ' · ',
+                )}
               </Typography>
             )}
           </Animated.View>

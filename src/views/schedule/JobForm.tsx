@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { OptionField } from '../../components/OptionField';
+import { MINUTE_MS } from '../../config/time';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
-import { getDurationMs, MINUTE_MS } from '../../models/timeline';
+import { getDurationMs } from '../../models/timeline';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -22,7 +23,7 @@ export function JobForm({ draft }: { draft: JobDraft }) {
     useFormatter();
   const viewModel = useJobFormViewModel(draft);
   const { values, errors, order, conflict } = viewModel;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(!draft.order);
   const durationMinutes = getDurationMs(values) / MINUTE_MS;
 
   return (
@@ -112,7 +113,7 @@ export function JobForm({ draft }: { draft: JobDraft }) {
         <LineBusyDialog
           conflict={conflict}
           date={toIsoDate(values.start)}
-          onAcceptOffer={viewModel.acceptOffer}
+          onAcceptFreeInterval={viewModel.acceptFreeInterval}
           onDismiss={viewModel.dismissConflict}
         />
       )}

@@ -11,7 +11,7 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Skeleton } from '../../ui/Skeleton';
 import { useIntervalFormatter } from '../../viewmodels/schedule/useIntervalFormatter';
-import { useJobActions } from '../../viewmodels/schedule/useJobActions';
+import { useJobSheetViewModel } from '../../viewmodels/schedule/useJobSheetViewModel';
 import { JobFinishForm } from './JobFinishForm';
 import { JobStatusPill } from './JobStatusPill';
 
@@ -22,16 +22,11 @@ type Props = {
   onClose: () => void;
 };
 
-type StepProps = Pick<Props, 'job' | 'linkTarget'> & {
-  actions: ReturnType<typeof useJobActions>;
-};
+type StepProps = { viewModel: ReturnType<typeof useJobSheetViewModel> };
 
 export function JobSheet({ job, linkTarget, onClose }: Props) {
-  const actions = useJobActions(job, onClose);
-  const { starting, removal } = actions;
-  const Step = { summary: SummaryStep, finish: FinishStep, remove: RemoveStep }[
-    actions.step
-  ];
+  const viewModel = useJobSheetViewModel(job, onClose);
+  const { step, starting, removal } = viewModel;
 
   return (
     <Sheet
@@ -41,18 +36,24 @@ export function JobSheet({ job, linkTarget, onClose }: Props) {
       dismissible={!starting.isSubmitting && !removal.isSubmitting}
       onClose={onClose}
     >
-      <Step job={job} linkTarget={linkTarget} actions={actions} />
+      {step === 'summary' && (
+        <SummaryStep job={job} linkTarget={linkTarget} viewModel={viewModel} />
+      )}
+      {step === 'finish' && <FinishStep job={job} viewModel={viewModel} />}
+      {step === 'remove' && <RemoveStep viewModel={viewModel} />}
     </Sheet>
   );
 }
 
-function SummaryStep({ job, linkTarget, actions }: StepProps) {
+function SummaryStep({
+  job,
+  linkTarget,
+  viewModel,
+}: StepProps & Omit<Props, 'onClose'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const formatInterval = useIntervalFormatter();
-  const { canPlan, starting, setStep } = actions;
-  const canStart = canPlan && job.status === 'planned';
-  const canFinish = canPlan && job.status === 'running';
+  const { canStart, canFinish, canMove, starting, setStep } = viewModel;
 
   return (
     <>
@@ -68,20 +69,20 @@ function SummaryStep({ job, linkTarget, actions }: StepProps) {
         <ListRow
           icon="package"
           title={t('schedule.job.openOrder')}
-          onPress={actions.openOrder}
+          onPress={viewModel.openOrder}
         />
       ) : (
         <ListRow
           icon="bar-chart-2"
           title={t('schedule.job.showInSchedule')}
-          onPress={actions.openSchedule}
+          onPress={viewModel.openSchedule}
         />
       )}
-      {(canStart || canFinish) && (
+      {canMove && (
         <ListRow
           icon="move"
           title={t('schedule.job.edit')}
-          onPress={actions.openJobForm}
+          onPress={viewModel.openJobForm}
         />
       )}
       {canStart && (
@@ -114,23 +115,23 @@ function SummaryStep({ job, linkTarget, actions }: StepProps) {
   );
 }
 
-function FinishStep({ job, actions }: StepProps) {
-  const { orderQuery } = actions;
+function FinishStep({ job, viewModel }: StepProps & Pick<Props, 'job'>) {
+  const { orderQuery } = viewModel;
   return orderQuery.data ? (
     <JobFinishForm
       order={orderQuery.data}
       jobId={job.id}
-      onFinished={actions.reportFinished}
-      onBack={() => actions.setStep('summary')}
+      onFinished={viewModel.reportFinished}
+      onBack={() => viewModel.setStep('summary')}
     />
   ) : (
     <RemoteStatus query={orderQuery} skeleton={<Skeleton height={160} />} />
   );
 }
 
-function RemoveStep({ actions }: StepProps) {
+function RemoveStep({ viewModel }: StepProps) {
   const { t } = useTranslation();
-  const { removal } = actions;
+  const { removal } = viewModel;
   return (
     <>
       <Notice
@@ -145,7 +146,7 @@ function RemoveStep({ actions }: StepProps) {
         <Button
           variant="secondary"
           label={t('common.back')}
-          onPress={() => actions.setStep('summary')}
+          onPress={() => viewModel.setStep('summary')}
         />
         <Button
           variant="destructive"

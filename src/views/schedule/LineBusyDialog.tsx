@@ -8,14 +8,14 @@ type Props = {
   conflict: LineConflict;
   /** The date that the user is looking at. Times on it are shown without a date. */
   date: string;
-  onAcceptOffer: () => void;
+  onAcceptFreeInterval: () => void;
   onDismiss: () => void;
 };
 
 export function LineBusyDialog({
   conflict: { conflictingJob, nextFreeInterval },
   date,
-  onAcceptOffer,
+  onAcceptFreeInterval,
   onDismiss,
 }: Props) {
   const { t } = useTranslation();
@@ -36,7 +36,10 @@ export function LineBusyDialog({
       })}
       onRequestClose={onDismiss}
     >
-      <Button label={t('schedule.conflict.accept')} onPress={onAcceptOffer} />
+      <Button
+        label={t('schedule.conflict.accept')}
+        onPress={onAcceptFreeInterval}
+      />
       <Button
         variant="secondary"
         label={t('common.cancel')}

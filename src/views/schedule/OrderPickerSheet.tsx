@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { OrderSummary } from '../../models/order';
+import type { RootNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyList } from '../../ui/EmptyList';
@@ -13,12 +15,18 @@ import { StatusPill } from '../../ui/StatusPill';
 import { useOrderListQuery } from '../../viewmodels/orders/orderQueries';
 import { OrderSearchField } from '../orders/OrderSearchField';
 
-type ListProps = { onSelect: (order: OrderSummary) => void };
-type Props = ListProps & { visible: boolean; onClose: () => void };
+type Props = {
+  visible: boolean;
+  onSelect: (order: OrderSummary) => void;
+  onClose: () => void;
+};
+
+type ListProps = Pick<Props, 'onSelect'> & { onCreate: () => void };
 
 /** Lists the orders that have an unscheduled quantity, earliest due date first. */
 export function OrderPickerSheet({ visible, onSelect, onClose }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
 
   function selectOrder(order: OrderSummary): void {
     onClose();
@@ -27,12 +35,15 @@ export function OrderPickerSheet({ visible, onSelect, onClose }: Props) {
 
   return (
     <Sheet visible={visible} title={t('schedule.tray.title')} onClose={onClose}>
-      <UnscheduledOrders onSelect={selectOrder} />
+      <UnscheduledOrders
+        onSelect={selectOrder}
+        onCreate={() => navigation.navigate('OrderForm')}
+      />
     </Sheet>
   );
 }
 
-function UnscheduledOrders({ onSelect }: ListProps) {
+function UnscheduledOrders({ onSelect, onCreate }: ListProps) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const [searchText, setSearchText] = useState('');
@@ -76,6 +87,11 @@ function UnscheduledOrders({ onSelect }: ListProps) {
               : 'schedule.tray.emptyTitle',
           )}
           message={t('schedule.tray.emptyMessage')}
+          action={{
+            label: t('orders.newOrder'),
+            icon: 'plus',
+            onPress: onCreate,
+          }}
         />
       )}
       {query.hasMore && (

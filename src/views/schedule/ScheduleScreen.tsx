@@ -79,7 +79,7 @@ export function ScheduleScreen({ route }: Props) {
           {() => <NoLines />}
         </RemoteContent>
       )}
-      {canPlan && counts && (
+      {canPlan && counts && (day || query.isLoading) && (
         <OrderTray counts={counts} onSelectOrder={viewModel.addJob} />
       )}
       {selectedJob && (
@@ -93,7 +93,7 @@ export function ScheduleScreen({ route }: Props) {
         <LineBusyDialog
           conflict={jobMove.conflict}
           date={date}
-          onAcceptOffer={jobMove.acceptOffer}
+          onAcceptFreeInterval={jobMove.acceptFreeInterval}
           onDismiss={jobMove.dismissConflict}
         />
       )}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../components/DateField';
 import { TimeField } from '../../components/TimeField';
 import { useFormatter } from '../../i18n/useFormatter';
+import { FieldMessage } from '../../ui/FieldMessage';
 import { Row } from '../../ui/Row';
-import { Typography } from '../../ui/Typography';
 import { spacingScale } from '../../ui/tokens';
 
 type Props = {
@@ -46,13 +46,7 @@ export function TimestampFields({
           containerStyle={styles.time}
         />
       </Row>
-      {error ? (
-        <Typography role="alert" variant="label" color="danger">
-          {error}
-        </Typography>
-      ) : (
-        hint && <Typography variant="caption">{hint}</Typography>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

@@ -135,16 +135,16 @@ class OrderJob(JobSummary):
 
 
 class OrderDetail(OrderSummary):
-    scheduled_qty: int = Field(description="The part of qty that output or a job covers")
+    scheduled_qty: int = Field(description="The part of the remaining qty that jobs cover")
     jobs: list[OrderJob]
     progress_entry_count: int
 
     @classmethod
     def build_detail(cls, order: Order, today: date, progress_entry_count: int) -> "OrderDetail":
-        is_cancelled = order.status is OrderStatus.CANCELLED
+        remaining_qty = order.qty - order.done_qty if order.is_open else 0
         return OrderDetail(
             **dict(OrderSummary.from_order(order, today)),
-            scheduled_qty=order.done_qty if is_cancelled else order.qty - order.unscheduled_qty,
+            scheduled_qty=remaining_qty - order.unscheduled_qty,
             jobs=[
                 OrderJob(
                     **dict(JobSummary.from_job(job)), unreported_qty=calculate_unreported_qty(job)

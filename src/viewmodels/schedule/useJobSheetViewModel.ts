@@ -13,8 +13,8 @@ import {
   useOrderQuery,
 } from '../orders/orderQueries';
 
-/** The actions of a job's sheet. Each one that succeeds calls `closeSheet`. */
-export function useJobActions(job: Job, closeSheet: () => void) {
+/** Each action that succeeds calls `closeSheet`. */
+export function useJobSheetViewModel(job: Job, closeSheet: () => void) {
   const { t } = useTranslation();
   const { toIsoDate } = useFormatter();
   const navigation = useNavigation<RootNavigation>();
@@ -40,7 +40,10 @@ export function useJobActions(job: Job, closeSheet: () => void) {
   });
 
   return {
-    canPlan,
+    canStart: canPlan && job.status === 'planned',
+    canFinish: canPlan && job.status === 'running',
+    canMove:
+      canPlan && job.status !== 'finished' && orderQuery.data?.isOpen !== false,
     orderQuery,
     step,
     setStep,
