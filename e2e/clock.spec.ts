@@ -89,7 +89,7 @@ test('the confirmation shows the server time in the company time zone', async ({
   await openClockConfirmation(page);
 
   await expect(page.getByRole('timer')).toHaveText(
-    /^08:5\d:\d\dServer time · Taipei$/,
+    /^08:5\d:\d\dServer time · Taipei \(UTC\+08:00\)$/,
   );
 });
 
