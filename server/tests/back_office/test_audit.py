@@ -55,7 +55,7 @@ def test_roster_change_records_what_it_replaced(browser, employee):
 def test_added_punch_records_its_reason(browser, employee):
     browser.submit(f"/attendance/{employee.id}/2026-06-01", reason="Forgot")
 
-    after = {"kind": "in", "time": "2026-06-01 09:00", "reason": "Forgot"}
+    after = {"kind": "in", "time": "2026-06-01 09:00", "reason": "Forgot", "date": "2026-06-01"}
     assert list_changes() == [("create", {}, after)]
 
 

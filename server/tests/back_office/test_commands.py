@@ -62,6 +62,12 @@ def test_language_names_the_default_leave_kinds(app):
     assert list_leave_kinds()[0].name == "特休"
 
 
+def test_standard_day_is_entered_in_hours(app):
+    run_create_company(app, {"--standard-day-hours": "7.5"})
+
+    assert find_company("east").standard_day_minutes == 450
+
+
 def test_dry_run_prints_the_rows_as_read(app, admin):
     result = run_import(app, "name;ACCOUNT;Hire date\n Ana ;ANA;25/3/2026", "--dry-run")
 

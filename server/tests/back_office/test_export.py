@@ -8,6 +8,7 @@ from openpyxl import load_workbook
 
 from shiftline.payroll import writers
 from shiftline.payroll.service import delete_expired_exports
+from tests.approvals.builders import build_overtime, submit_request
 from tests.attendance.builders import approve_interval, assign_shift, create_punch
 from tests.support.builders import create_employee
 
@@ -110,6 +111,34 @@ def test_people_are_included_by_their_employment(browser, admin, company, other_
     accounts = {row["Account"] for row in export_csv(browser, "summaryCsv")}
 
     assert accounts == {admin.account, leaver.account}
+
+
+def test_shift_after_the_last_day_is_not_scheduled_time(browser, employee):
+    assign_shift(employee, "2026-02-02")
+    assign_shift(employee, "2026-02-03")
+    employee.end_date = date(2026, 2, 2)
+
+    assert find_row(export_csv(browser, "summaryCsv"), employee)["Scheduled (min)"] == "540"
+
+
+def test_night_shift_across_a_dst_change_counts_elapsed_time(browser, company, employee):
+    company.timezone = "Europe/Berlin"
+    assign_shift(employee, "2026-03-28", "22:00", "06:00")
+
+    rows = export_csv(browser, period=("2026-03-28", "2026-03-28"))
+
+    assert find_row(rows, employee, "2026-03-28")["Scheduled (min)"] == "420"
+
+
+@pytest.mark.parametrize(("last_date", "notice_count"), [("2026-05-31", 0), ("2026-06-01", 1)])
+def test_result_warns_of_pending_requests_in_the_period(
+    browser, employee_client, last_date, notice_count
+):
+    submit_request(employee_client, build_overtime("2026-06-01T18:00", "2026-06-01T20:00"))
+
+    page = browser.wait_until_finished(browser.submit("/exports", last_date=last_date))
+
+    assert len(page.list_texts(".notice.tone-warning")) == notice_count
 
 
 def test_name_that_looks_like_a_formula_is_quoted_in_csv(browser, admin):

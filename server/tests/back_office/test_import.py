@@ -130,6 +130,28 @@ def test_sheet_is_shown_once(browser):
     assert browser.post(path).errors[0].startswith("These passwords were already shown.")
 
 
+def replace_password_sheet(browser, result):
+    browser.wait_until_finished(browser.post(f"{result.path}/replace-passwords"))
+    return browser.post(f"{result.path}/passwords")
+
+
+def test_password_on_a_replaced_sheet_signs_in(browser, client):
+    result = import_file(browser, ONE_ROW)
+    browser.post(f"{result.path}/passwords")
+
+    [password] = replace_password_sheet(browser, result).list_texts("code")
+
+    body = {"companyCode": "NORTH", "account": "ana", "password": password}
+    assert client.post("/auth/login", json=body).status_code == 200
+
+
+def test_replaced_sheet_skips_those_who_chose_a_password(browser):
+    result = import_file(browser, f"{ONE_ROW}\nben,Ben Ito")
+    find_employee("ana").must_change_password = False
+
+    assert replace_password_sheet(browser, result).list_texts(".slip h2") == ["Ben Ito"]
+
+
 def test_password_is_in_no_table(browser):
     path = f"{import_file(browser, ONE_ROW).path}/passwords"
     dump = "".join(

@@ -61,6 +61,11 @@ CSV_VARIANTS = {
     "byte order mark and CRLF": f"\ufeff{HEADER}\r\n{ROW}\r\n",
     "semicolons": HEADER.replace(",", ";") + "\nana;Reyes, Ana;admin;007;2026-04-03",
     "tabs": HEADER.replace(",", "\t") + "\nana\tReyes, Ana\tadmin\t007\t2026-04-03",
+    "semicolons and quotes": (
+        '"Account";"Name";"Role";"Employee number";"Hire date"\n'
+        '"ana";"Reyes, Ana\n";"admin";"007";"2026-04-03"'
+    ),
+    "trailing delimiter": f"{HEADER}\n{ROW},\n",
     "letter case": HEADER.upper() + '\nANA,"Reyes, Ana",Administrator,007,2026-04-03',
     "spaces": f' {HEADER} \n ana , "Reyes,\u00a0Ana" , admin , 007 , 2026-04-03 ',
     "blank rows": f"\n{HEADER}\n,,,,\n\n{ROW}\n,,,,\n",
@@ -137,12 +142,19 @@ def test_error_has_the_row_number_that_a_spreadsheet_shows(row, field, code):
         (HEADER.encode(), "noRows"),
         (b"Account,Name,name\nana,Ana,Anna", "duplicateColumn"),
         (b'Account,Notes\nana,"5 inch\nben,', "unclosedQuote"),
+        (b'Account,Name\nana,"Ana\nben,"Ben', "unclosedQuote"),
         (b"\xd0\xcf\x11\xe0", "unsupportedWorkbook"),
         (b"PK\x03\x04", "damagedWorkbook"),
     ],
 )
 def test_unreadable_file_names_the_cause(content, code):
     assert get_error_code(content) == code
+
+
+def test_unquoted_comma_is_reported_when_the_last_cell_is_blank():
+    text = "Account,Name,Department\nana,Reyes, Ana,\nben,Ben,Paint"
+
+    assert list_errors(text) == [(2, None, "tooManyCells")]
 
 
 def test_csv_with_more_than_50_000_rows_is_refused():

@@ -7,6 +7,7 @@ from typing import BinaryIO
 import click
 from flask.cli import with_appcontext
 
+from shiftline.audit.models import AuditSubject
 from shiftline.audit.service import AuditLog
 from shiftline.back_office import labels
 from shiftline.back_office.error_messages import translate_error
@@ -26,7 +27,7 @@ from shiftline.employee_import.spreadsheet import UnreadableFileError
 from shiftline.employees.models import Language, Role
 from shiftline.employees.service import find_company
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
-from shiftline.personnel.service import create_employee
+from shiftline.personnel.service import create_employee, describe_employee, get_audit_name
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
 
 
@@ -58,9 +59,21 @@ def run_command() -> Iterator[None]:
     default=Language.ENGLISH.value,
     help="The language of the default leave kinds.",
 )
+@click.option(
+    "--standard-day-hours",
+    type=click.FloatRange(1, 24),
+    default=8,
+    help="How many hours of leave make one day.",
+)
 @with_appcontext
 def create_company(
-    code: str, name: str, timezone: str, admin_account: str, admin_name: str, language: str
+    code: str,
+    name: str,
+    timezone: str,
+    admin_account: str,
+    admin_name: str,
+    language: str,
+    standard_day_hours: float,
 ) -> None:
     """Create a company with its defaults and its first administrator."""
     with run_command():
@@ -68,7 +81,11 @@ def create_company(
         admin_input = parse_values(EmployeeInput, values)
         company_name = parse_values(CompanyName, {"name": name}).name
         company = provision_company(code, company_name, timezone, Language(language))
+        company.standard_day_minutes = round(standard_day_hours * 60)
         admin, password = create_employee(admin_input)
+        AuditLog(actor_id=None, now=get_current_time()).record_change(
+            AuditSubject.EMPLOYEE, get_audit_name(admin), None, describe_employee(admin)
+        )
     click.echo(f"Created {company.name}. Sign in at /admin and choose a new password.")
     click.echo(f"Company code: {company.code}")
     click.echo(f"Account: {admin.account}")

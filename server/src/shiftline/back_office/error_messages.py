@@ -86,7 +86,7 @@ MESSAGES = {
         "Nobody in the file or the company has this account. Give an account, not a name."
     ),
     "passwordsAlreadyShown": _(
-        "These passwords were already shown. You can reset one on the employee’s page."
+        "These passwords were already shown. To replace a lost sheet, open the import again."
     ),
     # Roster
     "shiftNameTaken": _("Another shift has this name."),

@@ -16,10 +16,10 @@ from shiftline.core.scope import get_company_scope
 from shiftline.core.transaction import commit_transaction
 from shiftline.employee_import.planning import ImportPlan, StoredEmployee, plan_import
 from shiftline.employee_import.schemas import Outcome, ParsedFile, PlannedRow
-from shiftline.employees.models import Employee
+from shiftline.employees.models import Company, Employee
 from shiftline.employees.service import lock_company
 from shiftline.personnel.schemas import EmployeeFields
-from shiftline.personnel.service import get_audit_name, notify_employees
+from shiftline.personnel.service import get_audit_name, notify_employees, recalculate_all_leave
 from shiftline.personnel.temporary_passwords import derive_temporary_password
 
 # A pool of its own, so that sign-ins do not queue behind an import.
@@ -77,18 +77,24 @@ def import_employees(
     unhashed = {row.fields.account for row in plan.list_rows(Outcome.CREATE)} - hashes.keys()
     hashes |= hash_temporary_passwords(list(unhashed), salt, lambda _count: None)
     rows = [row for row in plan.rows if row.outcome is not Outcome.UNCHANGED]
-    transferred_ids = store_rows(rows, hashes)
-    move_pending_requests(transferred_ids, audit_log.now)
+    employees = store_rows(rows, hashes)
+
+    def list_changed_ids(field: str) -> list[UUID]:
+        return [employees[row.fields.account].id for row in rows if row.has_changed(field)]
+
+    move_pending_requests(list_changed_ids("supervisor_account"), audit_log.now)
+    company = db.session.get_one(Company, get_company_scope())
+    recalculate_all_leave(company, list_changed_ids("hire_date"))
     for row in rows:
         before = dict(row.before) if row.before else None
         name = get_audit_name(row.fields)
         audit_log.record_change(AuditSubject.EMPLOYEE, name, before, dict(row.fields))
-    notify_employees([get_company_scope()])
+    notify_employees([company.id])
     return plan
 
 
-def store_rows(rows: list[PlannedRow], hashes: dict[str, str]) -> list[UUID]:
-    """Return the IDs of the existing employees whose supervisor changed."""
+def store_rows(rows: list[PlannedRow], hashes: dict[str, str]) -> dict[str, Employee]:
+    """Return every employee of the company by account."""
     statement = select(Employee).execution_options(populate_existing=True)
     employees = {employee.account: employee for employee in db.session.scalars(statement)}
     for row in rows:
@@ -105,8 +111,4 @@ def store_rows(rows: list[PlannedRow], hashes: dict[str, str]) -> list[UUID]:
             supervisor = employees[row.fields.supervisor_account]
             employees[row.fields.account].supervisor_id = supervisor.id
     db.session.flush()
-    return [
-        employees[row.fields.account].id
-        for row in rows
-        if row.before and row.before.supervisor_account != row.fields.supervisor_account
-    ]
+    return employees

@@ -107,7 +107,6 @@ def convert_validation_errors(
 def parse_file(content: bytes) -> ParsedFile:
     table = read_table(content, is_header_row)
     indexes = map_columns(table.header)
-    column_count = len(table.header.cells)
     ignored_columns = [text for text in table.header.cells if text and not find_header_field(text)]
     parsed = ParsedFile(
         rows=[], errors=[], ignored_columns=ignored_columns, rejected_accounts=set()
@@ -122,8 +121,7 @@ def parse_file(content: bytes) -> ParsedFile:
         if is_repeated_header or not cells:
             continue
         result = parse_row(row.number, cells)
-        if table.is_delimited and any(row.cells[column_count:]):
-            # An unquoted delimiter has moved the later values to the wrong columns.
+        if table.has_extra_cells(row):
             result = [RowError(row_number=row.number, field=None, code="tooManyCells")]
         if isinstance(result, ImportRow):
             parsed.rows.append(result)

@@ -47,6 +47,10 @@ class PlannedRow(Schema):
             return Outcome.CREATE
         return Outcome.UNCHANGED if self.before == self.fields else Outcome.UPDATE
 
+    def has_changed(self, field: str) -> bool:
+        """False for a new employee."""
+        return bool(self.before and getattr(self.before, field) != getattr(self.fields, field))
+
 
 class ImportPreview(Schema):
     """`rows` and `errors` are the first of their kind; the counts cover the whole file."""

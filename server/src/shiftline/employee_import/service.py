@@ -3,20 +3,27 @@
 from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import ARRAY, Text, any_, delete, literal, select
+from sqlalchemy import ARRAY, Select, Text, any_, delete, literal, select
 
+from shiftline.audit.models import AuditAction, AuditSubject
 from shiftline.audit.service import AuditLog
+from shiftline.auth.service import replace_password
 from shiftline.core.concurrency import call_in_thread
 from shiftline.core.database import db
 from shiftline.core.errors import ConflictError
 from shiftline.core.jobs import JobState, report_progress
 from shiftline.core.transaction import commit_transaction
-from shiftline.employee_import.applying import import_employees, load_stored_employees
+from shiftline.employee_import.applying import (
+    hash_temporary_passwords,
+    import_employees,
+    load_stored_employees,
+)
 from shiftline.employee_import.models import EmployeeImport
 from shiftline.employee_import.parser import parse_file
 from shiftline.employee_import.planning import plan_import
 from shiftline.employee_import.schemas import Outcome
 from shiftline.employees.models import Employee
+from shiftline.personnel.service import get_audit_name
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
 
 RETENTION = timedelta(days=7)
@@ -63,16 +70,38 @@ def perform_import(job: EmployeeImport, now: datetime) -> None:
     job.password_salt = salt if job.created_accounts else None
 
 
-def take_temporary_passwords(job: EmployeeImport) -> list[tuple[Employee, str]]:
+def select_temporary_password_holders(job: EmployeeImport) -> Select[Employee]:
+    """Select the employees that `job` created and that have not chosen a password yet."""
+    is_created = Employee.account == any_(literal(job.created_accounts, ARRAY(Text)))
+    return select(Employee).where(is_created, Employee.active, Employee.must_change_password)
+
+
+def replace_temporary_passwords(job: EmployeeImport, now: datetime) -> None:
+    """Make another sheet possible after the first one is lost."""
+    statement = select_temporary_password_holders(job)
+    accounts = [employee.account for employee in db.session.scalars(statement)]
+    job.total_count = len(accounts)
+    commit_transaction()
+    salt = generate_salt()
+    hashes = hash_temporary_passwords(accounts, salt, partial(report_progress, job))
+    # Whoever chose a password during hashing keeps it.
+    statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    audit_log = AuditLog(job.created_by_id, now)
+    for employee in db.session.scalars(statement).all():
+        if password_hash := hashes.get(employee.account):
+            replace_password(employee, password_hash, is_temporary=True)
+            name = get_audit_name(employee)
+            audit_log.record_action(AuditSubject.EMPLOYEE, name, AuditAction.RESET_PASSWORD)
+    job.password_salt = salt if hashes else None
+
+
+def consume_temporary_passwords(job: EmployeeImport) -> list[tuple[Employee, str]]:
     """Return the new employees with their passwords. It works once, because it erases the salt."""
     salt, job.password_salt = job.password_salt, None
     if salt is None:
         raise ConflictError("passwordsAlreadyShown", f"Import {job.id} has no passwords to show")
-    employees = db.session.scalars(
-        select(Employee)
-        .where(Employee.account == any_(literal(job.created_accounts, ARRAY(Text))))
-        .order_by(Employee.department, Employee.display_name)
-    )
+    statement = select_temporary_password_holders(job)
+    employees = db.session.scalars(statement.order_by(Employee.department, Employee.display_name))
     return [(employee, derive_temporary_password(salt, employee.account)) for employee in employees]
 
 

@@ -2,11 +2,13 @@
 
 import csv
 import io
+import re
 import zipfile
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from itertools import islice
 from typing import Any
 
@@ -26,8 +28,6 @@ CSV_DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 # An .xls file, or a workbook with a password.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-# A row appended to a CSV file. An unclosed quote absorbs it.
-END_MARKER = "\0"
 
 
 @dataclass(frozen=True)
@@ -42,6 +42,19 @@ class Table:
     rows: list[Row]
     is_delimited: bool
 
+    @cached_property
+    def min_cell_count(self) -> int:
+        return min(len(row.cells) for row in self.rows)
+
+    def has_extra_cells(self, row: Row) -> bool:
+        """Detect an unquoted delimiter, which moves the later values to the wrong columns.
+
+        Blank cells past the header are accepted if every row has them.
+        """
+        column_count = len(self.header.cells)
+        is_longer = len(row.cells) > max(column_count, self.min_cell_count)
+        return self.is_delimited and (is_longer or any(row.cells[column_count:]))
+
 
 class UnreadableFileError(InvalidFieldError):
     def __init__(self, code: str, message: str, **params: object) -> None:
@@ -54,6 +67,12 @@ class TooManyRowsError(UnreadableFileError):
         super().__init__("tooManyRows", message, limit=MAX_ROW_COUNT)
 
 
+class UnclosedQuoteError(UnreadableFileError):
+    def __init__(self, row_number: int) -> None:
+        message = f"row {row_number} has a quote that does not close at the end of its cell"
+        super().__init__("unclosedQuote", message, row=row_number)
+
+
 def read_table(content: bytes, is_header: Callable[[list[str]], bool]) -> Table:
     """Return the table of the first sheet, or CSV delimiter, that has a header row."""
     if len(content) > MAX_UPLOAD_BYTES:
@@ -64,13 +83,21 @@ def read_table(content: bytes, is_header: Callable[[list[str]], bool]) -> Table:
     is_delimited = not content.startswith(ZIP_SIGNATURE)
     for all_rows in read_csv_dialects(content) if is_delimited else read_sheets(content):
         rows = (row for row in all_rows if any(row.cells))
-        for header in islice(rows, MAX_HEADER_ROW_COUNT):
-            if is_header(header.cells):
-                body = list(islice(rows, MAX_ROW_COUNT + 1))
-                if len(body) > MAX_ROW_COUNT:
-                    raise TooManyRowsError
-                return Table(header, body, is_delimited)
+        if header := find_header(rows, is_header):
+            body = list(islice(rows, MAX_ROW_COUNT + 1))
+            if len(body) > MAX_ROW_COUNT:
+                raise TooManyRowsError
+            return Table(header, body, is_delimited)
     raise UnreadableFileError("headerMissing", "file has no header row")
+
+
+def find_header(rows: Iterator[Row], is_header: Callable[[list[str]], bool]) -> Row | None:
+    # A wrong delimiter makes valid quotes look unclosed.
+    with suppress(UnclosedQuoteError):
+        for row in islice(rows, MAX_HEADER_ROW_COUNT):
+            if is_header(row.cells):
+                return row
+    return None
 
 
 def collapse_whitespace(text: str) -> str:
@@ -91,20 +118,17 @@ def read_csv_dialects(content: bytes) -> Iterator[Iterator[Row]]:
 
 
 def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
-    lines = io.StringIO(f"{text}\n{END_MARKER}", newline="")
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    # Without `strict`, two stray quotes would merge the rows between them into one cell.
+    # It also rejects spaces after a closing quote, so those are removed first.
+    text = re.sub(rf'" +(?=[{delimiter}\r\n]|$)', '"', text)
+    lines = io.StringIO(text, newline="")
     row_number = 1
-    # The only csv.Error here is the field size limit, which an unclosed quote also reaches.
-    with suppress(csv.Error):
-        for cells in reader:
-            if cells == [END_MARKER]:
-                return
-            if cells and cells[-1].endswith(END_MARKER):
-                break
+    try:
+        for cells in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True):
             yield Row(row_number, [collapse_whitespace(cell) for cell in cells[:MAX_COLUMN_COUNT]])
             row_number += 1
-    message = f"row {row_number} has an unclosed quote"
-    raise UnreadableFileError("unclosedQuote", message, row=row_number)
+    except csv.Error:
+        raise UnclosedQuoteError(row_number) from None
 
 
 @contextmanager

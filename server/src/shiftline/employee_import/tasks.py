@@ -12,5 +12,11 @@ def run_import(job_id: str) -> None:
 
 
 @shared_task
+def run_password_replacement(job_id: str) -> None:
+    now = get_current_time()
+    run_job(EmployeeImport, job_id, lambda job: service.replace_temporary_passwords(job, now))
+
+
+@shared_task
 def delete_expired_imports() -> None:
     service.delete_expired_imports(get_current_time())

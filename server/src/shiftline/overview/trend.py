@@ -9,8 +9,8 @@ from shiftline.attendance.rules.days import Anomaly, DayResult
 from shiftline.core.database import db
 from shiftline.core.dates import get_local_date, list_dates
 from shiftline.employees.models import Company, Employee
+from shiftline.employees.service import build_employment_condition
 from shiftline.overview.schemas import AnomalousDay, AttendanceTrend, DayCounts
-from shiftline.personnel.directory import build_employment_condition
 
 TREND_DAY_COUNT = 30
 MAX_LISTED_ANOMALY_COUNT = 5000

@@ -5,10 +5,11 @@ from datetime import datetime, timedelta
 from pathlib import Path
 
 from flask_babel import force_locale, gettext
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from xlsxwriter import Workbook
 
 from shiftline.approvals.leave_kinds import list_leave_kinds
+from shiftline.approvals.models import EmployeeRequest, RequestStatus
 from shiftline.attendance.batches import iterate_days
 from shiftline.attendance.models import ApprovedInterval, Punch
 from shiftline.attendance.rules.days import DayResult
@@ -18,11 +19,11 @@ from shiftline.core.dates import ONE_DAY, get_day_start
 from shiftline.core.jobs import report_progress
 from shiftline.core.uploads import get_upload_path
 from shiftline.employees.models import Company, Employee
+from shiftline.employees.service import build_employment_condition
 from shiftline.payroll.models import ExportFormat, PayrollExport
 from shiftline.payroll.schemas import ExportInput
 from shiftline.payroll.tables import PayrollTables, Person
 from shiftline.payroll.writers import CsvWriter, SheetWriter
-from shiftline.personnel.directory import build_employment_condition
 
 RETENTION = timedelta(days=7)
 PROGRESS_STEP = 100
@@ -143,3 +144,13 @@ def delete_expired_exports(now: datetime) -> None:
     statement = delete(PayrollExport).where(PayrollExport.created_at < now - RETENTION)
     for job in db.session.scalars(statement.returning(PayrollExport)):
         get_export_path(job).unlink(missing_ok=True)
+
+
+def count_pending_requests(job: PayrollExport) -> int:
+    """Count the requests whose approval would change the figures of the period."""
+    statement = select(func.count(EmployeeRequest.id)).where(
+        EmployeeRequest.status == RequestStatus.PENDING,
+        EmployeeRequest.work_date <= job.last_date,
+        EmployeeRequest.last_work_date >= job.first_date,
+    )
+    return db.session.scalars(statement).one()

@@ -1,11 +1,10 @@
 """Finds employees for the administrator's lists and pickers."""
 
 from collections.abc import Iterable
-from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, or_, select, true
 
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
@@ -38,12 +37,6 @@ class EmployeeFilter(Schema):
         if self.status is not EmployeeStatus.ALL:
             conditions.append(Employee.active == (self.status is EmployeeStatus.ACTIVE))
         return and_(true(), *conditions)
-
-
-def build_employment_condition(first_date: date, last_date: date) -> ColumnElement[bool]:
-    """Match those who are employed on at least one day of the range."""
-    is_hired = func.coalesce(Employee.hire_date, date.min) <= last_date
-    return is_hired & (func.coalesce(Employee.end_date, date.max) >= first_date)
 
 
 def select_employees(*conditions: ColumnElement[bool]) -> Select[Employee]:

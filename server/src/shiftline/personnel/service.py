@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from shiftline.approvals.approvers import move_pending_requests
+from shiftline.approvals.leave import recalculate_leave
 from shiftline.attendance.models import ShiftAssignment
 from shiftline.auth.passwords import hash_password
 from shiftline.auth.service import replace_password
@@ -16,7 +17,8 @@ from shiftline.core.database import db
 from shiftline.core.dates import get_local_date
 from shiftline.core.errors import InvalidFieldError
 from shiftline.core.events import queue_invalidation
-from shiftline.employees.models import Employee, Role
+from shiftline.core.schemas import MAX_YEAR, MIN_YEAR
+from shiftline.employees.models import Company, Employee, Role
 from shiftline.employees.service import lock_company
 from shiftline.personnel.directory import find_employee, get_employee_by_account
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
@@ -38,6 +40,11 @@ def get_audit_name(employee: Employee | EmployeeFields) -> str:
 
 def notify_employees(employee_ids: Collection[UUID | None]) -> None:
     queue_invalidation(["profile", "today", "apps", "team", "attendance"], employee_ids)
+
+
+def recalculate_all_leave(company: Company, employee_ids: Collection[UUID]) -> None:
+    """Call after a change of `hire_date` or `end_date`, which decide what shifts count."""
+    recalculate_leave(company, employee_ids, date(MIN_YEAR, 1, 1), date(MAX_YEAR, 12, 31))
 
 
 def check_other_administrator_exists(employee: Employee) -> None:
@@ -95,30 +102,35 @@ def update_employee(employee: Employee, employee_input: EmployeeInput, now: date
     check_account_is_free(employee_input.account, employee)
     if employee_input.role is not Role.ADMIN:
         check_other_administrator_exists(employee)
+    if not employee.active and employee_input.end_date is None:
+        raise InvalidFieldError("endDate", "missing", "endDate is required when deactivated")
     values = dict(employee_input)
     previous_supervisor_id = employee.supervisor_id
+    previous_dates = employee.hire_date, employee.end_date
     employee.supervisor = resolve_supervisor(values.pop("supervisor_account"), employee)
     for name, value in values.items():
         setattr(employee, name, value)
     db.session.flush()
     if employee.supervisor_id != previous_supervisor_id:
         move_pending_requests([employee.id], now)
+    if (employee.hire_date, employee.end_date) != previous_dates:
+        recalculate_all_leave(employee.company, [employee.id])
     notify_employees([employee.id, employee.supervisor_id, previous_supervisor_id])
 
 
 def deactivate_employee(employee: Employee, now: datetime) -> None:
-    """End the employment today unless it ended earlier, and drop the roster after that."""
+    """End the employment today unless it ended earlier, and delete the remaining roster."""
     lock_company()
     db.session.refresh(employee)
     check_other_administrator_exists(employee)
     today = get_local_date(now, employee.company.zone)
     employee.active = False
     employee.end_date = max(min(employee.end_date or today, today), employee.hire_date or date.min)
+    is_remaining = (ShiftAssignment.date > employee.end_date) | (ShiftAssignment.starts_at > now)
     db.session.execute(
-        delete(ShiftAssignment).where(
-            ShiftAssignment.employee_id == employee.id, ShiftAssignment.date > employee.end_date
-        )
+        delete(ShiftAssignment).where(ShiftAssignment.employee_id == employee.id, is_remaining)
     )
+    recalculate_all_leave(employee.company, [employee.id])
     revoke_employee_sessions(employee.id)
     move_pending_requests([employee.id], now)
     notify_employees([employee.supervisor_id])
@@ -127,6 +139,7 @@ def deactivate_employee(employee: Employee, now: datetime) -> None:
 def reactivate_employee(employee: Employee) -> None:
     employee.active = True
     employee.end_date = None
+    recalculate_all_leave(employee.company, [employee.id])
     notify_employees([employee.supervisor_id])
 
 

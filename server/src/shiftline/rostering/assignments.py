@@ -10,12 +10,13 @@ from sqlalchemy.dialects.postgresql import insert
 
 from shiftline.approvals.leave import recalculate_leave
 from shiftline.attendance.models import Shift, ShiftAssignment
-from shiftline.attendance.roster import SNAPSHOT_COLUMNS, build_snapshot
+from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT, SNAPSHOT_COLUMNS, build_snapshot
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY
 from shiftline.core.errors import ConflictError
 from shiftline.core.events import queue_invalidation
 from shiftline.employees.models import Company, Employee
+from shiftline.employees.service import build_employment_condition
 
 ShiftsByDate = Mapping[date, Shift | None]
 
@@ -46,8 +47,7 @@ def write_assignments(
             # The company scope does not filter an INSERT.
             Employee.company_id == company.id,
             condition,
-            func.coalesce(Employee.hire_date, date.min) <= snapshots.c.date,
-            func.coalesce(Employee.end_date, date.max) >= snapshots.c.date,
+            build_employment_condition(snapshots.c.date, snapshots.c.date),
         )
         .order_by(Employee.id, snapshots.c.date)
     )
@@ -106,8 +106,10 @@ def check_no_overlap(condition: ColumnElement[bool], first_date: date, last_date
             ShiftAssignment.shift_name,
             (ShiftAssignment.ends_at > next_start).label("overlaps"),
         )
+        .join(Employee)
         .where(
-            ShiftAssignment.employee_id.in_(select(Employee.id).where(condition)),
+            condition,
+            IS_WITHIN_EMPLOYMENT,
             ShiftAssignment.date.between(first_date - ONE_DAY, last_date + ONE_DAY),
         )
         .subquery()

@@ -1,9 +1,10 @@
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from shiftline.approvals.leave import recalculate_leave
-from shiftline.attendance.models import Holiday
+from shiftline.attendance.models import Holiday, ShiftAssignment
+from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
 from shiftline.core.events import queue_invalidation
@@ -15,6 +16,13 @@ from shiftline.rostering.schemas import HolidayInput
 def list_holidays(first_date: date, last_date: date) -> list[Holiday]:
     statement = select(Holiday).where(Holiday.date.between(first_date, last_date))
     return list(db.session.scalars(statement.order_by(Holiday.date)))
+
+
+def count_rostered_employees(day: date) -> int:
+    statement = select(func.count(ShiftAssignment.shift_id)).join(Employee)
+    return db.session.scalars(
+        statement.where(ShiftAssignment.date == day, IS_WITHIN_EMPLOYMENT)
+    ).one()
 
 
 def save_holiday(company: Company, holiday: Holiday | None, holiday_input: HolidayInput) -> Holiday:

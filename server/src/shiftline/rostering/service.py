@@ -7,14 +7,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select, true
 
 from shiftline.attendance.models import Shift, ShiftAssignment
+from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError, InvalidInputError, NotFoundError
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Company, Employee, normalize_account
-from shiftline.employees.service import lock_company
+from shiftline.employees.service import build_employment_condition, lock_company
 from shiftline.personnel.directory import (
     UnknownAccountError,
-    build_employment_condition,
     get_employee_by_account,
 )
 from shiftline.rostering.assignments import ShiftsByDate, write_assignments
@@ -144,8 +144,11 @@ def load_roster(
 ) -> dict[tuple[UUID, date], UUID | None]:
     """Return the shift ID of each rostered employee and date. None is a rest day."""
     rows = db.session.execute(
-        select(ShiftAssignment.employee_id, ShiftAssignment.date, ShiftAssignment.shift_id).where(
-            ShiftAssignment.employee_id.in_(employee_ids),
+        select(ShiftAssignment.employee_id, ShiftAssignment.date, ShiftAssignment.shift_id)
+        .join(Employee)
+        .where(
+            Employee.id.in_(employee_ids),
+            IS_WITHIN_EMPLOYMENT,
             ShiftAssignment.date.between(first_date, last_date),
         )
     )

@@ -38,11 +38,11 @@ from shiftline.core.schemas import CalendarDate, LongText, Schema, check_year
 from shiftline.core.scope import get_record
 from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee
+from shiftline.employees.service import build_employment_condition
 from shiftline.overview import queries
 from shiftline.personnel.directory import (
     EmployeeFilter,
     EmployeeStatus,
-    build_employment_condition,
     list_departments,
     load_employees,
     select_employees,
@@ -162,7 +162,7 @@ def show_day(employee_id: UUID, work_date: str) -> PageResult:
                 reason=values.reason,
                 now=now,
             )
-            after = describe_punch(punch, employee)
+            after = describe_punch(punch, employee) | {"date": date}
             get_audit_log().record_change(AuditSubject.PUNCH, get_audit_name(employee), None, after)
             return commit_and_redirect(request.path, gettext("The punch is added."))
     return render_template(

@@ -50,7 +50,9 @@ def create_export() -> PageResult:
 
 @blueprint.get("/<uuid:export_id>")
 def show_export(export_id: UUID) -> str:
-    return render_template("admin/exports/result.html", job=get_record(PayrollExport, export_id))
+    job = get_record(PayrollExport, export_id)
+    pending_count = service.count_pending_requests(job)
+    return render_template("admin/exports/result.html", job=job, pending_count=pending_count)
 
 
 @blueprint.get("/<uuid:export_id>/file")

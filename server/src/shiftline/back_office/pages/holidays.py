@@ -1,8 +1,8 @@
 from datetime import date
 from uuid import UUID
 
-from flask import Blueprint, render_template, url_for
-from flask_babel import gettext
+from flask import Blueprint, flash, render_template, url_for
+from flask_babel import format_decimal, gettext
 from pydantic import Field
 from wtforms import DateField, StringField
 
@@ -39,6 +39,16 @@ class HolidayForm(SchemaForm[HolidayInput]):
     date = DateField(FIELDS["date"])
 
 
+def flash_roster_warning(day: date) -> None:
+    if count := holidays.count_rostered_employees(day):
+        message = gettext(
+            "People with a shift on this date: %(count)s. "
+            "To give them the day off, change the roster.",
+            count=format_decimal(count),
+        )
+        flash(message, "warning")
+
+
 @blueprint.get("")
 def list_holidays() -> str:
     year = parse_query(YearQuery).year or get_today().year
@@ -56,6 +66,7 @@ def edit_holiday(holiday_id: UUID | None = None) -> PageResult:
             before, values = take_snapshot(holiday, HolidayInput.model_fields), form.parse()
             holidays.save_holiday(get_admin().company, holiday, values)
             get_audit_log().record_change(AuditSubject.HOLIDAY, values.name, before, dict(values))
+            flash_roster_warning(values.date)
             return finish_save(url_for(".list_holidays", year=values.date.year), values.name)
     title = holiday.name if holiday else gettext("New holiday")
     delete_url = url_for(".delete_holiday", holiday_id=holiday.id) if holiday else None

@@ -20,7 +20,7 @@ from shiftline.employee_import import service
 from shiftline.employee_import.models import EmployeeImport
 from shiftline.employee_import.sample import build_sample_workbook
 from shiftline.employee_import.schemas import ImportPreview
-from shiftline.employee_import.tasks import run_import
+from shiftline.employee_import.tasks import run_import, run_password_replacement
 from shiftline.personnel.schemas import EmployeeFields
 
 blueprint = Blueprint("imports", __name__, url_prefix="/imports")
@@ -68,7 +68,7 @@ def show_import(import_id: UUID) -> str:
 @blueprint.post("/<uuid:import_id>/apply")
 def apply_import(import_id: UUID) -> PageResult:
     job = get_record(EmployeeImport, import_id, lock=True)
-    if job.state in (JobState.DRAFT, JobState.FAILED):
+    if job.state in (JobState.DRAFT, JobState.FAILED) and not job.created_accounts:
         job.created_by_id = get_admin().id
         start_job(job, run_import)
     return commit_and_redirect(url_for(".show_import", import_id=job.id))
@@ -77,7 +77,7 @@ def apply_import(import_id: UUID) -> PageResult:
 @blueprint.post("/<uuid:import_id>/passwords")
 def show_passwords(import_id: UUID) -> str:
     job = get_record(EmployeeImport, import_id, lock=True)
-    credentials = service.take_temporary_passwords(job)
+    credentials = service.consume_temporary_passwords(job)
     get_audit_log().record_action(AuditSubject.EMPLOYEE, job.file_name, AuditAction.VIEW_PASSWORDS)
     page = render_template(
         "admin/employees/passwords.html",
@@ -86,3 +86,12 @@ def show_passwords(import_id: UUID) -> str:
     )
     commit_transaction()
     return page
+
+
+@blueprint.post("/<uuid:import_id>/replace-passwords")
+def replace_passwords(import_id: UUID) -> PageResult:
+    job = get_record(EmployeeImport, import_id, lock=True)
+    if job.created_accounts and job.state is not JobState.RUNNING:
+        job.created_by_id, job.password_salt = get_admin().id, None
+        start_job(job, run_password_replacement)
+    return commit_and_redirect(url_for(".show_import", import_id=job.id))

@@ -1,7 +1,10 @@
 {% extends "admin/layout.html" %}
 {% block title %}{{ _("Shifts") }}{% endblock %}
 {% block description %}{{ _("The working times that you put on the roster.") }}{% endblock %}
-{% block actions %}{{ ui.link_button(url_for(".edit_shift"), _("New shift"), "plus", "primary") }}{% endblock %}
+{% block actions %}
+{% if styles %}{{ ui.link_button(url_for("admin.roster.apply_pattern"), _("Fill the roster"), "calendar") }}{% endif %}
+{{ ui.link_button(url_for(".edit_shift"), _("New shift"), "plus", "primary") }}
+{% endblock %}
 {% block content %}
 <div class="card">
   {% if styles %}

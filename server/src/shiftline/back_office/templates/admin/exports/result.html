@@ -12,6 +12,7 @@
   {% endcall %}
 </div>
 {% else %}
+{% if pending_count %}{{ ui.notice(_("Pending requests in this period: %(count)s. They are not in the file, so export again once they are decided.", count=pending_count | number), "warning") }}{% endif %}
 <div class="card">
   {% call ui.empty_state("check", _("The file is ready"), _("Employees in the file: %(count)s", count=job.total_count | number), "success") %}
   {{ ui.link_button(url_for(".download_export", export_id=job.id), _("Download"), "download", "primary") }}
