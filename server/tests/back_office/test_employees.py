@@ -44,10 +44,15 @@ def test_invalid_field_gets_its_own_message(browser, changes, message):
     assert page.errors == [message]
 
 
-def test_refused_form_keeps_what_was_typed(browser, employee):
+def test_account_is_unique_in_any_letter_case(browser, employee):
     page = browser.submit("/employees/new", account=employee.account.upper(), display_name="Ana")
 
     assert page.errors == ["Someone already has this account."]
+
+
+def test_invalid_form_keeps_its_input(browser):
+    page = browser.submit("/employees/new", account="", display_name="Ana")
+
     assert page.document.select_one("#display_name")["value"] == "Ana"
 
 

@@ -53,7 +53,7 @@ def test_night_shift_before_the_first_day_stays_out_of_the_period(browser, emplo
 
 
 @pytest.fixture
-def eventful_month(employee):
+def month_with_anomalies_and_leave(employee):
     for day in ("2026-02-02", "2026-02-03", "2026-02-04"):
         assign_shift(employee, day, break_times=("12:00", "13:00"))
     create_punch(employee, "in", "2026-02-02T09:20")
@@ -62,7 +62,7 @@ def eventful_month(employee):
     approve_interval(employee, "overtime", "2026-02-04T18:00", "2026-02-04T20:00")
 
 
-@pytest.mark.usefixtures("eventful_month")
+@pytest.mark.usefixtures("month_with_anomalies_and_leave")
 def test_days_agree_with_the_app(browser, employee, employee_client):
     headings = {
         "Scheduled (min)": "scheduledMinutes",
@@ -79,8 +79,8 @@ def test_days_agree_with_the_app(browser, employee, employee_client):
         assert {key: int(row[heading]) for heading, key in headings.items()}.items() <= day.items()
 
 
-@pytest.mark.usefixtures("eventful_month")
-def test_summary_adds_up_the_days(browser, employee):
+@pytest.mark.usefixtures("month_with_anomalies_and_leave")
+def test_summary_sums_the_days(browser, employee):
     row = find_row(export_csv(browser, "summaryCsv"), employee)
 
     assert dict(list(row.items())[4:]) == {
@@ -97,12 +97,12 @@ def test_summary_adds_up_the_days(browser, employee):
     }
 
 
-@pytest.mark.usefixtures("eventful_month")
+@pytest.mark.usefixtures("month_with_anomalies_and_leave")
 def test_day_names_its_anomalies(browser, employee):
     assert find_row(export_csv(browser), employee, "2026-02-02")["Anomalies"] == "Late, Left early"
 
 
-def test_people_are_included_by_their_employment(browser, admin, company, other_company):
+def test_employees_are_selected_by_their_employment_dates(browser, admin, company, other_company):
     leaver = create_employee(company, active=False, end_date=date(2026, 1, 15))
     create_employee(company, active=False, end_date=date(2026, 1, 14))
     create_employee(company, hire_date=date(2026, 2, 21))
@@ -147,7 +147,7 @@ def test_name_that_looks_like_a_formula_is_quoted_in_csv(browser, admin):
     assert export_csv(browser, "summaryCsv")[0]["Name"] == "'=1+1"
 
 
-@pytest.mark.parametrize("name", ["=1+1", "{=1+1}", "<r>Ana</r>", "00417"])
+@pytest.mark.parametrize("name", ["=1+1", "{=1+1}", "<r>Ana</r>", "<r>A & B</r>", "00417"])
 def test_name_is_a_text_cell_in_the_workbook(browser, admin, name):
     admin.display_name = name
 

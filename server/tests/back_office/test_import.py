@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from shiftline.core.database import Base, db
-from shiftline.employee_import import applying
+from shiftline.employee_import import importer
 from shiftline.employee_import.service import delete_expired_imports
 from shiftline.employees.models import Employee
 from shiftline.personnel.directory import find_employee
@@ -109,7 +109,7 @@ def test_failure_after_the_inserts_stores_nothing(browser, monkeypatch):
     def raise_error(*_):
         raise RuntimeError("The database connection is lost")
 
-    monkeypatch.setattr(applying, "move_pending_requests", raise_error)
+    monkeypatch.setattr(importer, "move_pending_requests", raise_error)
 
     page = import_file(browser, ONE_ROW)
 

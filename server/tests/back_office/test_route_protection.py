@@ -76,7 +76,7 @@ def list_final_paths(browser, requests):
     return {send_request(browser, method, path).path for method, path in requests}
 
 
-def test_every_route_sends_a_visitor_to_sign_in(app, foreign_values):
+def test_every_route_redirects_an_anonymous_user_to_sign_in(app, foreign_values):
     assert list_final_paths(Browser(app), list_requests(app, foreign_values)) == {"/admin/sign-in"}
 
 
@@ -89,7 +89,7 @@ def test_every_route_refuses_the_session_of_a_non_administrator(
     assert list_final_paths(browser, list_requests(app, foreign_values)) == {"/admin/sign-in"}
 
 
-def test_every_route_answers_404_for_another_companys_id(app, browser, foreign_values):
+def test_every_route_returns_404_for_another_companys_id(app, browser, foreign_values):
     requests = list_requests(app, foreign_values, only_with_ids=True)
 
     statuses = {request: send_request(browser, *request).status for request in requests}

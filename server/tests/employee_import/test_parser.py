@@ -8,10 +8,10 @@ from hypothesis import given
 from hypothesis import strategies as st
 from openpyxl import Workbook
 
-from shiftline.employee_import import spreadsheet
-from shiftline.employee_import.dates import list_date_readings
+from shiftline.employee_import import workbook_reader
+from shiftline.employee_import.dates import list_date_candidates
 from shiftline.employee_import.parser import parse_file
-from shiftline.employee_import.spreadsheet import UnreadableFileError
+from shiftline.employee_import.table import UnreadableFileError
 from shiftline.personnel.schemas import EmployeeFields
 
 HEADER = "Account,Name,Role,Employee number,Hire date"
@@ -90,6 +90,22 @@ def test_workbook_with_a_date_cell_and_a_padded_number_gives_the_clean_result():
     assert parse_fields(save_workbook(workbook)) == [EXPECTED]
 
 
+def test_merged_cell_applies_to_each_of_its_rows():
+    workbook = build_workbook(["ana", "Ana", "planner"], ["ben", "Ben"], ["cho", "Cho"])
+    workbook.active.merge_cells("C2:C3")
+
+    roles = [fields.role for fields in parse_fields(save_workbook(workbook))]
+
+    assert roles == ["planner", "planner", None]
+
+
+def test_second_row_of_a_merged_header_is_not_an_employee():
+    workbook = build_workbook([None] * 5 + ["Locker"], ["ana", "Ana"])
+    workbook.active.merge_cells("A1:A2")
+
+    assert [fields.account for fields in parse_fields(save_workbook(workbook))] == ["ana"]
+
+
 def test_sheet_without_a_header_is_skipped():
     workbook = build_workbook(["ana", "Reyes, Ana", "admin", "007", "2026-04-03"])
     workbook.create_sheet("Notes", 0).append(["Ask HR before editing"])
@@ -110,8 +126,8 @@ def test_sheet_without_a_header_is_skipped():
         "2026-03-25 00:00:00",
     ],
 )
-def test_unambiguous_date_has_one_reading(text):
-    assert list_date_readings(text) == [date(2026, 3, 25)]
+def test_unambiguous_date_has_one_candidate(text):
+    assert list_date_candidates(text) == [date(2026, 3, 25)]
 
 
 @pytest.mark.parametrize(
@@ -173,7 +189,7 @@ def test_long_sheet_is_refused_before_it_is_parsed():
 
 
 def test_workbook_that_expands_past_the_limit_is_refused(monkeypatch):
-    monkeypatch.setattr(spreadsheet, "MAX_EXPANDED_MEGABYTES", 1)
+    monkeypatch.setattr(workbook_reader, "MAX_EXPANDED_MEGABYTES", 1)
 
     assert get_error_code(build_archive(b" " * 2_000_000)) == "workbookTooLarge"
 

@@ -38,7 +38,7 @@ def plan_rows(*rows):
         (["hr,,employee,"], [(2, "lastAdministrator")]),
     ],
 )
-def test_broken_rule_is_reported_on_its_row(rows, expected):
+def test_rule_violation_is_reported_on_its_row(rows, expected):
     assert [(error.row_number, error.code) for error in plan_rows(*rows).errors] == expected
 
 

@@ -69,7 +69,7 @@ for page in (
 
 @blueprint.get("/<path:_unknown_path>")
 def reject_unknown_path(_unknown_path: str) -> Response:
-    """Flask does not pass a routing error to a blueprint, so the API would answer in JSON."""
+    """Flask does not pass a routing error to a blueprint, so the API would respond with JSON."""
     abort(404)
 
 

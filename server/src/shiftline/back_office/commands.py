@@ -11,7 +11,7 @@ from shiftline.audit.models import AuditSubject
 from shiftline.audit.service import AuditLog
 from shiftline.back_office import labels
 from shiftline.back_office.error_messages import translate_error
-from shiftline.back_office.responses import parse_values
+from shiftline.back_office.parameters import parse_values
 from shiftline.companies.service import provision_company
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import DomainError
@@ -19,11 +19,11 @@ from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import set_company_scope
 from shiftline.core.transaction import transaction
 from shiftline.core.uploads import MAX_UPLOAD_BYTES
-from shiftline.employee_import import applying
+from shiftline.employee_import import importer
 from shiftline.employee_import.parser import parse_file
 from shiftline.employee_import.planning import ImportPlan, plan_import
 from shiftline.employee_import.schemas import Outcome, ParsedFile, RowError
-from shiftline.employee_import.spreadsheet import UnreadableFileError
+from shiftline.employee_import.table import UnreadableFileError
 from shiftline.employees.models import Language, Role
 from shiftline.employees.service import find_company
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
@@ -37,7 +37,7 @@ class CompanyName(Schema):
 
 @contextmanager
 def run_command() -> Iterator[None]:
-    """Run the block in a transaction, and report a broken rule without a traceback."""
+    """Run the block in a transaction, and report a `DomainError` without a traceback."""
     try:
         with transaction():
             yield
@@ -109,10 +109,10 @@ def import_employees(company_code: str, dry_run: bool, file: BinaryIO) -> None:
         set_company_scope(company.id)
         parsed = parse_file(file.read(MAX_UPLOAD_BYTES + 1))
         if dry_run:
-            plan = plan_import(parsed, applying.load_stored_employees())
+            plan = plan_import(parsed, importer.load_stored_employees())
         else:
             audit_log = AuditLog(actor_id=None, now=get_current_time())
-            plan = applying.import_employees(parsed, salt, audit_log, print_progress)
+            plan = importer.import_employees(parsed, salt, audit_log, print_progress)
     if plan.errors:
         lines = [
             f"nothing was stored. Errors: {len(plan.errors)}",

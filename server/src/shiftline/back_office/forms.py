@@ -24,7 +24,7 @@ from wtforms import (
 from wtforms.widgets import CheckboxInput
 
 from shiftline.back_office.error_messages import translate_error
-from shiftline.back_office.responses import SchemaT, parse_values
+from shiftline.back_office.parameters import SchemaT, parse_values
 from shiftline.core.errors import DomainError, FieldError, NotFoundError
 from shiftline.core.transaction import transaction
 
@@ -92,7 +92,7 @@ class SchemaForm(FlaskForm, Generic[SchemaT]):  # type: ignore[misc]
 
     @contextmanager
     def show_errors(self) -> Iterator[None]:
-        """Run the block in a transaction. A broken rule rolls it back and marks the field."""
+        """Run the block in a transaction. A `DomainError` rolls it back and marks the field."""
         try:
             with transaction():
                 yield
@@ -111,7 +111,7 @@ class SchemaForm(FlaskForm, Generic[SchemaT]):  # type: ignore[misc]
         is_blank = field and field.flags.required and read_field(field) is None
         code = "missing" if is_blank else error.code
         if path:
-            # A fault inside a structured value, such as a layout, is shown with its location.
+            # An error inside a structured value, such as a layout, is shown with its location.
             detail = error.message.removeprefix(f"{error.field}: ")
             message = f"{path}: {translate_error(code, error.params, detail)}"
         else:

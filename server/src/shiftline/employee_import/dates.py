@@ -10,12 +10,12 @@ FORMATS = ["%Y %m %d", "%d %m %Y", "%m %d %Y", "%d %b %Y", "%d %B %Y", "%b %d %Y
 COMPACT_DATE = re.compile(r"^(\d{4})(\d{2})(\d{2})$")
 
 
-def list_date_readings(text: str) -> list[date]:
+def list_date_candidates(text: str) -> list[date]:
     """Return every date that `text` can mean: none if it is invalid, two if it is ambiguous."""
     date_text = COMPACT_DATE.sub(r"\1 \2 \3", TIME_SUFFIX.sub("", text))
     parts = SEPARATORS.sub(" ", date_text).strip()
-    readings = set()
+    candidates = set()
     for date_format in FORMATS:
         with suppress(ValueError):
-            readings.add(datetime.strptime(parts, date_format).date())  # noqa: DTZ007
-    return sorted(readings)
+            candidates.add(datetime.strptime(parts, date_format).date())  # noqa: DTZ007
+    return sorted(candidates)

@@ -7,9 +7,10 @@ from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 
 from shiftline.core.validation import build_field_error
-from shiftline.employee_import.dates import list_date_readings
+from shiftline.employee_import.dates import list_date_candidates
 from shiftline.employee_import.schemas import ImportRow, ParsedFile, RowError
-from shiftline.employee_import.spreadsheet import Row, UnreadableFileError, read_table
+from shiftline.employee_import.spreadsheet import read_table
+from shiftline.employee_import.table import Row, UnreadableFileError
 from shiftline.employees.models import Role, normalize_account
 from shiftline.personnel.schemas import EmployeeFields
 
@@ -75,12 +76,12 @@ def parse_row(number: int, cells: dict[str, str]) -> ImportRow | list[RowError]:
     if role := cells.get("role", "").casefold():
         values["role"] = ROLE_ALIASES.get(role, role)
     if text := cells.get("hire_date"):
-        readings = list_date_readings(text)
-        values["hire_date"] = readings[0] if readings else None
-        if len(readings) != 1:
-            code = "ambiguousDate" if readings else "invalidDate"
+        candidates = list_date_candidates(text)
+        values["hire_date"] = candidates[0] if candidates else None
+        if len(candidates) != 1:
+            code = "ambiguousDate" if candidates else "invalidDate"
             error = RowError(row_number=number, field="hire_date", code=code, value=text)
-            error.params = dict(zip(["first", "second"], map(str, readings), strict=False))
+            error.params = dict(zip(["first", "second"], map(str, candidates), strict=False))
             errors.append(error)
     try:
         fields = EmployeeFields.model_validate(values)
@@ -117,8 +118,8 @@ def parse_file(content: bytes) -> ParsedFile:
             for field, index in indexes.items()
             if index < len(row.cells) and row.cells[index]
         }
-        is_repeated_header = row.cells == table.header.cells
-        if is_repeated_header or not cells:
+        # Skips a repeated header, and a row that has values only in ignored columns.
+        if all(text == table.header.cells[indexes[field]] for field, text in cells.items()):
             continue
         result = parse_row(row.number, cells)
         if table.has_extra_cells(row):

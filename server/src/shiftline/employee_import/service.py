@@ -13,7 +13,7 @@ from shiftline.core.database import db
 from shiftline.core.errors import ConflictError
 from shiftline.core.jobs import JobState, report_progress
 from shiftline.core.transaction import commit_transaction
-from shiftline.employee_import.applying import (
+from shiftline.employee_import.importer import (
     hash_temporary_passwords,
     import_employees,
     load_stored_employees,

@@ -39,7 +39,9 @@ def get_setup_progress() -> SetupProgress:
         select(ShiftAssignment.id),
         select(ProductionLine.id),
     ]
-    return SetupProgress(*(db.session.scalar(each.limit(1)) is not None for each in statements))
+    return SetupProgress(
+        *(db.session.scalar(statement.limit(1)) is not None for statement in statements)
+    )
 
 
 def load_trend(company: Company, now: datetime) -> AttendanceTrend | None:

@@ -6,7 +6,7 @@ from shiftline.core.schemas import Schema
 
 
 class DayCounts(Schema):
-    """People with a shift on one date. Someone whose shift has not started is in no count."""
+    """Counts the employees with a shift on one date, except those whose shift has not started."""
 
     date: dt.date
     on_time: int = 0

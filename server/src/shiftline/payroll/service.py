@@ -22,7 +22,7 @@ from shiftline.employees.models import Company, Employee
 from shiftline.employees.service import build_employment_condition
 from shiftline.payroll.models import ExportFormat, PayrollExport
 from shiftline.payroll.schemas import ExportInput
-from shiftline.payroll.tables import PayrollTables, Person
+from shiftline.payroll.tables import EmployeeIdentity, PayrollTables
 from shiftline.payroll.writers import CsvWriter, SheetWriter
 
 RETENTION = timedelta(days=7)
@@ -33,7 +33,7 @@ FILE_SUFFIXES = {
     ExportFormat.SUMMARY_CSV: "-per-employee.csv",
 }
 
-PersonDays = tuple[Person, list[DayResult]]
+EmployeeDays = tuple[EmployeeIdentity, list[DayResult]]
 
 
 def create_export(
@@ -58,7 +58,7 @@ def build_file_name(job: PayrollExport) -> str:
     return f"payroll-{job.first_date}-to-{job.last_date}{FILE_SUFFIXES[job.format]}"
 
 
-def list_people(company: Company, job: PayrollExport) -> list[Person]:
+def list_employees(company: Company, job: PayrollExport) -> list[EmployeeIdentity]:
     """Return everyone who was employed or punched in the range, whether or not still active."""
     punches = select(Punch.id).where(
         Punch.employee_id == Employee.id,
@@ -66,11 +66,11 @@ def list_people(company: Company, job: PayrollExport) -> list[Person]:
         Punch.server_time < get_day_start(job.last_date + ONE_DAY, company.zone),
     )
     statement = (
-        select(*(getattr(Employee, name) for name in Person._fields))
+        select(*(getattr(Employee, name) for name in EmployeeIdentity._fields))
         .where(build_employment_condition(job.first_date, job.last_date) | punches.exists())
         .order_by(Employee.display_name, Employee.account)
     )
-    return [Person(*row) for row in db.session.execute(statement)]
+    return [EmployeeIdentity(*row) for row in db.session.execute(statement)]
 
 
 def list_leave_kind_names(company: Company, job: PayrollExport) -> list[str]:
@@ -89,55 +89,57 @@ def list_leave_kind_names(company: Company, job: PayrollExport) -> list[str]:
     return list(dict.fromkeys(names))
 
 
-def iterate_people(company: Company, job: PayrollExport, now: datetime) -> Iterator[PersonDays]:
-    people = list_people(company, job)
-    job.total_count = len(people)
-    employee_ids = [person.id for person in people]
+def iterate_employee_days(
+    company: Company, job: PayrollExport, now: datetime
+) -> Iterator[EmployeeDays]:
+    employees = list_employees(company, job)
+    job.total_count = len(employees)
+    employee_ids = [employee.id for employee in employees]
     all_days = iterate_days(company, employee_ids, job.first_date, job.last_date, now)
-    for index, person_days in enumerate(zip(people, all_days, strict=True)):
+    for index, employee_days in enumerate(zip(employees, all_days, strict=True)):
         if index % PROGRESS_STEP == 0:
             report_progress(job, index)
-        yield person_days
+        yield employee_days
 
 
-def write_workbook(path: Path, tables: PayrollTables, people: Iterable[PersonDays]) -> None:
+def write_workbook(path: Path, tables: PayrollTables, employees: Iterable[EmployeeDays]) -> None:
     with Workbook(path, {"constant_memory": True, "use_zip64": True}) as workbook:
         summary_sheet = SheetWriter(workbook, gettext("Per employee"), tables.summary_headings)
         daily_sheet = SheetWriter(workbook, gettext("Per day"), tables.daily_headings)
-        for person, days in people:
-            summary_sheet.write_row(tables.build_summary_row(person, days))
+        for employee, days in employees:
+            summary_sheet.write_row(tables.build_summary_row(employee, days))
             for day in days:
                 # Half of these cells are 0. Leaving them blank saves a quarter of the time.
                 daily_sheet.write_row(
-                    [cell or None for cell in tables.build_daily_row(person, day)]
+                    [cell or None for cell in tables.build_daily_row(employee, day)]
                 )
 
 
 def write_csv(
-    path: Path, tables: PayrollTables, people: Iterable[PersonDays], *, is_daily: bool
+    path: Path, tables: PayrollTables, employees: Iterable[EmployeeDays], *, is_daily: bool
 ) -> None:
     # Excel needs the byte order mark to read the file as UTF-8.
     with path.open("w", encoding="utf-8-sig", newline="") as file:
         writer = CsvWriter(file, tables.daily_headings if is_daily else tables.summary_headings)
-        for person, days in people:
+        for employee, days in employees:
             if is_daily:
                 for day in days:
-                    writer.write_row(tables.build_daily_row(person, day))
+                    writer.write_row(tables.build_daily_row(employee, day))
             else:
-                writer.write_row(tables.build_summary_row(person, days))
+                writer.write_row(tables.build_summary_row(employee, days))
 
 
 def perform_export(job: PayrollExport, now: datetime) -> None:
     company = db.session.get_one(Company, job.company_id)
     path = get_export_path(job)
     path.parent.mkdir(parents=True, exist_ok=True)
-    people = iterate_people(company, job, now)
+    employees = iterate_employee_days(company, job, now)
     with force_locale(job.locale):
         tables = PayrollTables(list_leave_kind_names(company, job), company.zone)
         if job.format is ExportFormat.XLSX:
-            write_workbook(path, tables, people)
+            write_workbook(path, tables, employees)
         else:
-            write_csv(path, tables, people, is_daily=job.format is ExportFormat.DAILY_CSV)
+            write_csv(path, tables, employees, is_daily=job.format is ExportFormat.DAILY_CSV)
 
 
 def delete_expired_exports(now: datetime) -> None:

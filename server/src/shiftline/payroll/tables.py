@@ -22,7 +22,7 @@ ANOMALY_LABELS = {
 }
 
 
-class Person(NamedTuple):
+class EmployeeIdentity(NamedTuple):
     id: UUID
     account: str
     display_name: str
@@ -37,7 +37,7 @@ class PayrollTables:
         self.leave_kind_names = leave_kind_names
         self.zone = zone
         self.anomaly_labels = {anomaly: str(label) for anomaly, label in ANOMALY_LABELS.items()}
-        person_headings = [
+        identity_headings = [
             gettext("Account"),
             gettext("Name"),
             gettext("Employee number"),
@@ -55,13 +55,13 @@ class PayrollTables:
             ]
         ]
         self.daily_headings = [
-            *person_headings,
+            *identity_headings,
             *(gettext("Date"), gettext("Shift"), gettext("Holiday"), gettext("In"), gettext("Out")),
             *minute_headings,
             gettext("Anomalies"),
         ]
         self.summary_headings = [
-            *person_headings,
+            *identity_headings,
             gettext("Days worked"),
             *minute_headings,
             gettext("Days late"),
@@ -90,9 +90,9 @@ class PayrollTables:
             *(leave_minutes[name] for name in self.leave_kind_names),
         ]
 
-    def build_daily_row(self, person: Person, day: DayResult) -> list[Cell]:
+    def build_daily_row(self, employee: EmployeeIdentity, day: DayResult) -> list[Cell]:
         return [
-            *list_person_cells(person),
+            *list_identity_cells(employee),
             day.date,
             day.shift.name if day.shift else None,
             day.holiday,
@@ -102,10 +102,12 @@ class PayrollTables:
             ", ".join(self.anomaly_labels[anomaly] for anomaly in day.anomalies) or None,
         ]
 
-    def build_summary_row(self, person: Person, days: Sequence[DayResult]) -> list[Cell]:
+    def build_summary_row(
+        self, employee: EmployeeIdentity, days: Sequence[DayResult]
+    ) -> list[Cell]:
         summary = summarize_days(days)
         return [
-            *list_person_cells(person),
+            *list_identity_cells(employee),
             summary.worked_day_count,
             *self.list_minutes(summary, days),
             summary.late_count,
@@ -114,5 +116,5 @@ class PayrollTables:
         ]
 
 
-def list_person_cells(person: Person) -> list[Cell]:
-    return [person.account, person.display_name, person.employee_number, person.department]
+def list_identity_cells(employee: EmployeeIdentity) -> list[Cell]:
+    return [employee.account, employee.display_name, employee.employee_number, employee.department]

@@ -38,7 +38,7 @@ def get_audit_name(employee: Employee | EmployeeFields) -> str:
     return f"{employee.display_name} ({employee.account})"
 
 
-def notify_employees(employee_ids: Collection[UUID | None]) -> None:
+def queue_employee_refresh(employee_ids: Collection[UUID | None]) -> None:
     queue_invalidation(["profile", "today", "apps", "team", "attendance"], employee_ids)
 
 
@@ -56,7 +56,7 @@ def check_other_administrator_exists(employee: Employee) -> None:
         raise InvalidFieldError("role", "lastAdministrator", message)
 
 
-def check_account_is_free(account: str, owner: Employee | None) -> None:
+def check_account_is_unique(account: str, owner: Employee | None) -> None:
     if find_employee(account) not in (None, owner):
         raise InvalidFieldError("account", "accountTaken", f"account {account!r} is in use")
 
@@ -84,7 +84,7 @@ def create_employee(employee_input: EmployeeInput) -> tuple[Employee, str]:
     password = generate_temporary_password()
     password_hash = hash_password(password)
     lock_company()
-    check_account_is_free(employee_input.account, None)
+    check_account_is_unique(employee_input.account, None)
     values = dict(employee_input)
     supervisor = resolve_supervisor(values.pop("supervisor_account"), None)
     employee = Employee(
@@ -92,14 +92,14 @@ def create_employee(employee_input: EmployeeInput) -> tuple[Employee, str]:
     )
     db.session.add(employee)
     db.session.flush()
-    notify_employees([employee.supervisor_id])
+    queue_employee_refresh([employee.supervisor_id])
     return employee, password
 
 
 def update_employee(employee: Employee, employee_input: EmployeeInput, now: datetime) -> None:
     lock_company()
     db.session.refresh(employee)
-    check_account_is_free(employee_input.account, employee)
+    check_account_is_unique(employee_input.account, employee)
     if employee_input.role is not Role.ADMIN:
         check_other_administrator_exists(employee)
     if not employee.active and employee_input.end_date is None:
@@ -115,7 +115,7 @@ def update_employee(employee: Employee, employee_input: EmployeeInput, now: date
         move_pending_requests([employee.id], now)
     if (employee.hire_date, employee.end_date) != previous_dates:
         recalculate_all_leave(employee.company, [employee.id])
-    notify_employees([employee.id, employee.supervisor_id, previous_supervisor_id])
+    queue_employee_refresh([employee.id, employee.supervisor_id, previous_supervisor_id])
 
 
 def deactivate_employee(employee: Employee, now: datetime) -> None:
@@ -133,14 +133,14 @@ def deactivate_employee(employee: Employee, now: datetime) -> None:
     recalculate_all_leave(employee.company, [employee.id])
     revoke_employee_sessions(employee.id)
     move_pending_requests([employee.id], now)
-    notify_employees([employee.supervisor_id])
+    queue_employee_refresh([employee.supervisor_id])
 
 
 def reactivate_employee(employee: Employee) -> None:
     employee.active = True
     employee.end_date = None
     recalculate_all_leave(employee.company, [employee.id])
-    notify_employees([employee.supervisor_id])
+    queue_employee_refresh([employee.supervisor_id])
 
 
 def reset_password(employee: Employee) -> str:

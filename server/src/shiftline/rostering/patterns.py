@@ -23,7 +23,7 @@ def expand_cycle(
 ) -> dict[date, ShiftT | None]:
     """Repeat `cycle` from `first_index`. None is a rest day.
 
-    A skipped date becomes a rest day and still uses up its place, so crews stay in step.
+    A skipped date becomes a rest day and still advances the index.
     """
     return {
         day: None if day in skipped_dates else cycle[index % len(cycle)]

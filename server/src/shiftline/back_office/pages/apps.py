@@ -13,13 +13,13 @@ from shiftline.audit.models import AuditSubject
 from shiftline.back_office.auditing import get_audit_log, take_snapshot
 from shiftline.back_office.forms import CheckboxListField, IconField, SchemaForm, build_choices
 from shiftline.back_office.labels import FIELDS, ROLES
+from shiftline.back_office.parameters import get_move_offset
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
-    finish_delete,
-    finish_save,
-    get_move_offset,
+    commit_deletion,
+    commit_save,
     render_form_page,
 )
 from shiftline.core.scope import get_record
@@ -75,7 +75,7 @@ def edit_app(app_id: UUID | None = None) -> PageResult:
             else:
                 saved_entry = administration.create_app_entry(form.parse())
             audit_app(saved_entry, before)
-            return finish_save(url_for(".list_apps"), saved_entry.title)
+            return commit_save(url_for(".list_apps"), saved_entry.title)
     title = entry.title if entry else gettext("New app")
     delete_url = url_for(".delete_app", app_id=app_id) if entry and not is_built_in else None
     return render_form_page(form, title, url_for(".list_apps"), delete_url)
@@ -96,4 +96,4 @@ def delete_app(app_id: UUID) -> PageResult:
     administration.delete_app_entry(entry)
     before = take_snapshot(entry, AUDITED_FIELDS)
     get_audit_log().record_change(AuditSubject.APP, entry.title, before, None)
-    return finish_delete(url_for(".list_apps"), entry.title)
+    return commit_deletion(url_for(".list_apps"), entry.title)

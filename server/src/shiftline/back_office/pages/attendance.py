@@ -19,18 +19,19 @@ from shiftline.back_office.access import get_admin
 from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import SchemaForm, build_choices
 from shiftline.back_office.labels import FIELDS, PUNCH_KINDS
+from shiftline.back_office.pagination import paginate, paginate_list
+from shiftline.back_office.parameters import (
+    get_requested_month,
+    get_today,
+    parse_posted_values,
+    parse_query,
+    parse_values,
+)
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
     get_referrer_path,
-    get_requested_month,
-    get_today,
-    paginate,
-    paginate_list,
-    parse_posted_values,
-    parse_query,
-    parse_values,
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.dates import ONE_DAY, convert_local_time

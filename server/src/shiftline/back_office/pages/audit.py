@@ -2,7 +2,7 @@ from flask import Blueprint, render_template
 
 from shiftline.audit import service
 from shiftline.audit.models import AuditSubject
-from shiftline.back_office.responses import parse_query
+from shiftline.back_office.parameters import parse_query
 from shiftline.core.pagination import PageQuery
 from shiftline.core.schemas import SearchText
 

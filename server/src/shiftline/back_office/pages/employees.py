@@ -20,14 +20,13 @@ from shiftline.back_office.allowance_form import (
 from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import AccountField, SchemaForm, build_choices
 from shiftline.back_office.labels import FIELDS, ROLES
+from shiftline.back_office.pagination import paginate
+from shiftline.back_office.parameters import get_today, parse_query
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
-    finish_save,
-    get_today,
-    paginate,
-    parse_query,
+    commit_save,
     render_form_page,
 )
 from shiftline.core.clock import get_current_time
@@ -75,7 +74,7 @@ def audit_action(employee: Employee, action: AuditAction) -> None:
 
 
 def commit_and_show_password(employee: Employee, password: str) -> str:
-    """A redirect would have to store the password, so the POST itself answers with it."""
+    """A redirect would have to store the password, so the POST itself returns it."""
     commit_transaction()
     return render_template(
         "admin/employees/passwords.html",
@@ -108,7 +107,9 @@ def list_employees() -> str:
 def suggest_employees() -> PageResult:
     statement = select_employees(parse_query(EmployeeFilter).build_condition())
     employees = db.session.scalars(statement.limit(SUGGESTION_COUNT))
-    return jsonify([{"account": each.account, "name": each.display_name} for each in employees])
+    return jsonify(
+        [{"account": employee.account, "name": employee.display_name} for employee in employees]
+    )
 
 
 @blueprint.route("/new", methods=GET_AND_POST)
@@ -131,7 +132,7 @@ def edit_employee(employee_id: UUID) -> PageResult:
         with form.show_errors():
             with audit_update(employee):
                 service.update_employee(employee, form.parse(), get_current_time())
-            return finish_save(get_employee_url(employee), employee.display_name)
+            return commit_save(get_employee_url(employee), employee.display_name)
     return render_employee(employee, form, build_allowance_form(employee, formdata=None))
 
 

@@ -9,7 +9,8 @@ from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import SchemaForm, build_choices
 from shiftline.back_office.labels import EXPORT_FORMATS, FIELDS
 from shiftline.back_office.language import select_locale
-from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_and_redirect, get_today
+from shiftline.back_office.parameters import get_today
+from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_and_redirect
 from shiftline.core.clock import get_current_time
 from shiftline.core.dates import ONE_DAY
 from shiftline.core.jobs import JobState, start_job

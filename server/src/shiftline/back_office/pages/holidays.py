@@ -12,13 +12,12 @@ from shiftline.back_office.access import get_admin
 from shiftline.back_office.auditing import get_audit_log, take_snapshot
 from shiftline.back_office.forms import SchemaForm
 from shiftline.back_office.labels import FIELDS
+from shiftline.back_office.parameters import get_today, parse_query
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
-    finish_delete,
-    finish_save,
-    get_today,
-    parse_query,
+    commit_deletion,
+    commit_save,
     render_form_page,
 )
 from shiftline.core.schemas import MAX_YEAR, MIN_YEAR, Schema
@@ -67,7 +66,7 @@ def edit_holiday(holiday_id: UUID | None = None) -> PageResult:
             holidays.save_holiday(get_admin().company, holiday, values)
             get_audit_log().record_change(AuditSubject.HOLIDAY, values.name, before, dict(values))
             flash_roster_warning(values.date)
-            return finish_save(url_for(".list_holidays", year=values.date.year), values.name)
+            return commit_save(url_for(".list_holidays", year=values.date.year), values.name)
     title = holiday.name if holiday else gettext("New holiday")
     delete_url = url_for(".delete_holiday", holiday_id=holiday.id) if holiday else None
     return render_form_page(form, title, url_for(".list_holidays"), delete_url)
@@ -79,4 +78,4 @@ def delete_holiday(holiday_id: UUID) -> PageResult:
     holidays.delete_holiday(get_admin().company, holiday)
     before = take_snapshot(holiday, HolidayInput.model_fields)
     get_audit_log().record_change(AuditSubject.HOLIDAY, holiday.name, before, None)
-    return finish_delete(url_for(".list_holidays", year=holiday.date.year), holiday.name)
+    return commit_deletion(url_for(".list_holidays", year=holiday.date.year), holiday.name)

@@ -17,7 +17,7 @@ from shiftline.back_office.allowance_form import (
 from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import SchemaForm
 from shiftline.back_office.labels import FIELDS
-from shiftline.back_office.responses import GET_AND_POST, PageResult, finish_save, render_form_page
+from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_save, render_form_page
 from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import get_record
 
@@ -66,6 +66,6 @@ def edit_leave_kind(leave_kind_id: UUID | None = None) -> PageResult:
             )
             after = describe_leave_kind(saved_kind)
             get_audit_log().record_change(AuditSubject.LEAVE_KIND, values.name, before, after)
-            return finish_save(url_for(".list_leave_kinds"), values.name)
+            return commit_save(url_for(".list_leave_kinds"), values.name)
     title = kind.name if kind else gettext("New leave kind")
     return render_form_page(form, title, url_for(".list_leave_kinds"), None)

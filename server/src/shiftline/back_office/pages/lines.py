@@ -8,13 +8,13 @@ from shiftline.audit.models import AuditSubject
 from shiftline.back_office.auditing import get_audit_log, take_snapshot
 from shiftline.back_office.forms import SchemaForm
 from shiftline.back_office.labels import FIELDS
+from shiftline.back_office.parameters import get_move_offset
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
-    finish_delete,
-    finish_save,
-    get_move_offset,
+    commit_deletion,
+    commit_save,
     render_form_page,
 )
 from shiftline.scheduling import lines
@@ -47,7 +47,7 @@ def edit_line(line_id: UUID | None = None) -> PageResult:
             else:
                 lines.create_line(values)
             get_audit_log().record_change(AuditSubject.LINE, values.name, before, dict(values))
-            return finish_save(url_for(".list_lines"), values.name)
+            return commit_save(url_for(".list_lines"), values.name)
     title = line.name if line else gettext("New line")
     delete_url = url_for(".delete_line", line_id=line.id) if line else None
     return render_form_page(form, title, url_for(".list_lines"), delete_url)
@@ -68,4 +68,4 @@ def delete_line(line_id: UUID) -> PageResult:
     line = lines.get_line(line_id)
     lines.remove_line(line.id)
     get_audit_log().record_change(AuditSubject.LINE, line.name, {"name": line.name}, None)
-    return finish_delete(url_for(".list_lines"), line.name)
+    return commit_deletion(url_for(".list_lines"), line.name)

@@ -6,7 +6,7 @@ from sqlalchemy import Select, func, select
 
 from shiftline.approvals.models import EmployeeRequest
 from shiftline.back_office.access import get_admin
-from shiftline.back_office.responses import get_today
+from shiftline.back_office.parameters import get_today
 from shiftline.core.clock import get_current_time
 from shiftline.core.database import db
 from shiftline.core.transaction import commit_transaction
@@ -28,7 +28,7 @@ def load_first_rows(statement: Select[*tuple[Any, ...]]) -> dict[str, Any]:
 
 
 def get_chart_step(trend: AttendanceTrend) -> int:
-    """Return a round number of people between two grid lines."""
+    """Return the employee count between two grid lines, rounded up to one significant digit."""
     peak = max(day.on_time + day.late + day.on_leave + day.absent for day in trend.days)
     step = max(math.ceil(peak / CHART_DIVISION_COUNT), 1)
     unit = int(10 ** math.floor(math.log10(step)))

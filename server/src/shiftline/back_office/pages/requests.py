@@ -8,14 +8,9 @@ from shiftline.approvals.models import EmployeeRequest
 from shiftline.audit.models import AuditSubject
 from shiftline.back_office.access import get_admin
 from shiftline.back_office.auditing import get_audit_log
-from shiftline.back_office.responses import (
-    PageResult,
-    commit_and_redirect,
-    get_referrer_path,
-    paginate,
-    parse_posted_values,
-    parse_query,
-)
+from shiftline.back_office.pagination import paginate
+from shiftline.back_office.parameters import parse_posted_values, parse_query
+from shiftline.back_office.responses import PageResult, commit_and_redirect, get_referrer_path
 from shiftline.core.clock import get_current_time
 from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import get_record

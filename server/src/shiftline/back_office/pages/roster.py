@@ -20,16 +20,14 @@ from shiftline.back_office.access import get_admin
 from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import AccountField, SchemaForm, build_choices
 from shiftline.back_office.labels import FIELDS
-from shiftline.back_office.responses import (
-    GET_AND_POST,
-    PageResult,
-    commit_and_redirect,
+from shiftline.back_office.pagination import paginate
+from shiftline.back_office.parameters import (
     get_requested_month,
     get_today,
-    paginate,
     parse_posted_values,
     parse_query,
 )
+from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_and_redirect
 from shiftline.back_office.shift_styles import list_shift_styles
 from shiftline.core.date_ranges import DateRange
 from shiftline.core.dates import list_dates
@@ -107,7 +105,7 @@ class PatternForm(SchemaForm[PatternInput]):
             step.form.shift.choices = build_choices({"": _("Choose a shift")} | shifts)
 
 
-def finish_change(change: service.RosterChange, dates: DateRange, url: str) -> PageResult:
+def audit_and_redirect(change: service.RosterChange, dates: DateRange, url: str) -> PageResult:
     get_audit_log().record_action(
         AuditSubject.ROSTER,
         f"{dates.first_date} – {dates.last_date}",
@@ -146,7 +144,7 @@ def show_roster() -> str:
 def assign_range() -> PageResult:
     assignment = parse_posted_values(RangeAssignment)
     change = service.assign_range(get_admin().company, assignment)
-    return finish_change(change, assignment, request.full_path)
+    return audit_and_redirect(change, assignment, request.full_path)
 
 
 @blueprint.route("/pattern", methods=GET_AND_POST)
@@ -165,5 +163,5 @@ def apply_pattern() -> PageResult:
             pattern = form.parse()
             change = service.apply_pattern(get_admin().company, pattern)
             url = url_for(".show_roster", month=f"{pattern.first_date:%Y-%m}")
-            return finish_change(change, pattern, url)
+            return audit_and_redirect(change, pattern, url)
     return render_template("admin/roster/pattern.html", form=form, has_shifts=bool(list_shifts()))

@@ -10,12 +10,12 @@ from shiftline.auth.schemas import LoginBody, PasswordChangeBody
 from shiftline.back_office.access import end_session, get_admin, start_session
 from shiftline.back_office.forms import SchemaForm
 from shiftline.back_office.language import LANGUAGE_KEY
+from shiftline.back_office.parameters import parse_posted_values
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
     get_local_path,
-    parse_posted_values,
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError

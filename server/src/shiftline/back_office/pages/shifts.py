@@ -14,8 +14,8 @@ from shiftline.back_office.labels import FIELDS
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
-    finish_delete,
-    finish_save,
+    commit_deletion,
+    commit_save,
     render_form_page,
 )
 from shiftline.back_office.shift_styles import list_shift_styles
@@ -60,7 +60,7 @@ def edit_shift(shift_id: UUID | None = None) -> PageResult:
             get_audit_log().record_change(
                 AuditSubject.SHIFT, shift_input.name, before, dict(shift_input)
             )
-            return finish_save(url_for(".list_shifts"), shift_input.name)
+            return commit_save(url_for(".list_shifts"), shift_input.name)
     title = shift.name if shift else gettext("New shift")
     delete_url = url_for(".delete_shift", shift_id=shift.id) if shift else None
     return render_form_page(form, title, url_for(".list_shifts"), delete_url)
@@ -72,4 +72,4 @@ def delete_shift(shift_id: UUID) -> PageResult:
     shifts.delete_shift(shift)
     before = take_snapshot(shift, ShiftInput.model_fields)
     get_audit_log().record_change(AuditSubject.SHIFT, shift.name, before, None)
-    return finish_delete(url_for(".list_shifts"), shift.name)
+    return commit_deletion(url_for(".list_shifts"), shift.name)

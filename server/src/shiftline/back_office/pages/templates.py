@@ -17,13 +17,13 @@ from shiftline.audit.models import AuditAction, AuditSubject
 from shiftline.back_office.auditing import get_audit_log, take_snapshot
 from shiftline.back_office.forms import SchemaForm, UploadInput, build_choices
 from shiftline.back_office.labels import DOCUMENT_TYPES, FIELDS, PRINT_TARGETS
+from shiftline.back_office.parameters import parse_posted_values
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
-    finish_delete,
-    finish_save,
-    parse_posted_values,
+    commit_deletion,
+    commit_save,
 )
 from shiftline.core.uploads import get_display_name
 from shiftline.print_templates import service
@@ -64,10 +64,10 @@ def describe_template(template: PrintTemplate | None) -> dict[str, Any] | None:
     return take_snapshot(template, PrintTemplateInput.model_fields)
 
 
-def finish_template_save(template: PrintTemplate, before: dict[str, Any] | None) -> PageResult:
+def commit_template_save(template: PrintTemplate, before: dict[str, Any] | None) -> PageResult:
     after = describe_template(template)
     get_audit_log().record_change(AuditSubject.TEMPLATE, template.name, before, after)
-    return finish_save(url_for(".edit_template", template_id=template.id), template.name)
+    return commit_save(url_for(".edit_template", template_id=template.id), template.name)
 
 
 @blueprint.get("")
@@ -84,15 +84,15 @@ def list_templates() -> str:
 def edit_template(template_id: UUID | None = None) -> PageResult:
     template = service.get_template(template_id) if template_id else None
     before = describe_template(template)
-    starter = dict(load_default_templates()["orderA4"]) | {"name": "", "name_zh_hant": ""}
-    form = TemplateForm(data=before or starter)
+    default_values = dict(load_default_templates()["orderA4"]) | {"name": "", "name_zh_hant": ""}
+    form = TemplateForm(data=before or default_values)
     if form.is_submitted():
         with form.show_errors():
             if template:
-                return finish_template_save(
+                return commit_template_save(
                     service.update_template(template.id, form.parse()), before
                 )
-            return finish_template_save(service.create_template(form.parse()), None)
+            return commit_template_save(service.create_template(form.parse()), None)
     return render_template(
         "admin/configuration/template_editor.html",
         template=template,
@@ -103,7 +103,7 @@ def edit_template(template_id: UUID | None = None) -> PageResult:
 
 @blueprint.post("/<uuid:template_id>/duplicate")
 def duplicate_template(template_id: UUID) -> PageResult:
-    return finish_template_save(service.duplicate_template(template_id), None)
+    return commit_template_save(service.duplicate_template(template_id), None)
 
 
 @blueprint.post("/<uuid:template_id>/delete")
@@ -112,7 +112,7 @@ def delete_template(template_id: UUID) -> PageResult:
     service.delete_template(template.id)
     before = describe_template(template)
     get_audit_log().record_change(AuditSubject.TEMPLATE, template.name, before, None)
-    return finish_delete(url_for(".list_templates"), template.name)
+    return commit_deletion(url_for(".list_templates"), template.name)
 
 
 @blueprint.get("/logo")

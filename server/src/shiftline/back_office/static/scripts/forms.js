@@ -105,7 +105,7 @@ for (const type of ['input', 'focusin']) {
 
 updateConditionalElements();
 
-// A refused form comes back with input that is not saved.
+// A form that failed validation holds unsaved input.
 const invalidControl = document.querySelector('[aria-invalid]');
 if (invalidControl) {
   invalidControl.focus();

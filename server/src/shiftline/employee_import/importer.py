@@ -19,7 +19,11 @@ from shiftline.employee_import.schemas import Outcome, ParsedFile, PlannedRow
 from shiftline.employees.models import Company, Employee
 from shiftline.employees.service import lock_company
 from shiftline.personnel.schemas import EmployeeFields
-from shiftline.personnel.service import get_audit_name, notify_employees, recalculate_all_leave
+from shiftline.personnel.service import (
+    get_audit_name,
+    queue_employee_refresh,
+    recalculate_all_leave,
+)
 from shiftline.personnel.temporary_passwords import derive_temporary_password
 
 # A pool of its own, so that sign-ins do not queue behind an import.
@@ -89,7 +93,7 @@ def import_employees(
         before = dict(row.before) if row.before else None
         name = get_audit_name(row.fields)
         audit_log.record_change(AuditSubject.EMPLOYEE, name, before, dict(row.fields))
-    notify_employees([company.id])
+    queue_employee_refresh([company.id])
     return plan
 
 
