@@ -150,7 +150,7 @@ test('the supervisor field suggests accounts by name', async ({ page }) => {
   await expect(page.locator('datalist option')).toHaveText(['Ana Reyes']);
 });
 
-test('leaving an edited form asks first', async ({ page }) => {
+test('leaving an edited form needs confirmation', async ({ page }) => {
   await signInToSmallCompany(page);
   await page.goto(`${ADMIN_URL}/shifts/new`);
   await page.getByLabel('Name').click();
@@ -179,20 +179,20 @@ test('a field is inserted at the cursor of the layout editor', async ({
 });
 
 for (const tour of [tourNewCompany, tourSeededCompany]) {
-  test(`${tour.name}: no accessibility fault, policy violation or foreign request`, async ({
+  test(`${tour.name}: no accessibility violation, CSP violation or cross-origin request`, async ({
     page,
   }) => {
     test.setTimeout(TOUR_TIMEOUT_MS);
-    const faults = [];
+    const errors = [];
     page.on('dialog', dialog => dialog.accept());
     page.on('console', message => {
       if (message.text().includes('Content Security Policy')) {
-        faults.push(message.text());
+        errors.push(message.text());
       }
     });
     page.on('request', request => {
       if (!request.url().startsWith(API_URL)) {
-        faults.push(request.url());
+        errors.push(request.url());
       }
     });
 
@@ -200,12 +200,12 @@ for (const tour of [tourNewCompany, tourSeededCompany]) {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
         const violations = await listAccessibilityViolations(page);
-        faults.push(
+        errors.push(
           ...violations.map(text => `${name}, ${colorScheme}: ${text}`),
         );
       }
     });
 
-    expect(faults).toEqual([]);
+    expect(errors).toEqual([]);
   });
 }

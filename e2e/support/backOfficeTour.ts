@@ -86,8 +86,11 @@ export async function tourNewCompany(page, visit) {
   await page.reload();
   await expect(getButton(page, 'Open password sheet')).toBeVisible();
   await visit('importResult');
+  const resultUrl = page.url();
   await getButton(page, 'Open password sheet').click();
   await visit('passwordSheet');
+  await page.goto(resultUrl);
+  await visit('importResult-sheetShown');
   await visitPaths(
     page,
     visit,

@@ -69,3 +69,10 @@ def test_day_list_can_show_only_those_who_are_in(browser, employee):
     create_punch(employee, "in", "2026-06-01T08:55")
 
     assert browser.get("/attendance?clocked_in=1").list_texts("tbody a") == [employee.display_name]
+
+
+def test_clocked_in_list_shows_the_night_shift_of_the_previous_day(browser, employee):
+    assign_shift(employee, "2026-05-31", "22:00", "10:00")
+    create_punch(employee, "in", "2026-05-31T21:55")
+
+    assert "21:55" in browser.get("/attendance?clocked_in=1").rows[0]

@@ -109,11 +109,14 @@ def list_days() -> str:
     if query.clocked_in:
         conditions.append(queries.build_clocked_in_condition(now))
     page = paginate(select_employees(*conditions))
-    all_days = iterate_days(get_admin().company, [employee.id for employee in page], day, day, now)
+    # After midnight, someone on a night shift is clocked in on the previous work date.
+    first_date = day - ONE_DAY if query.clocked_in else day
+    employee_ids = [employee.id for employee in page]
+    all_days = iterate_days(get_admin().company, employee_ids, first_date, day, now)
     return render_template(
         "admin/attendance/days.html",
         page=page,
-        days=[days[0] for days in all_days],
+        days=[days[0] if days[0].is_clocked_in else days[-1] for days in all_days],
         date=day,
         one_day=ONE_DAY,
         departments=list_departments(),
