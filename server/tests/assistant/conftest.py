@@ -48,7 +48,7 @@ def ask(company: Company, employee: Employee, employee_client: ApiClient) -> Ask
         text: str, client: ApiClient = employee_client, **extra: Any
     ) -> dict[str, Any]:
         response = client.post("/assistant", json={"text": text} | extra)
-        assert response.status_code == 201, response.json
+        assert response.status_code == 200, response.json
         return response.json
 
     return post_question

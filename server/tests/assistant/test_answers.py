@@ -66,6 +66,16 @@ def test_request_status_is_narrowed_by_date(ask: Ask, employee_client: ApiClient
     assert [link["requestId"] for link in links] == [thursday["id"]]
 
 
+def test_request_status_in_the_past_tense_finds_a_future_request(
+    ask: Ask, employee_client: ApiClient
+) -> None:
+    request = submit_request(employee_client, build_shift_leave("2026-06-04"))
+
+    [link] = ask("was my leave for Thursday approved")["links"]
+
+    assert link["requestId"] == request["id"]
+
+
 def test_request_status_without_requests_says_so(ask: Ask) -> None:
     assert ask("has my PTO been approved")["text"] == "I found no request of yours that matches."
 

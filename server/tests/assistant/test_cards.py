@@ -53,6 +53,7 @@ def reload_message(client: ApiClient, reply: Reply) -> Reply:
         ("overtime tonight until 9", "06-01 18:00 to 06-01 21:00"),
         ("log 2 hours of overtime on Friday", "05-29 18:00 to 05-29 20:00"),
         ("request overtime on Saturday 8 to 12", "06-06 08:00 to 06-06 12:00"),
+        ("overtime firday until 9", "06-05 18:00 to 06-05 21:00"),
         ("overtime tomorrow 8 to 10", "06-02 20:00 to 06-02 22:00"),
         ("one hour overtime before my shift tomorrow", "06-02 08:00 to 06-02 09:00"),
         ("明天加班兩個半小時", "06-02 18:00 to 06-02 20:30"),

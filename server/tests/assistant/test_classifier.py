@@ -1,39 +1,48 @@
 import subprocess
 import sys
+from pathlib import Path
 from statistics import mean
 
 import pytest
 
 from shiftline.assistant.intents.classifier import classify_text
-from shiftline.assistant.intents.features import build_domain_vocabulary, prepare_text
+from shiftline.assistant.intents.features import (
+    build_domain_vocabulary,
+    extract_terms,
+    prepare_text,
+)
 from shiftline.assistant.intents.labels import Intent, read_sentences, read_training_sentences
 from shiftline.assistant.intents.model import IntentModel
 from shiftline.assistant.intents.training import export_model, fit_pipeline
-from tests.assistant.evaluation import HELD_OUT_DIRECTORY, list_outcomes, predict_held_out
+from tests.assistant.evaluation import HELD_OUT_PATHS, get_set_name, list_outcomes, predict_intents
 
-for_each_language = pytest.mark.parametrize("file_name", ["en.txt", "zh-Hant.txt"])
-
-
-@for_each_language
-def test_held_out_accuracy_is_at_least_93_percent(model: IntentModel, file_name: str) -> None:
-    assert mean(list_outcomes(predict_held_out(model, file_name), unrelated=False)) >= 0.93
+for_each_language = pytest.mark.parametrize("path", HELD_OUT_PATHS, ids=get_set_name)
 
 
 @for_each_language
-def test_held_out_rejection_is_at_least_97_percent(model: IntentModel, file_name: str) -> None:
-    assert mean(list_outcomes(predict_held_out(model, file_name), unrelated=True)) >= 0.97
+def test_held_out_accuracy_is_at_least_93_percent(model: IntentModel, path: Path) -> None:
+    predictions = predict_intents(model, read_sentences(path))
+
+    assert mean(list_outcomes(predictions, unrelated=False)) >= 0.93
 
 
 @for_each_language
-def test_held_out_set_covers_every_intent(file_name: str) -> None:
-    intents = {sentence.intent for sentence in read_sentences(HELD_OUT_DIRECTORY / file_name)}
+def test_held_out_rejection_is_at_least_97_percent(model: IntentModel, path: Path) -> None:
+    predictions = predict_intents(model, read_sentences(path))
+
+    assert mean(list_outcomes(predictions, unrelated=True)) >= 0.97
+
+
+@for_each_language
+def test_held_out_set_covers_every_intent(path: Path) -> None:
+    intents = {sentence.intent for sentence in read_sentences(path)}
 
     assert intents == set(Intent) - {Intent.CLARIFY_INTENT}
 
 
 @for_each_language
-def test_no_held_out_sentence_is_in_the_training_data(file_name: str) -> None:
-    held_out = read_sentences(HELD_OUT_DIRECTORY / file_name)
+def test_no_held_out_sentence_is_in_the_training_data(path: Path) -> None:
+    held_out = read_sentences(path)
     training_texts = {prepare_text(sentence.text) for sentence in read_training_sentences()}
 
     assert training_texts.isdisjoint(prepare_text(sentence.text) for sentence in held_out)
@@ -48,7 +57,7 @@ def test_exported_model_predicts_the_probabilities_of_the_pipeline() -> None:
     probabilities = export_model(pipeline, vocabulary).predict_probabilities(text)
 
     assert list(probabilities.values()) == pytest.approx(
-        pipeline.predict_proba([text])[0], abs=1e-5
+        pipeline.predict_proba([extract_terms(text, vocabulary)])[0], abs=1e-5
     )
 
 

@@ -8,6 +8,7 @@ from shiftline.assistant.dates.days import DateRange, Direction
 from shiftline.assistant.dates.resolver import DatePhrase, resolve_date_phrase
 from shiftline.assistant.dates.times import Interval, resolve_time_near, resolve_time_range
 from shiftline.assistant.dates.tokens import ClockTime, DayPart
+from tests.assistant.date_fragments import DATE_FRAGMENTS
 
 WEDNESDAY = date(2026, 6, 10)
 NIGHT_SHIFT = Interval(
@@ -15,7 +16,7 @@ NIGHT_SHIFT = Interval(
 )
 
 
-def resolve(text: str, direction: Direction = Direction.FUTURE) -> DatePhrase:
+def resolve_phrase(text: str, direction: Direction = Direction.FUTURE) -> DatePhrase:
     return resolve_date_phrase(text, WEDNESDAY, direction)
 
 
@@ -67,6 +68,7 @@ def parse_range(text: str) -> DateRange:
         ("後天", "06-12"),
         ("下周一到三", "06-15 06-17"),
         ("禮拜四五", "06-11 06-12"),
+        ("請一下週五的假", "06-12"),
         ("下禮拜天", "06-21"),
         ("明後天", "06-11 06-12"),
         ("下個月5號", "07-05"),
@@ -74,10 +76,11 @@ def parse_range(text: str) -> DateRange:
         ("6/22~6/24", "06-22 06-24"),
         ("從週一開始請兩天", "06-15 06-16"),
         ("請假到週五", "06-10 06-12"),
+        ("forgot to ask for Friday off", "06-12"),
     ],
 )
 def test_resolves_dates_towards_the_future(text: str, expected: str) -> None:
-    assert resolve(text).dates == parse_range(expected)
+    assert resolve_phrase(text).dates == parse_range(expected)
 
 
 @pytest.mark.parametrize(
@@ -96,7 +99,7 @@ def test_resolves_dates_towards_the_future(text: str, expected: str) -> None:
     ],
 )
 def test_resolves_dates_towards_the_past(text: str, expected: str) -> None:
-    assert resolve(text, Direction.PAST).dates == parse_range(expected)
+    assert resolve_phrase(text, Direction.PAST).dates == parse_range(expected)
 
 
 @pytest.mark.parametrize(
@@ -122,10 +125,19 @@ def test_resolves_dates_towards_the_past(text: str, expected: str) -> None:
         "每週五",
         "週一和週五",
         "過年前一天",
+        "週五前一天",
+        "週一回來",
+        "Good Friday",
+        "back on Monday",
+        "the following Friday",
+        "Friday before last",
+        "the last day of June",
+        "tomorrow and the next day",
+        "my son was ill, need Friday off",
     ],
 )
 def test_phrase_that_is_not_fully_understood_resolves_to_nothing(text: str) -> None:
-    assert resolve(text) == DatePhrase(is_unresolved=True)
+    assert resolve_phrase(text) == DatePhrase(is_unresolved=True)
 
 
 @pytest.mark.parametrize(
@@ -138,13 +150,14 @@ def test_phrase_that_is_not_fully_understood_resolves_to_nothing(text: str) -> N
         ("today from noon until two", "12:00", "14:00"),
         ("today 9a-12p", "09:00", "12:00"),
         ("today 0600-0830", "06:00", "08:30"),
+        ("today from quarter to 8 until 9", "07:45", "09:00"),
         ("tonight 6 to 8:30", "18:00", "20:30"),
         ("今天下午一點半到三點十五分", "13:30", "15:15"),
         ("今晚6點到9點", "18:00", "21:00"),
     ],
 )
 def test_resolves_time_range(text: str, expected_start: str, expected_end: str) -> None:
-    phrase = resolve(text)
+    phrase = resolve_phrase(text)
     assert phrase.start_time
     assert phrase.end_time
 
@@ -155,21 +168,42 @@ def test_resolves_time_range(text: str, expected_start: str, expected_end: str) 
 
 @pytest.mark.parametrize(
     ("text", "expected_minutes"),
-    [("2.5 hours", 150), ("an hour and a half", 90), ("1h 20 min", 80), ("兩個半小時", 150)],
+    [
+        ("2.5 hours", 150),
+        ("an hour and a half", 90),
+        ("1h 20 min", 80),
+        ("1/2 hour", 30),
+        ("兩個半小時", 150),
+    ],
 )
 def test_resolves_duration(text: str, expected_minutes: int) -> None:
-    assert resolve(text).duration == timedelta(minutes=expected_minutes)
+    assert resolve_phrase(text).duration == timedelta(minutes=expected_minutes)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2nd shift tomorrow",
+        "tomorrow on line 3",
+        "tomorrow for my son's 5th birthday",
+        "my sister may visit tomorrow",
+        "明天3號機",
+        "明天有一點事",
+    ],
+)
+def test_word_that_only_resembles_a_date_or_time_is_ignored(text: str) -> None:
+    assert resolve_phrase(text) == DatePhrase(dates=parse_range("06-11"))
 
 
 @pytest.mark.parametrize("text", ["tomorrow until 11", "明天11點以前"])
 def test_single_time_can_be_the_end(text: str) -> None:
-    phrase = resolve(text)
+    phrase = resolve_phrase(text)
 
     assert (phrase.start_time, phrase.end_time) == (None, ClockTime(11))
 
 
 def test_each_end_of_a_range_has_its_own_day_part() -> None:
-    phrase = resolve("Monday afternoon to Wednesday morning")
+    phrase = resolve_phrase("Monday afternoon to Wednesday morning")
 
     assert (phrase.start_part, phrase.end_part) == (DayPart.AFTERNOON, DayPart.MORNING)
 
@@ -180,24 +214,16 @@ def test_hour_without_meridiem_takes_the_reading_inside_a_night_shift() -> None:
     )
 
 
-def test_small_hour_of_tonight_is_on_the_next_date() -> None:
-    start_time = resolve("tonight at 1").start_time
+def test_hour_after_midnight_of_tonight_is_on_the_next_date() -> None:
+    start_time = resolve_phrase("tonight at 1").start_time
     assert start_time
 
     assert resolve_time_near(start_time, WEDNESDAY, None).isoformat() == "2026-06-11T01:00:00"
 
 
-FRAGMENTS = [
-    "from", "to", "and", "until", "at", "in", "for", "the", "next", "last", "week",
-    "month", "0", "1", "12", "31", "99", "999", "2026", "may", "feb", "friday",
-    "tomorrow", "pm", ":", "/", "-", "days", "weeks", "hours", "ago", "half",
-    "morning", "下", "週", "五", "十", "月", "號", "點", "半", "到", "天", "前", "零",
-]  # fmt: skip
-
-
 @settings(derandomize=True, max_examples=400, deadline=None)
-@given(st.lists(st.sampled_from(FRAGMENTS), max_size=8), st.sampled_from(["", " "]))
+@given(st.lists(st.sampled_from(DATE_FRAGMENTS), max_size=8), st.sampled_from(["", " "]))
 def test_any_word_sequence_gives_an_ordered_range_or_none(words: list[str], separator: str) -> None:
-    dates = resolve(separator.join(words)).dates
+    dates = resolve_phrase(separator.join(words)).dates
 
     assert dates is None or dates.first <= dates.last

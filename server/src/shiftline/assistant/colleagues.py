@@ -10,7 +10,8 @@ from collections.abc import Set
 from sqlalchemy import Text, func, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from shiftline.assistant.intents.features import has_workplace_vocabulary, prepare_text
+from shiftline.assistant.intents.features import prepare_text
+from shiftline.assistant.intents.keywords import has_workplace_keyword
 from shiftline.assistant.intents.labels import Intent
 from shiftline.assistant.replies.question import Question
 from shiftline.assistant.text import HAN_PATTERN, compile_words
@@ -62,7 +63,7 @@ def find_colleague_names(question: Question, vocabulary: Set[str]) -> list[str]:
 
 
 def is_about_colleague(question: Question, intent: Intent, vocabulary: Set[str]) -> bool:
-    if intent in EXEMPT_INTENTS or not has_workplace_vocabulary(prepare_text(question.text)):
+    if intent in EXEMPT_INTENTS or not has_workplace_keyword(prepare_text(question.text)):
         return False
     names = [re.escape(name) for name in find_colleague_names(question, vocabulary)]
     owners = "|".join([*names, ROLES, "[他她]"])

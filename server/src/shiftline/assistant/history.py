@@ -62,7 +62,11 @@ def load_card_requests(
         ),
     )
     requests = {request.id: request for request in db.session.scalars(statement)}
-    submitted = {r.assistant_message_id: r for r in requests.values() if r.assistant_message_id}
+    submitted = {
+        request.assistant_message_id: request
+        for request in requests.values()
+        if request.assistant_message_id
+    }
     return submitted | {
         message_id: requests[request_id] for message_id, request_id in withdrawal_targets.items()
     }

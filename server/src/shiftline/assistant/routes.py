@@ -36,7 +36,7 @@ def train_assistant() -> None:
     click.echo(f"The intent model is ready, with {len(get_model().term_indexes)} terms.")
 
 
-@route(blueprint, "POST", "/assistant", status=201)
+@route(blueprint, "POST", "/assistant", supports_idempotency_key=True)
 def ask_question(actor: Employee, body: AssistantQuestion) -> AssistantReply:
     """Answer one sentence. This stores the two messages and writes nothing else."""
     return service.answer_question(actor, body, get_model(), get_current_time())

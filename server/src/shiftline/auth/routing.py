@@ -39,12 +39,14 @@ def route(
     status: int = 200,
     errors: Collection[int] = (),
     allow_temporary_password: bool = False,
+    supports_idempotency_key: bool = False,
 ) -> Callable[[ViewT], ViewT]:
     """Like `public_route`, and pass the signed-in employee to the view as `actor`.
 
-    A route whose `status` is 201 honours the `Idempotency-Key` header.
+    A route honours the `Idempotency-Key` header if `status` is 201 or `supports_idempotency_key`
+    is set.
     """
-    is_create = status == 201
+    is_idempotent = status == 201 or supports_idempotency_key
 
     def authorize_request(handler: Handler, path_arguments: dict[str, Any]) -> Response:
         now = get_current_time()
@@ -56,9 +58,9 @@ def route(
             raise ForbiddenError(f"Role {actor.role} may not call {method} {path}")
         store_language(actor)
         respond = partial(handler, actor=actor, **path_arguments)
-        return respond_once(actor.id, now, respond) if is_create else respond()
+        return respond_once(actor.id, now, respond) if is_idempotent else respond()
 
-    statuses = {401, 403, 429, *errors, *([409, 422] if is_create else [])}
+    statuses = {401, 403, 429, *errors, *([409, 422] if is_idempotent else [])}
     return public_route(
         blueprint, method, path, status=status, errors=statuses, guard=authorize_request
     )

@@ -64,6 +64,8 @@ def _parse_hours(match: re.Match[str]) -> list[Token]:
 RULES: list[Rule] = [
     # Words that look temporal and are not.
     (r"[早晚快慢多少]一點|幾[月號點天]|星期幾|禮拜幾|週幾|[整全]天|一整天", lambda _: []),
+    (r"[有差]一點(?![半到至])|一下(?!午)", lambda _: []),
+    (rf"{_NUMBER} ?號(?:機|產?線|門|廠|倉|爐)", lambda _: []),
     # Days.
     (r"(大前|大後|前|昨|今|明|後)[天日]", lambda m: [RelativeDay(_DAY_OFFSETS[m[1]])]),
     (r"現在|本日", lambda _: [RelativeDay(0)]),
@@ -101,8 +103,11 @@ RULES: list[Rule] = [
     (r"(\d{1,2}\.\d) ?個?小時", lambda m: [MinuteCount(round(float(m[1]) * 60))]),
     (r"半個?(?:小時|鐘頭)", lambda _: [MinuteCount(30)]),
     (rf"{_NUMBER} ?分鐘", lambda m: [MinuteCount(_parse_number(m[1]))]),
+    # Words that change a date in a way that the resolver does not support.
     (
         rf"每|除了|[月年][底初中]|[上中下]旬|過年|春節|除夕|中秋|端午|清明|聖誕|元旦|連假|農曆"
+        rf"|國慶|雙十|(?:勞動|兒童|母親|父親)節|[前後隔]{_NUMBER}天|第{_NUMBER}[個天週]"
+        rf"|(?<!是)不是|(?<=[天日號一二三四五六])[才再]?回來|收假"
         rf"|[過前這好]幾天|改天|隔天|那天|一刻|{_NUMBER}天半|{_NUMBER}個月|{_WEEK}"
         rf"|{_MODIFIER}月[底初中]|{_NUMBER}月[底初中]|[一二三四五六七八九十]+(?=[到至])",
         lambda _: [Unsupported()],

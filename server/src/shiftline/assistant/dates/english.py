@@ -40,6 +40,7 @@ _NUMBER_VALUES = {
 _MONTH_PREFIXES = [
     "jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec",
 ]  # fmt: skip
+_MERIDIEMS: dict[str, Meridiem] = {"a": "am", "p": "pm"}
 _WEEKDAY_PREFIXES = ["mo", "tu", "we", "th", "fr", "sa", "su"]
 _PERIOD_OFFSETS = {"this": 0, "current": 0, "next": 1, "nxt": 1, "last": -1, "previous": -1}
 
@@ -59,8 +60,9 @@ _WEEKDAY = (
     r"|sat(?:[ue]rday)?|sun(?:day)?)"
 )
 _MODIFIER = f"({'|'.join(_PERIOD_OFFSETS)})"
-_TOMORROW = r"(?:tom+or+ows?|tom+or+w|tomorro|tomm?arr?ow|tmrw?|tmw|2morrow)"
+_TOMORROW = r"(?:tom+or+ows?|tom+or+w|tomorro|tomm?arr?ow|tomoz|tmrw?|tmw|2mor+ow?|2mrw)"
 _YESTERDAY = r"(?:yest[ae]?r?days?|yday)"
+_DAY_START = rf"{_WEEKDAY}|{_MONTH}|next|the \d|tom"
 _NOT_A_TIME = r"(?![:.]\d| ?[ap]\.?m\b| (?:days?|hours?)\b)"
 
 
@@ -85,7 +87,7 @@ def _parse_slash_date(match: re.Match[str]) -> list[Token]:
 
 
 def _parse_time(hour: str, minute: str | None, letter: str | None = None) -> list[Token]:
-    meridiem: Meridiem | None = None if letter is None else "am" if letter == "a" else "pm"
+    meridiem = _MERIDIEMS[letter] if letter else None
     return [
         ClockTime(_parse_integer(hour), _parse_integer(minute or "0"), meridiem, hour[0] == "0")
     ]
@@ -118,7 +120,11 @@ RULES: list[Rule] = [
         r"good (?:morning|afternoon|evening)|(?:morning|evening|night|afternoon) shifts?",
         lambda _: [],
     ),
-    (r"may (?:i|we|be|have|need|not)|i may|i sat|the sun|(?:full|whole|all)[ -]day", lambda _: []),
+    (r"(?<!in )(?<!of )(?<!for )(?<!this )(?<!next )(?<!last )(?<!during )may", lambda _: []),
+    (r"i sat|the sun|(?:full|whole|all)[ -]day|24/7", lambda _: []),
+    (r"(?:line|station|machine|press|gate|dock|building|plant) #?\d{1,3}(?![:./]\d)", lambda _: []),
+    (r"(?:the )?(?:1st|2nd|3rd|first|second|third) (?:shift|time|thing|request)s?", lambda _: []),
+    (rf"(?:the )?{_DAY} (?:birthday|anniversary|floor|grade)", lambda _: []),
     (r"(?:this|that|the|last|latest|which|pending) one|the first one", lambda _: []),
     # Days.
     (r"todays?|tdy|(?:right )?now", lambda _: [RelativeDay(0)]),
@@ -164,6 +170,10 @@ RULES: list[Rule] = [
         lambda m: [ClockTime(int(m[1]), int(m[2]), None, True)],
     ),
     (rf"(?:a )?quarter past {_HOUR}(?: ?{_MERIDIEM})?", lambda m: _parse_time(m[1], "15", m[2])),
+    (
+        rf"(?:a )?quarter to {_HOUR}(?! ?{_MERIDIEM})",
+        lambda m: [ClockTime(_parse_integer(m[1]) - 1, 45)],
+    ),
     (r"(\d{1,2})[:.](\d\d)", lambda m: _parse_time(m[1], m[2])),
     (
         rf"{_HOUR} (thirty|fifteen|forty[ -]five)(?: {_MERIDIEM})?",
@@ -187,16 +197,22 @@ RULES: list[Rule] = [
         rf"{_QUANTITY}(?: and a half)?[ -]?(?:extra |more )?(?:hours?|hrs?|h)(?: and a half)?",
         _parse_hours,
     ),
-    (r"half an? hour", lambda _: [MinuteCount(30)]),
+    (r"half(?: an?)?[ -]hour|1/2 (?:an )?(?:hour|hr)", lambda _: [MinuteCount(30)]),
     (rf"{_QUANTITY} ?min(?:ute)?s?", lambda m: [MinuteCount(_parse_integer(m[1]))]),
     (rf"\d{{1,9}}|{_NUMBER_WORD}", lambda m: [BareNumber(_parse_integer(m[0]))]),
+    # Words that change a date in a way that the resolver does not support.
     (
         r"\d+[a-z][a-z0-9]*"
         r"|every|each|except|but not|not(?= today| tom| on)|instead of|ago|fortnight|weeks?|months?"
         r"|(?:a )?few (?:days|hours)|(?:several|some) days|(?:end|start|beginning|middle) of|mid"
         r"|(?:the )?(?:day|week) (?:after|before)|the other day|quarter|lunch(?:time)?|eve"
         r"|christmas|xmas|easter|thanksgiving|new year'?s?|summer|winter|spring|autumn"
-        rf"|{_WEEKDAY}s|(?:before|after) (?={_WEEKDAY}|{_MONTH}|next|the \d|tom)",
+        r"|halloween|(?:good|black) friday|(?:labou?r|memorial|independence|boxing|national) day"
+        r"|(?:mother|father|valentine|veteran|president)'?s'? day|on (?:that |my birth|pay ?)day"
+        r"|(?:first|last|following|same) day|next day(?! off)|and (?:the )?next day"
+        r"|next next|before last|onwards?"
+        rf"|(?:(?<!take )back|return(?:ing)?)(?: to work| in)?(?: on| by)? (?={_DAY_START})"
+        rf"|{_WEEKDAY}s|(?:before|after|following) (?={_DAY_START})",
         lambda _: [Unsupported()],
     ),
 ]

@@ -11,6 +11,7 @@ from shiftline.assistant.dates.days import (
     resolve_dates,
 )
 from shiftline.assistant.dates.scanner import Link, ScannedToken, scan_tokens
+from shiftline.assistant.dates.tense import find_directions
 from shiftline.assistant.dates.tokens import (
     BareNumber,
     CalendarDay,
@@ -25,14 +26,9 @@ from shiftline.assistant.dates.tokens import (
     Token,
     Unsupported,
 )
-from shiftline.assistant.text import compile_words, normalize_text
+from shiftline.assistant.text import normalize_text
 
 _MAXIMUM_DAY_COUNT = 366
-_PAST_TENSE_PATTERN = compile_words(
-    r"was(?! wondering| hoping| thinking)|were|did|worked|stayed|took"
-    r"|(?:this )?past|forgot|missed|補請|請過|請了|加了"
-)
-_FUTURE_TENSE_PATTERN = compile_words(r"will|i'll|going to|gonna|(?:up)?coming (?!in)")
 _END_TIME_SUFFIX_PATTERN = re.compile(r" ?[之以]?前")
 
 
@@ -58,19 +54,25 @@ class DatePhrase:
     is_unresolved: bool = False
 
 
+UNRESOLVED_PHRASE = DatePhrase(is_unresolved=True)
+
+
 def _interpret_number(scanned: list[ScannedToken], index: int, number: int) -> Token:
-    """Read the bare number at `index` as a day or an hour, from its neighbours."""
+    """Read the bare number at `index` as a day or an hour, from the adjacent tokens."""
     item = scanned[index]
-    partners = [scanned[index - 1].token] if index > 0 and item.continues_range else []
-    partners += [after.token for after in scanned[index + 1 : index + 2] if after.continues_range]
+    linked_tokens = [scanned[index - 1].token] if index > 0 and item.continues_range else []
+    linked_tokens += [
+        after.token for after in scanned[index + 1 : index + 2] if after.continues_range
+    ]
     has_month = any(isinstance(other.token, Month) for other in scanned)
-    if (partners and has_month) or any(isinstance(partner, CalendarDay) for partner in partners):
+    is_linked_to_day = any(isinstance(token, CalendarDay) for token in linked_tokens)
+    if (linked_tokens and has_month) or is_linked_to_day:
         return CalendarDay(number)
     has_day = any(isinstance(other.token, DayToken) for other in scanned)
     is_hour = (
-        any(isinstance(partner, ClockTime) for partner in partners)
+        any(isinstance(token, ClockTime) for token in linked_tokens)
         or item.link is Link.AT
-        or ((partners or item.link in (Link.FROM, Link.UNTIL)) and (has_day or number <= 12))
+        or ((linked_tokens or item.link in (Link.FROM, Link.UNTIL)) and (has_day or number <= 12))
     )
     return ClockTime(number) if is_hour else Unsupported()
 
@@ -95,7 +97,7 @@ def _apply_day_part(time: ClockTime, part: DayPart | None) -> ClockTime:
     return replace(time, meridiem="am" if part is DayPart.MORNING else "pm")
 
 
-def _split_at_range_end(scanned: list[ScannedToken]) -> int:
+def _find_range_end_index(scanned: list[ScannedToken]) -> int:
     """Return the index of the first token that describes the end, or the token count."""
     time_indexes = [
         i for i, item in enumerate(scanned) if isinstance(item.token, ClockTime | DayPart)
@@ -118,7 +120,7 @@ def _read_boundary(scanned: list[ScannedToken]) -> tuple[ClockTime | None, DayPa
 
 
 def _resolve_times(scanned: list[ScannedToken], text: str) -> DatePhrase:
-    split_index = _split_at_range_end(scanned)
+    split_index = _find_range_end_index(scanned)
     start_time, start_part = _read_boundary(scanned[:split_index])
     end_time, end_part = _read_boundary(scanned[split_index:])
     if end_time and not start_time and not end_part:
@@ -172,16 +174,29 @@ def _resolve_tokens(
     )
 
 
+def _resolve_or_reject(
+    scanned: list[ScannedToken], text: str, today: date, direction: Direction
+) -> DatePhrase:
+    try:
+        return _resolve_tokens(scanned, text, today, direction)
+    except UnresolvedPhraseError:
+        return UNRESOLVED_PHRASE
+
+
 def resolve_date_phrase(text: str, today: date, default_direction: Direction) -> DatePhrase:
     """Resolve `text` against `today`. The sentence's tense overrides `default_direction`."""
     normalized = normalize_text(text)
-    direction = default_direction
-    if _FUTURE_TENSE_PATTERN.search(normalized):
-        direction = Direction.FUTURE
-    elif _PAST_TENSE_PATTERN.search(normalized):
-        direction = Direction.PAST
-    try:
-        scanned = _interpret_numbers(scan_tokens(normalized))
-        return _resolve_tokens(scanned, normalized, today, direction)
-    except UnresolvedPhraseError:
-        return DatePhrase(is_unresolved=True)
+    scanned = _interpret_numbers(scan_tokens(normalized))
+    phrases = {
+        _resolve_or_reject(scanned, normalized, today, direction)
+        for direction in find_directions(normalized, scanned, default_direction)
+    }
+    return phrases.pop() if len(phrases) == 1 else UNRESOLVED_PHRASE
+
+
+def list_date_readings(text: str, today: date) -> list[DateRange]:
+    """Return the past and the future reading of the dates in `text`, whatever its tense."""
+    normalized = normalize_text(text)
+    scanned = _interpret_numbers(scan_tokens(normalized))
+    phrases = [_resolve_or_reject(scanned, normalized, today, direction) for direction in Direction]
+    return [phrase.dates for phrase in phrases if phrase.dates]

@@ -1,4 +1,4 @@
-"""Places the times of a phrase on a date. All datetimes are naive local times."""
+"""Resolves clock times to datetimes on a date. All datetimes are naive local times."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta

@@ -93,7 +93,7 @@ class HalfDay:
 
 @dataclass(frozen=True)
 class BareNumber:
-    """A number without a unit; its neighbours decide whether it is a day or an hour."""
+    """A number without a unit; the adjacent tokens decide whether it is a day or an hour."""
 
     value: int
 

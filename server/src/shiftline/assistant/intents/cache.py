@@ -12,7 +12,7 @@ from shiftline.assistant.intents.model import IntentModel, read_model
 
 _TRAINING_TIMEOUT_SECONDS = 300
 _PACKAGE_DIRECTORY = Path(__file__).parents[1]
-_MODEL_SOURCES = ("text.py", "dates/*.py", "intents/*.py", "intents/data/*")
+_MODEL_SOURCES = ("text.py", "spelling.py", "dates/*.py", "intents/*.py", "intents/data/*")
 
 _lock = threading.Lock()
 

@@ -3,12 +3,8 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from shiftline.assistant.intents.features import (
-    APP_PLACEHOLDER,
-    has_keyword,
-    has_workplace_vocabulary,
-    prepare_text,
-)
+from shiftline.assistant.intents.features import APP_PLACEHOLDER, prepare_text
+from shiftline.assistant.intents.keywords import has_keyword, has_workplace_keyword
 from shiftline.assistant.intents.labels import Intent
 from shiftline.assistant.intents.model import IntentModel
 from shiftline.assistant.text import compile_title, normalize_text
@@ -32,7 +28,7 @@ def _mask_app_titles(text: str, app_titles: Iterable[str]) -> str:
     """A title such as "Overtime" is masked only after "open", or it would hide that intent."""
     masked = normalize_text(text)
     for title in app_titles:
-        if has_keyword(masked, "navigation") or not has_workplace_vocabulary(normalize_text(title)):
+        if has_keyword(masked, "navigation") or not has_workplace_keyword(normalize_text(title)):
             masked = compile_title(title).sub(APP_PLACEHOLDER, masked)
     return masked
 
@@ -48,7 +44,7 @@ def _predict_probabilities(model: IntentModel, prepared_text: str) -> dict[Inten
 def classify_text(model: IntentModel, text: str, app_titles: Iterable[str] = ()) -> Classification:
     """Classify `text`. `app_titles` are the distributed apps, which training cannot know."""
     prepared = prepare_text(_mask_app_titles(text, app_titles))
-    if not has_workplace_vocabulary(prepared):
+    if not has_workplace_keyword(prepared):
         return Classification(Intent.SHOW_HELP)
     probabilities = _predict_probabilities(model, prepared)
     ranking = sorted(probabilities, key=probabilities.__getitem__, reverse=True)

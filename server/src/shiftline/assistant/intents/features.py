@@ -1,11 +1,8 @@
 """Converts a sentence to the terms that TF-IDF weighs: words, characters and keyword groups."""
 
 import re
-import tomllib
 from collections import Counter
-from collections.abc import Callable, Iterable, Set
-from difflib import get_close_matches
-from functools import lru_cache, partial
+from collections.abc import Iterable, Set
 from itertools import combinations, pairwise
 
 from shiftline.assistant.dates.scanner import scan_tokens
@@ -20,43 +17,21 @@ from shiftline.assistant.dates.tokens import (
     Week,
     Weekday,
 )
-from shiftline.assistant.intents.labels import DATA_DIRECTORY, Intent, LabelledSentence
-from shiftline.assistant.text import HAN_PATTERN, compile_words, normalize_text, split_reason
+from shiftline.assistant.intents.keywords import UNRELATED_GROUPS, WORKPLACE_GROUPS, find_keywords
+from shiftline.assistant.intents.labels import Intent, LabelledSentence
+from shiftline.assistant.spelling import correct_spelling
+from shiftline.assistant.text import HAN_PATTERN, normalize_text, split_reason
 
 APP_PLACEHOLDER = "appname"
-_OTHER_WORD = "_other"
+# The keys of the result of `extract_terms`. Each has its own TF-IDF vector.
+TERM_TYPES = ("word", "character", "keyword")
 
-_KEYWORDS = tomllib.loads((DATA_DIRECTORY / "keywords.toml").read_text(encoding="utf-8"))
-_WORKPLACE_GROUPS = frozenset(_KEYWORDS["workplace"])
-_KEYWORD_PATTERNS = {
-    group: compile_words("|".join(patterns))
-    for section in _KEYWORDS.values()
-    for group, patterns in section.items()
-}
-_SPELLING_TARGETS = [
-    "vacation", "holiday", "leave", "request", "approve", "approved", "overtime",
-    "attendance", "schedule", "shift", "clock", "clocked", "punch", "balance", "cancel",
-    "withdraw", "forgot", "forget", "pending", "tomorrow", "yesterday", "remaining",
-]  # fmt: skip
+_UNKNOWN_WORD = "_unknown"
 _WORD_PATTERN = re.compile(r"[a-z0-9_]+|[\u4e00-\u9fff]")
 
 
-def _correct_word(match: re.Match[str]) -> str:
-    word = match[0]
-    targets = [target for target in _SPELLING_TARGETS if target[0] == word[0]]
-    # An inflection, such as "leaving" or "approval", is not a misspelling.
-    if any(word.startswith(target[:-1]) and len(word) >= len(target) for target in targets):
-        return word
-    return next(iter(get_close_matches(word, targets, n=1, cutoff=0.82)), word)
-
-
-def correct_spelling(normalized_text: str) -> str:
-    """Correct near misses of the words that decide an intent."""
-    return re.sub(r"[a-z]{4,}", _correct_word, normalized_text)
-
-
 def prepare_text(text: str) -> str:
-    """Return the main clause of `text` in the form that the extractors expect."""
+    """Return the main clause of `text` in the form that `extract_terms` expects."""
     normalized = normalize_text(split_reason(text)[0])
     return correct_spelling(normalized.replace("'ll ", " will ").replace("'", "").strip(" ?!.。"))
 
@@ -80,8 +55,6 @@ def _get_placeholder(token: Token) -> str | None:
     return "_period" if isinstance(token, PeriodToken) else None
 
 
-# The extractors call this in turn with the same text.
-@lru_cache(maxsize=1)
 def _mask_dates(text: str) -> str:
     """Replace dates and times by their class, so that "Friday" and "July 3" are one term."""
     placeholders = {
@@ -94,20 +67,8 @@ def _mask_dates(text: str) -> str:
     return text
 
 
-def _find_keyword_groups(text: str) -> list[str]:
-    return [group for group, pattern in _KEYWORD_PATTERNS.items() if pattern.search(text)]
-
-
-def has_workplace_vocabulary(text: str) -> bool:
-    return not _WORKPLACE_GROUPS.isdisjoint(_find_keyword_groups(text))
-
-
-def has_keyword(text: str, group: str) -> bool:
-    return _KEYWORD_PATTERNS[group].search(text) is not None
-
-
 def _split_words(text: str) -> list[str]:
-    """Each Han character counts as a word."""
+    """Return the words of `text` with its dates masked. Each Han character counts as a word."""
     return _WORD_PATTERN.findall(_mask_dates(text))
 
 
@@ -122,53 +83,52 @@ def build_domain_vocabulary(sentences: Iterable[LabelledSentence]) -> frozenset[
     return frozenset(word for word, count in counts.items() if count >= 2)
 
 
-def _mask_other_words(text: str, vocabulary: Set[str]) -> list[str]:
-    """Return the words of `text`, with one placeholder for each word outside the domain.
+def _mask_unknown_words(
+    words: list[str], vocabulary: Set[str], keywords: dict[str, list[str]]
+) -> list[str]:
+    """Replace each word that is neither in `vocabulary` nor a keyword by one placeholder.
 
     TF-IDF ignores a word that it has not seen, so "cancel my kayak" would equal "cancel my".
     The placeholder keeps that evidence.
     """
-    keywords = {
+    keyword_words = {
         word
-        for group, pattern in _KEYWORD_PATTERNS.items()
-        if group not in _KEYWORDS["unrelated"]
-        for match in pattern.finditer(text)
-        for word in _WORD_PATTERN.findall(match[0])
+        for group, matches in keywords.items()
+        if group not in UNRELATED_GROUPS
+        for word in _WORD_PATTERN.findall(" ".join(matches))
     }
     return [
-        word if word in vocabulary or word in keywords or word.isdigit() else _OTHER_WORD
-        for word in _split_words(text)
+        word if word in vocabulary or word in keyword_words or word.isdigit() else _UNKNOWN_WORD
+        for word in words
     ]
 
 
-def _extract_word_terms(text: str, vocabulary: Set[str]) -> list[str]:
-    """Return word unigrams and bigrams."""
-    words = _mask_other_words(text, vocabulary)
-    return words + [f"{first} {second}" for first, second in pairwise(["^", *words, "$"])]
-
-
-def _extract_character_terms(text: str) -> list[str]:
+def _list_character_ngrams(text: str) -> list[str]:
     padded = f" {text} "
     sizes = (3, 4, 5) if text.isascii() else (2, 3)
     return [padded[i : i + size] for size in sizes for i in range(len(padded) - size + 1)]
 
 
-def _extract_keyword_terms(text: str, vocabulary: Set[str]) -> list[str]:
-    """Return the keyword groups and date classes in `text`, alone and in pairs."""
-    groups = _find_keyword_groups(text) + sorted(set(re.findall(r"_\w+", _mask_dates(text))))
-    if not has_workplace_vocabulary(text):
-        groups.append("no_workplace")
-    other_count = _mask_other_words(text, vocabulary).count(_OTHER_WORD)
+def _list_keyword_terms(groups: list[str], words: list[str], unknown_count: int) -> list[str]:
+    """Return the keyword groups, date classes and unknown-word count, alone and in pairs."""
+    terms = groups + sorted({word for word in words if word.startswith("_")})
+    if WORKPLACE_GROUPS.isdisjoint(groups):
+        terms.append("no_workplace")
+    terms += [f"unknown_words_{count}" for count in (1, 2, 3) if unknown_count >= count]
+    return terms + [f"{first} {second}" for first, second in combinations(terms, 2)]
+
+
+def extract_terms(prepared_text: str, vocabulary: Set[str]) -> dict[str, list[str]]:
+    """Return the terms of each of `TERM_TYPES` for a result of `prepare_text`."""
+    words = _split_words(prepared_text)
+    keywords = find_keywords(prepared_text)
+    masked_words = _mask_unknown_words(words, vocabulary, keywords)
+    bigrams = [f"{first} {second}" for first, second in pairwise(["^", *masked_words, "$"])]
     # A Chinese word is usually two characters.
-    other_count //= 2 if HAN_PATTERN.search(text) else 1
-    groups += [f"other_words_{count}" for count in (1, 2, 3) if other_count >= count]
-    return groups + [f"{first} {second}" for first, second in combinations(groups, 2)]
-
-
-def create_term_extractors(vocabulary: Set[str]) -> dict[str, Callable[[str], list[str]]]:
-    """Each extractor takes the result of `prepare_text` and has its own TF-IDF vector."""
+    word_length = 2 if HAN_PATTERN.search(prepared_text) else 1
+    unknown_count = masked_words.count(_UNKNOWN_WORD) // word_length
     return {
-        "word": partial(_extract_word_terms, vocabulary=vocabulary),
-        "character": _extract_character_terms,
-        "keyword": partial(_extract_keyword_terms, vocabulary=vocabulary),
+        "word": masked_words + bigrams,
+        "character": _list_character_ngrams(prepared_text),
+        "keyword": _list_keyword_terms(list(keywords), words, unknown_count),
     }

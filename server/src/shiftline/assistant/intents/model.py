@@ -7,13 +7,13 @@ from typing import BinaryIO
 import numpy as np
 from numpy.typing import NDArray
 
-from shiftline.assistant.intents.features import create_term_extractors
+from shiftline.assistant.intents.features import extract_terms
 from shiftline.assistant.intents.labels import Intent
 
 
 @dataclass(frozen=True)
 class IntentModel:
-    """`term_indexes` maps "extractor__term" to its index in `idf` and its row in `weights`."""
+    """`term_indexes` maps "type__term" to its index in `idf` and its row in `weights`."""
 
     intents: list[Intent]
     vocabulary: frozenset[str]
@@ -25,9 +25,9 @@ class IntentModel:
     def predict_probabilities(self, prepared_text: str) -> dict[Intent, float]:
         """Compute what the pipeline's `predict_proba` does: binary TF-IDF, L2 norm, softmax."""
         scores = self.intercepts.astype(np.float64)
-        for name, extract_terms in create_term_extractors(self.vocabulary).items():
-            terms = {f"{name}__{term}" for term in extract_terms(prepared_text)}
-            indexes = [self.term_indexes[term] for term in terms if term in self.term_indexes]
+        for term_type, terms in extract_terms(prepared_text, self.vocabulary).items():
+            keys = {f"{term_type}__{term}" for term in terms}
+            indexes = [self.term_indexes[key] for key in keys if key in self.term_indexes]
             if indexes:
                 values = self.idf[indexes]
                 scores += values @ self.weights[indexes] / np.linalg.norm(values)

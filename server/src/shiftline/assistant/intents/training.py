@@ -2,6 +2,7 @@
 
 import os
 import sys
+from operator import itemgetter
 from pathlib import Path
 
 import numpy as np
@@ -10,8 +11,9 @@ from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import FeatureUnion, Pipeline, make_pipeline
 
 from shiftline.assistant.intents.features import (
+    TERM_TYPES,
     build_domain_vocabulary,
-    create_term_extractors,
+    extract_terms,
     prepare_text,
 )
 from shiftline.assistant.intents.labels import Intent, LabelledSentence, read_training_sentences
@@ -23,14 +25,14 @@ _INVERSE_REGULARIZATION = 60
 
 def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) -> Pipeline:
     vectorizers = [
-        (name, TfidfVectorizer(analyzer=extract_terms, binary=True))
-        for name, extract_terms in create_term_extractors(vocabulary).items()
+        (term_type, TfidfVectorizer(analyzer=itemgetter(term_type), binary=True))
+        for term_type in TERM_TYPES
     ]
     classifier = LogisticRegression(
         C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300
     )
     return make_pipeline(FeatureUnion(vectorizers), classifier).fit(
-        [prepare_text(sentence.text) for sentence in sentences],
+        [extract_terms(prepare_text(sentence.text), vocabulary) for sentence in sentences],
         [sentence.intent.value for sentence in sentences],
     )
 

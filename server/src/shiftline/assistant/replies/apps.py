@@ -1,4 +1,4 @@
-"""openApp."""
+"""Builds the card of `openApp`."""
 
 from shiftline.apps.models import AppRoute
 from shiftline.apps.schemas import AppEntry

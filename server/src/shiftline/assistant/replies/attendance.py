@@ -1,8 +1,8 @@
-"""clockStatus, draftPunch and attendanceSummary."""
+"""Answers `clockStatus` and `attendanceSummary`, and builds the card of `draftPunch`."""
 
 from shiftline.assistant.dates.days import DateRange, Direction
+from shiftline.assistant.replies.entities import find_punch_kind
 from shiftline.assistant.replies.fallback import ask_for_dates
-from shiftline.assistant.replies.keywords import find_punch_kind
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text, Wording
 from shiftline.assistant.schemas import PunchAction

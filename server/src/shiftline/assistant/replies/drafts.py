@@ -1,4 +1,4 @@
-"""What the three request drafts share."""
+"""Functions shared by the leave, overtime and missed-punch drafts."""
 
 from datetime import datetime
 from zoneinfo import ZoneInfo

@@ -1,4 +1,4 @@
-"""nextHoliday."""
+"""Answers `nextHoliday`."""
 
 import re
 from datetime import date, timedelta

@@ -1,9 +1,9 @@
-"""leaveBalance."""
+"""Answers `leaveBalance`."""
 
 from shiftline.approvals.balances import list_leave_balances
 from shiftline.approvals.schemas import LeaveBalance
 from shiftline.assistant.dates.days import Direction
-from shiftline.assistant.replies.keywords import filter_leave_kinds
+from shiftline.assistant.replies.entities import filter_leave_kinds
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text, Wording
 

@@ -1,4 +1,4 @@
-"""draftLeave."""
+"""Builds the card of `draftLeave`."""
 
 from datetime import date, datetime, timedelta
 
@@ -17,7 +17,7 @@ from shiftline.assistant.replies.drafts import (
     to_local_interval,
     to_local_time,
 )
-from shiftline.assistant.replies.keywords import (
+from shiftline.assistant.replies.entities import (
     ANNUAL_LEAVE_PATTERN,
     SICK_LEAVE_PATTERN,
     filter_leave_kinds,
@@ -102,10 +102,12 @@ def resolve_within_day(
     if stated_time:
         time = resolve_time_near(stated_time, day, shift)
         if phrase.end_time or is_arrival:
-            start = time - phrase.duration if phrase.duration else shift and shift.start
-            return Interval(start, time) if start else None
-        end = time + phrase.duration if phrase.duration else shift and shift.end
-        return Interval(time, end) if end else None
+            if phrase.duration:
+                return Interval(time - phrase.duration, time)
+            return Interval(shift.start, time) if shift else None
+        if phrase.duration:
+            return Interval(time, time + phrase.duration)
+        return Interval(time, shift.end) if shift else None
     if shift is None:
         return None
     if phrase.duration is None:
@@ -149,7 +151,7 @@ def plan_exact_times(
 ) -> LeavePlan | None:
     if dates.day_count > 1:
         instants = resolve_across_days(phrase, dates, roster)
-        return instants and plan_exact_leave(roster, *instants)
+        return plan_exact_leave(roster, *instants) if instants else None
     shift = to_local_interval(roster.shifts.get(dates.first), roster.zone)
     interval = resolve_within_day(question, phrase, dates.first, shift)
     if interval is None or interval.end <= interval.start:

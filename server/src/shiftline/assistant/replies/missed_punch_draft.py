@@ -1,4 +1,4 @@
-"""draftMissedPunch."""
+"""Builds the card of `draftMissedPunch`."""
 
 from datetime import date, datetime, timedelta
 
@@ -13,13 +13,13 @@ from shiftline.assistant.replies.drafts import (
     to_instant,
     to_local_time,
 )
-from shiftline.assistant.replies.keywords import find_punch_kind
+from shiftline.assistant.replies.entities import find_punch_kind
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.attendance.rules.days import Anomaly, DayResult
 from shiftline.attendance.rules.records import PunchKind
 from shiftline.core.dates import ONE_DAY, get_local_date
 
-SEARCH_RANGE = timedelta(days=7)
+SEARCH_DAY_COUNT = 7
 MISSING_KINDS = {Anomaly.MISSING_IN: PunchKind.IN, Anomaly.MISSING_OUT: PunchKind.OUT}
 
 
@@ -27,7 +27,7 @@ def list_missing_kinds(day: DayResult) -> list[PunchKind]:
     return [MISSING_KINDS[anomaly] for anomaly in day.anomalies if anomaly in MISSING_KINDS]
 
 
-def find_latest_gap(
+def find_latest_incomplete_day(
     question: Question, kind: PunchKind | None, dates: DateRange
 ) -> DayResult | None:
     """Return the last of `dates` that lacks a punch of `kind`, or of either kind for None."""
@@ -52,11 +52,13 @@ def find_day(question: Question, phrase: DatePhrase, kind: PunchKind | None) -> 
     if phrase.is_unresolved:
         return None
     if phrase.dates is None:
-        return find_latest_gap(question, kind, DateRange(today - SEARCH_RANGE, today))
-    if phrase.dates.day_count > 1:
-        return (
-            find_latest_gap(question, kind, phrase.dates) if phrase.dates.day_count <= 7 else None
+        return find_latest_incomplete_day(
+            question, kind, DateRange(today - timedelta(days=SEARCH_DAY_COUNT), today)
         )
+    if phrase.dates.day_count > SEARCH_DAY_COUNT:
+        return None
+    if phrase.dates.day_count > 1:
+        return find_latest_incomplete_day(question, kind, phrase.dates)
     named_date = phrase.dates.first
     if kind is PunchKind.OUT and phrase.start_part is DayPart.MORNING:
         return find_day_ending_on(

@@ -1,4 +1,4 @@
-"""draftOvertime."""
+"""Builds the card of `draftOvertime`."""
 
 from datetime import date, datetime
 
@@ -22,15 +22,15 @@ from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.text import compile_words
 from shiftline.core.dates import ONE_MINUTE
 
-REPORTS_PAST_WORK = compile_words(r"claim|log|record|report|補|申報")
+REPORTS_PAST_WORK = compile_words(r"claim|log|record|report|worked|stayed|補|申報")
 PRECEDES_SHIFT = compile_words(r"early|before (?:my |the )?(?:shift|work)|提[早前]|上班前")
 
 
-def get_target(shift: Interval | None, edge: datetime | None, day: date) -> Interval | None:
+def get_target(shift: Interval | None, boundary: datetime | None, day: date) -> Interval | None:
     """Return what a stated hour should be near. Either side of a night shift can be meant."""
-    if edge is None or edge.date() > day:
+    if boundary is None or boundary.date() > day:
         return shift
-    return Interval(edge, edge)
+    return Interval(boundary, boundary)
 
 
 def resolve_interval(

@@ -8,10 +8,10 @@ from uuid import UUID
 
 from shiftline.apps.schemas import AppEntry
 from shiftline.assistant.dates.days import DateRange, Direction
-from shiftline.assistant.dates.resolver import DatePhrase, resolve_date_phrase
-from shiftline.assistant.intents.features import correct_spelling
+from shiftline.assistant.dates.resolver import DatePhrase, list_date_readings, resolve_date_phrase
 from shiftline.assistant.replies.wording import Text, Wording
 from shiftline.assistant.schemas import Action, AssistantChoice, AssistantLink, LinkTarget
+from shiftline.assistant.spelling import correct_spelling
 from shiftline.assistant.text import HAN_PATTERN, normalize_text, split_reason
 from shiftline.attendance.rules.clocking import ClockState
 from shiftline.attendance.rules.days import DayResult
@@ -80,6 +80,9 @@ class Question:
         if phrase == DatePhrase() and self.reason:
             return resolve_date_phrase(self.normalized_text, self.today, direction)
         return phrase
+
+    def list_date_readings(self) -> list[DateRange]:
+        return list_date_readings(split_reason(self.normalized_text)[0], self.today)
 
     def load_days(self, dates: DateRange) -> list[DayResult]:
         return list_days(self.actor, dates.first, dates.last, self.now)

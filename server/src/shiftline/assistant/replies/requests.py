@@ -1,11 +1,11 @@
-"""requestStatus, withdrawRequest and pendingApprovals."""
+"""Answers `requestStatus` and `pendingApprovals`, and builds the card of `withdrawRequest`."""
 
 from collections.abc import Sequence
 
 from shiftline.approvals.models import EmployeeRequest, RequestStatus, RequestType
 from shiftline.approvals.queries import SELECT_REQUESTS, count_requests
-from shiftline.assistant.dates.days import DateRange, Direction
-from shiftline.assistant.replies.keywords import filter_leave_kinds, find_request_type
+from shiftline.assistant.dates.days import DateRange
+from shiftline.assistant.replies.entities import filter_leave_kinds, find_request_type
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text, Wording
 from shiftline.assistant.schemas import AssistantLink, WithdrawRequestAction
@@ -76,9 +76,7 @@ def get_request_name(wording: Wording, request: EmployeeRequest) -> str:
 
 def filter_by_date(question: Question, requests: list[EmployeeRequest]) -> list[EmployeeRequest]:
     """A request can be for a past or a future day, so "Friday" matches both readings."""
-    readings = [
-        dates for direction in Direction if (dates := question.resolve_phrase(direction).dates)
-    ]
+    readings = question.list_date_readings()
     if not readings:
         return requests
     matches = [
@@ -105,7 +103,10 @@ def filter_by_leave_kind(
     """Narrow only if something is left, since "vacation" can mean leave of any kind."""
     names = [request.leave_kind.name for request in requests if request.leave_kind]
     named = filter_leave_kinds(question.normalized_text, names) or []
-    return [r for r in requests if r.leave_kind and r.leave_kind.name in named] or requests
+    matches = [
+        request for request in requests if request.leave_kind and request.leave_kind.name in named
+    ]
+    return matches or requests
 
 
 def find_requests(question: Question, status: RequestStatus | None) -> list[EmployeeRequest]:
@@ -161,7 +162,8 @@ def answer_request_status(question: Question) -> Reply:
     matches = find_requests(question, status)
     if not matches:
         return Reply(wording.render(NO_MATCH), links=[question.create_link("requests")])
-    newest, *others = [r for r in matches if r.status is not RequestStatus.WITHDRAWN] or matches
+    active = [match for match in matches if match.status is not RequestStatus.WITHDRAWN]
+    newest, *others = active or matches
     requests = [newest, *(other for other in others if other.status is RequestStatus.PENDING)]
     listed = requests[:MAX_LISTED_COUNT]
     links = create_request_links(question, listed)

@@ -1,4 +1,4 @@
-"""shiftLookup."""
+"""Answers `shiftLookup`."""
 
 from datetime import timedelta
 

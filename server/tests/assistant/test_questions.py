@@ -8,17 +8,10 @@ from shiftline.assistant.intents.labels import Intent, read_training_sentences
 from shiftline.assistant.service import HANDLERS
 from shiftline.attendance.models import Punch
 from shiftline.core.database import db
-from shiftline.employees.models import Company
 from tests.approvals.builders import get_field_error, submit_request
 from tests.assistant.conftest import Ask
-from tests.assistant.test_date_resolver import FRAGMENTS
-from tests.support.builders import create_employee
+from tests.assistant.date_fragments import DATE_FRAGMENTS
 from tests.support.client import ApiClient
-
-
-def list_texts(client: ApiClient, **query: object) -> list[str]:
-    page = client.get("/assistant/messages", query_string=query).json
-    return [message["text"] for message in page["items"]]
 
 
 @pytest.mark.parametrize("intent", HANDLERS)
@@ -61,7 +54,9 @@ def test_meaningless_text_gets_help_with_examples(ask: Ask, text: str) -> None:
 @pytest.mark.parametrize("intent", HANDLERS)
 def test_any_sequence_of_date_words_gets_a_reply(ask: Ask, intent: Intent) -> None:
     generator = random.Random(intent.value)
-    texts = [" ".join(generator.choices(FRAGMENTS, k=generator.randint(1, 5))) for _ in range(15)]
+    texts = [
+        " ".join(generator.choices(DATE_FRAGMENTS, k=generator.randint(1, 5))) for _ in range(15)
+    ]
 
     assert all(ask(text, intent=intent)["text"] for text in texts)
 
@@ -87,67 +82,3 @@ def test_ambiguous_text_gets_choices(ask: Ask, text: str) -> None:
 
 def test_chosen_intent_replaces_classification(ask: Ask) -> None:
     assert ask("take Friday off", intent="shiftLookup")["intent"] == "shiftLookup"
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "when does Grace work tomorrow",
-        "I want to see Grace's shift",
-        "how many vacation days does she have",
-        "is my coworker on leave",
-        "clock Grace in",
-        "王小明明天上什麼班",
-        "幫我查小明的特休",
-    ],
-)
-def test_question_about_a_colleague_is_declined(ask: Ask, company: Company, text: str) -> None:
-    create_employee(company, display_name="王小明")
-
-    reply = ask(text)
-
-    assert "colleague" in reply["text"] or "同事" in reply["text"]
-
-
-@pytest.mark.parametrize(
-    "text", ["did Grace approve my leave", "need today off, she has a fever", "主管簽了我的假嗎"]
-)
-def test_own_question_may_mention_someone_else(ask: Ask, text: str) -> None:
-    assert ask(text)["intent"] != "showHelp"
-
-
-def test_supervisor_does_not_get_a_reports_request_status(
-    ask: Ask, employee_client: ApiClient, supervisor_client: ApiClient
-) -> None:
-    submit_request(employee_client)
-
-    reply = ask("what is the status of the overtime request", supervisor_client)
-
-    assert reply["text"] == "I found no request of yours that matches."
-
-
-def test_history_lists_the_reply_before_its_question(ask: Ask, employee_client: ApiClient) -> None:
-    reply = ask("hello")
-
-    assert list_texts(employee_client) == [reply["text"], "hello"]
-
-
-def test_history_continues_at_the_cursor(ask: Ask, employee_client: ApiClient) -> None:
-    first_reply = ask("hello")
-    ask("leave balance")
-    cursor = employee_client.get("/assistant/messages?limit=2").json["nextCursor"]
-
-    assert list_texts(employee_client, cursor=cursor) == [first_reply["text"], "hello"]
-
-
-def test_history_is_private(ask: Ask, supervisor_client: ApiClient) -> None:
-    ask("hello")
-
-    assert list_texts(supervisor_client) == []
-
-
-def test_retry_with_the_same_key_stores_the_question_once(employee_client: ApiClient) -> None:
-    for _ in range(2):
-        employee_client.post("/assistant", json={"text": "hello"}, headers={"Idempotency-Key": "1"})
-
-    assert list_texts(employee_client).count("hello") == 1
