@@ -3,6 +3,7 @@
 This module imports no part of the application, which must load after gevent's patching.
 """
 
+import gc
 import resource
 
 wsgi_app = "shiftline.wsgi:app"
@@ -29,3 +30,8 @@ def raise_open_file_limit() -> None:
 
 def on_starting(_arbiter: object) -> None:
     raise_open_file_limit()
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exclude the loaded modules from garbage collection, which pauses every request."""
+    gc.freeze()

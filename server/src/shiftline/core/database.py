@@ -64,6 +64,9 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": settings.database_pool_size,
+        # An overflow connection is closed after one use, so a burst would start a backend per call.
+        "max_overflow": 0,
+        "pool_use_lifo": True,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         # Parameters include password hashes and coordinates, which must stay out of logs.
         "hide_parameters": True,
