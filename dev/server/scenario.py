@@ -8,8 +8,8 @@ from pydantic import Field
 
 from seed.accounts import DEV_PASSWORD, get_dev_password_hash
 from seed.orders import seed_lines
+from seed.roster import RosterEntry, assign_shifts
 from shiftline.attendance.models import Punch, Shift
-from shiftline.attendance.roster import RosterEntry, assign_shifts
 from shiftline.attendance.rules.records import PunchKind, PunchSource
 from shiftline.companies.service import provision_company
 from shiftline.core.database import db

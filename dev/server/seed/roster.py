@@ -1,11 +1,17 @@
+from collections.abc import Iterable
 from datetime import date, time
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import insert
 
 from seed.context import HISTORY, ROSTER_HORIZON, SeedContext
 from seed.employees import Team, get_account
-from shiftline.attendance.models import Holiday, Shift
-from shiftline.attendance.roster import RosterEntry, assign_shifts
+from shiftline.attendance.models import Holiday, Shift, ShiftAssignment
+from shiftline.attendance.roster import build_snapshot
 from shiftline.core.database import db
 from shiftline.core.dates import list_dates
+from shiftline.employees.models import Company
 
 # Start, end, break start and break end.
 SHIFT_TIMES = {
@@ -24,6 +30,25 @@ HOLIDAY_NAMES = {
     (10, 10): "National Day",
     (12, 25): "Constitution Day",
 }
+
+
+class RosterEntry(NamedTuple):
+    employee_id: UUID
+    date: date
+    # None is a rest day.
+    shift: Shift | None
+
+
+def assign_shifts(company: Company, entries: Iterable[RosterEntry]) -> None:
+    """Insert the roster of employees who have no assignments yet."""
+    rows = [
+        {"company_id": company.id, "employee_id": employee_id, "date": day}
+        | build_snapshot(company, shift, day)
+        for employee_id, day, shift in entries
+    ]
+    if rows:
+        # `render_nulls` keeps rest days and working days in one batch.
+        db.session.execute(insert(ShiftAssignment), rows, execution_options={"render_nulls": True})
 
 
 def create_shift(name: str) -> Shift:

@@ -1,4 +1,4 @@
-"""Add assistant messages"""
+"""Create assistant messages"""
 
 import sqlalchemy as sa
 from alembic import op

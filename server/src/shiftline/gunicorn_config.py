@@ -14,7 +14,7 @@ worker_connections = 10_000
 keepalive = 75
 # A WebSocket never ends by itself, so a stopping worker always waits this long.
 graceful_timeout = 10
-# Only TRUSTED_PROXY_COUNT makes the server believe a proxy's headers.
+# Only TRUSTED_PROXY_COUNT makes the server trust a proxy's headers.
 forwarded_allow_ips = ""
 control_socket_disable = True
 

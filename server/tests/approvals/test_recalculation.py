@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from shiftline.approvals.leave import recalculate_leave
+from shiftline.approvals.recalculation import recalculate_leave
 from tests.approvals.builders import (
     DAY_MINUTES,
     approve_request,

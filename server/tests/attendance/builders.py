@@ -4,10 +4,10 @@ from typing import Any
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
-from shiftline.attendance.models import Punch, Shift
-from shiftline.attendance.roster import RosterEntry, assign_shifts
+from shiftline.attendance.models import Punch, Shift, ShiftAssignment
+from shiftline.attendance.roster import build_snapshot
 from shiftline.attendance.rules.days import DayResult, calculate_days
 from shiftline.attendance.rules.records import (
     IntervalKind,
@@ -58,8 +58,10 @@ def assign_shift(
     stored_shift = get_or_save_shift(employee.company, shift)
     # The assignment takes this call's grace and break, even if the stored shift has others.
     shift.id = stored_shift.id
-    assign_shifts(employee.company, [RosterEntry(employee.id, date.fromisoformat(day), shift)])
-    db.session.commit()
+    work_date = date.fromisoformat(day)
+    key = {"company_id": employee.company_id, "employee_id": employee.id, "date": work_date}
+    db.session.execute(delete(ShiftAssignment).filter_by(**key))
+    save_record(ShiftAssignment(**key, **build_snapshot(employee.company, shift, work_date)))
     return stored_shift
 
 

@@ -6,7 +6,7 @@ from tests.support.production import create_lines
 
 @pytest.fixture(autouse=True)
 def configured_companies(company, other_company, employee):
-    for member in (company, other_company):
-        create_annual_leave(member)
-        create_lines(member, "Line A")
+    for test_company in (company, other_company):
+        create_annual_leave(test_company)
+        create_lines(test_company, "Line A")
     assign_day_shifts(employee, "2026-06-01", "2026-06-02")

@@ -1,14 +1,13 @@
 """Calls every route as every kind of caller. A route that is missing from the table fails."""
 
 import re
-from io import BytesIO
 from typing import Any, NamedTuple
 
 import pytest
 
 from shiftline.back_office.access import PUBLIC_ENDPOINTS
 from shiftline.employees.models import Role
-from tests.security.records import Records
+from tests.security.records import Records, upload_pdf
 from tests.support.builders import PASSWORD, create_employee
 from tests.support.production import ORDER_BODY
 
@@ -135,7 +134,7 @@ def clients(client, sign_in, company, other_company, employee, supervisor, plann
 def send_request(client, route: Route, records: Records):
     method, path = records.fill_placeholders(route.request_line).split(" ", 1)
     if path == "/attachments":
-        return client.post(path, data={"file": (BytesIO(b"%PDF-1.7"), "note.pdf")})
+        return upload_pdf(client)
     return client.open(
         path, method=method, json=records.fill_placeholders(route.body), buffered=True
     )

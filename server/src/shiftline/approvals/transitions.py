@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from shiftline.approvals.leave import recalculate_requests
 from shiftline.approvals.models import (
     EmployeeRequest,
     RequestEventKind,
@@ -16,6 +15,7 @@ from shiftline.approvals.notifications import (
     send_withdrawal_notification,
 )
 from shiftline.approvals.queries import check_pending, get_visible_request
+from shiftline.approvals.recalculation import recalculate_requests
 from shiftline.approvals.schemas import DecisionBody
 from shiftline.attendance.rules.records import IntervalKind, PunchSource
 from shiftline.attendance.service import add_approved_interval, add_punch

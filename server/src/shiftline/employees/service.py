@@ -1,4 +1,3 @@
-from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
@@ -45,14 +44,6 @@ def get_visible_employee(actor: Employee, employee_id: UUID | None) -> Employee:
     if actor.role is not Role.ADMIN and employee.supervisor_id != actor.id:
         raise ForbiddenError(f"Employee {employee_id} is not a direct report of {actor.id}")
     return employee
-
-
-def list_employee_ids(company_id: UUID, roles: Collection[Role]) -> list[UUID]:
-    """Return the active employees that have one of `roles`."""
-    statement = select(Employee.id).where(
-        Employee.company_id == company_id, Employee.role.in_(roles), Employee.active
-    )
-    return list(db.session.scalars(statement))
 
 
 def lock_employee(employee_id: UUID) -> None:

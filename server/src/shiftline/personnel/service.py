@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from shiftline.approvals.approvers import move_pending_requests
-from shiftline.approvals.leave import recalculate_leave
+from shiftline.approvals.recalculation import recalculate_leave
 from shiftline.attendance.models import ShiftAssignment
 from shiftline.auth.passwords import hash_password
 from shiftline.auth.service import replace_password

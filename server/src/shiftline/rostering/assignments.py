@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Subquery, Values, cast, column, func, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
-from shiftline.approvals.leave import recalculate_leave
+from shiftline.approvals.recalculation import recalculate_leave
 from shiftline.attendance.models import Shift, ShiftAssignment
 from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT, SNAPSHOT_COLUMNS, build_snapshot
 from shiftline.core.database import db

@@ -2,7 +2,7 @@ from datetime import date
 
 from sqlalchemy import func, select
 
-from shiftline.approvals.leave import recalculate_leave
+from shiftline.approvals.recalculation import recalculate_leave
 from shiftline.attendance.models import Holiday, ShiftAssignment
 from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT
 from shiftline.core.database import db
