@@ -90,6 +90,8 @@ def test_draft_for_a_night_shift_ends_on_the_next_date(
         ("I need a day off", ["date"]),
         ("take every Friday off", ["date"]),
         ("I want some time off in August", ["date"]),
+        ("I need some time off, back on Monday", ["date"]),
+        ("我要請假，週一回來", ["date"]),
         ("half day off tomorrow", ["time"]),
         ("leave from Tuesday to Thursday 9 to 12", ["time"]),
         ("request marriage leave for Friday", ["leaveKind"]),

@@ -64,7 +64,7 @@ export function useRequestCardViewModel(message: AssistantMessage) {
 
   const request =
     result?.status === 'withdrawn' ? result : (message.request ?? result);
-  // A submission whose response was lost can still turn out to be stored.
+  // A submission whose response was lost may still have been stored.
   const error = request ? withdrawal.error : submission.error;
 
   return {

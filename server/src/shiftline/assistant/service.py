@@ -28,7 +28,7 @@ from shiftline.assistant.schemas import AssistantQuestion, AssistantReply, Reply
 from shiftline.core.database import db
 from shiftline.employees.models import Employee
 
-# A handler only reads. It returns None when the sentence turns out not to be for it.
+# A handler only reads. It returns None when the sentence names nothing that it can answer.
 HANDLERS: dict[Intent, Callable[[Question], Reply | None]] = {
     Intent.REQUEST_STATUS: requests.answer_request_status,
     Intent.LEAVE_BALANCE: leave_balance.answer_leave_balance,

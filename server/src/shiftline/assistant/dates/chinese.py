@@ -106,8 +106,7 @@ RULES: list[Rule] = [
     # Words that change a date in a way that the resolver does not support.
     (
         rf"每|除了|[月年][底初中]|[上中下]旬|過年|春節|除夕|中秋|端午|清明|聖誕|元旦|連假|農曆"
-        rf"|國慶|雙十|(?:勞動|兒童|母親|父親)節|[前後隔]{_NUMBER}天|第{_NUMBER}[個天週]"
-        rf"|(?<!是)不是|(?<=[天日號一二三四五六])[才再]?回來|收假"
+        rf"|國慶|雙十|(?:勞動|兒童|母親|父親)節|[前後隔]{_NUMBER}天|第{_NUMBER}[個天週]|(?<!是)不是"
         rf"|[過前這好]幾天|改天|隔天|那天|一刻|{_NUMBER}天半|{_NUMBER}個月|{_WEEK}"
         rf"|{_MODIFIER}月[底初中]|{_NUMBER}月[底初中]|[一二三四五六七八九十]+(?=[到至])",
         lambda _: [Unsupported()],

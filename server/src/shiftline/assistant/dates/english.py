@@ -62,7 +62,6 @@ _WEEKDAY = (
 _MODIFIER = f"({'|'.join(_PERIOD_OFFSETS)})"
 _TOMORROW = r"(?:tom+or+ows?|tom+or+w|tomorro|tomm?arr?ow|tomoz|tmrw?|tmw|2mor+ow?|2mrw)"
 _YESTERDAY = r"(?:yest[ae]?r?days?|yday)"
-_DAY_START = rf"{_WEEKDAY}|{_MONTH}|next|the \d|tom"
 _NOT_A_TIME = r"(?![:.]\d| ?[ap]\.?m\b| (?:days?|hours?)\b)"
 
 
@@ -211,8 +210,7 @@ RULES: list[Rule] = [
         r"|(?:mother|father|valentine|veteran|president)'?s'? day|on (?:that |my birth|pay ?)day"
         r"|(?:first|last|following|same) day|next day(?! off)|and (?:the )?next day"
         r"|next next|before last|onwards?"
-        rf"|(?:(?<!take )back|return(?:ing)?)(?: to work| in)?(?: on| by)? (?={_DAY_START})"
-        rf"|{_WEEKDAY}s|(?:before|after|following) (?={_DAY_START})",
+        rf"|{_WEEKDAY}s|(?:before|after|following) (?={_WEEKDAY}|{_MONTH}|next|the \d|tom)",
         lambda _: [Unsupported()],
     ),
 ]

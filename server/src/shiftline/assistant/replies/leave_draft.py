@@ -33,6 +33,11 @@ NO_WORKING_TIME = Text(
 
 ARRIVES_LATE = compile_words(r"late|(?:come|coming|be|get) in|arriv\w+|晚.{0,6}到|才[到來進]")
 LEAVES_EARLY = compile_words(r"early|提[早前]|早退|早.{0,6}走")
+# "Back on Monday" names the day after the leave, not a day of it.
+NAMES_RETURN_DAY = compile_words(
+    r"(?<!my )(?<!bad )(?:back|return\w*)(?: to work| in)? (?:on|\w+day|tomorrow|next|the \d\w*)"
+    r"|[天日號一二三四五六][才再]?回來|收假"
+)
 REST_OF_DAY = compile_words(r"rest of (?:the|my) (?:day|shift)|rest of today")
 
 
@@ -47,6 +52,8 @@ def choose_leave_kind(question: Question) -> str | None:
 def choose_dates(question: Question, phrase: DatePhrase) -> DateRange | None:
     today = question.today
     if phrase.is_unresolved or isinstance(phrase.period, Month | Year):
+        return None
+    if question.mentions(NAMES_RETURN_DAY):
         return None
     if phrase.dates:
         # "This week" means what is left of it.
