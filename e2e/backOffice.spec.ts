@@ -5,7 +5,6 @@ import {
   DESKTOP_VIEWPORT,
   fillFields,
   followLink,
-  getButton,
   getRosterCell,
   listAccessibilityViolations,
   previewImport,
@@ -14,6 +13,7 @@ import {
   signInToBackOffice,
 } from './support/backOffice';
 import { tourNewCompany, tourSeededCompany } from './support/backOfficeTour';
+import { getButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import { openApp, submitSignIn } from './support/phone';
 import { createCompany, setServerTime } from './support/server';

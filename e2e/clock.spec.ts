@@ -8,6 +8,7 @@ import {
   submitPunch,
   toTaipeiTime,
 } from './support/attendance';
+import { getButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import {
   abortApiCalls,
@@ -138,9 +139,7 @@ test('Clock and Confirm are disabled while a punch is in flight', async ({
   await submitPunch(page);
 
   await expect(page.getByTestId('clockButton')).toBeDisabled();
-  await expect(
-    page.getByRole('button', { name: 'Confirm', exact: true }),
-  ).toBeDisabled();
+  await expect(getButton(page, 'Confirm')).toBeDisabled();
 });
 
 test.describe('location', () => {

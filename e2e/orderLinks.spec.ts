@@ -1,5 +1,12 @@
-import { openApp, openTab, signIn, submitSignIn } from './support/phone';
-import { createPlant, getButton, openLink } from './support/production';
+import { getButton } from './support/buttons';
+import {
+  openApp,
+  openLink,
+  openTab,
+  signIn,
+  submitSignIn,
+} from './support/phone';
+import { createPlant } from './support/production';
 import { expect, test } from './support/test';
 
 let plant;

@@ -1,10 +1,6 @@
+import { getButton } from './support/buttons';
 import { pickDateTime, updatePhoneSettings } from './support/phone';
-import {
-  createPlant,
-  getButton,
-  openOrder,
-  openTile,
-} from './support/production';
+import { createPlant, openOrder, openTile } from './support/production';
 import { expect, test } from './support/test';
 
 let plant;

@@ -1,6 +1,6 @@
+import { pressButton } from './support/buttons';
 import { openApp, signIn } from './support/phone';
 import { callApi, createCompany } from './support/server';
-import { pressButton } from './support/session';
 import { expect, test } from './support/test';
 
 test('a mailed link sets a password that signs in', async ({ page }) => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './support/buttons';
 import { extractPdfText, measureDarkPixelRatio } from './support/pdf';
 import { openTab, signIn, updatePhoneSettings } from './support/phone';
 import {
@@ -18,7 +19,6 @@ import {
   createCompany,
   setServerTime,
 } from './support/server';
-import { pressButton } from './support/session';
 import { expect, test } from './support/test';
 
 /** An attendance page without its glyphs stays below this. */

@@ -1,4 +1,5 @@
 import { PRINTER_SETTINGS } from '../test/printers/builders';
+import { getButton, pressButton } from './support/buttons';
 import { signIn, updatePhoneSettings } from './support/phone';
 import { openAttendancePrint } from './support/print';
 import {
@@ -6,7 +7,7 @@ import {
   storePrinters,
   updateSimulatedPrinter,
 } from './support/printers';
-import { createEmployeeLogin, pressButton } from './support/session';
+import { createEmployeeLogin } from './support/session';
 import { expect, test } from './support/test';
 
 const SECOND_LASER = { ...PRINTER_SETTINGS.a4, name: 'Second laser' };
@@ -74,9 +75,7 @@ test('without a suitable printer, Print is disabled and the row offers to add on
 }) => {
   await openPrintWith(page, [PRINTER_SETTINGS.receipt]);
   await expect(getPrinterRow(page)).toContainText('Add a printer');
-  await expect(
-    page.getByRole('button', { name: 'Print', exact: true }),
-  ).toBeDisabled();
+  await expect(getButton(page, 'Print')).toBeDisabled();
 });
 
 test('an offset that moves the content off the paper gives a warning', async ({

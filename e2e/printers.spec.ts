@@ -1,4 +1,5 @@
 import { LPD_SETTINGS, PRINTER_SETTINGS } from '../test/printers/builders';
+import { pressButton } from './support/buttons';
 import { signIn } from './support/phone';
 import {
   getPrintouts,
@@ -8,7 +9,7 @@ import {
   storePrinters,
   updateSimulatedPrinter,
 } from './support/printers';
-import { createEmployeeLogin, pressButton } from './support/session';
+import { createEmployeeLogin } from './support/session';
 import { expect, test } from './support/test';
 
 let login;

@@ -1,4 +1,5 @@
 import { buildShift, toTaipeiTime } from './support/attendance';
+import { pressButton } from './support/buttons';
 import { pickDateTime, signIn, updatePhoneSettings } from './support/phone';
 import {
   attachFiles,
@@ -9,7 +10,6 @@ import {
   OVERTIME,
   PDF_FILE,
 } from './support/requests';
-import { pressButton } from './support/session';
 import { expect, test } from './support/test';
 
 test.describe('the form', () => {

@@ -1,4 +1,5 @@
 import { buildPunch, toTaipeiTime } from './support/attendance';
+import { pressButton } from './support/buttons';
 import { openTab, signIn, updatePhoneSettings } from './support/phone';
 import {
   buildLeave,
@@ -10,7 +11,6 @@ import {
   OVERTIME,
 } from './support/requests';
 import { createApiCaller } from './support/server';
-import { pressButton } from './support/session';
 import { expect, test } from './support/test';
 
 const PAGE_SIZE = 30;

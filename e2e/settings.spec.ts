@@ -1,9 +1,9 @@
+import { pressButton } from './support/buttons';
 import { openTab, signIn } from './support/phone';
 import {
   confirmSettingsAction,
   createEmployeeLogin,
   openChangePassword,
-  pressButton,
   readPhoneStorage,
   signInWithQuickSignInOn,
   submitPasswordChange,

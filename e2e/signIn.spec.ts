@@ -1,3 +1,4 @@
+import { pressButton } from './support/buttons';
 import {
   abortApiCalls,
   openApp,
@@ -8,7 +9,6 @@ import {
 import { createApiCaller, setServerTime } from './support/server';
 import {
   createEmployeeLogin,
-  pressButton,
   readPhoneStorage,
   signInWithQuickSignInOn,
 } from './support/session';

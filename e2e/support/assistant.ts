@@ -1,5 +1,6 @@
 import { buildShift, signInAt } from './attendance';
-import { openTab } from './phone';
+import { getButton } from './buttons';
+import { openTab, signIn } from './phone';
 import { createApiCaller } from './server';
 import { expect } from './test';
 
@@ -39,6 +40,11 @@ export async function openAssistant(page, supervisorName?) {
   return session;
 }
 
+export async function reopenAssistant(page, company) {
+  await signIn(page, company.getLogin('ana'));
+  await openTab(page, 'Assistant');
+}
+
 export async function sendQuestion(page, text) {
   await page.getByTestId('question').fill(text);
   await page.getByTestId('question').press('Enter');
@@ -58,6 +64,4 @@ export async function ask(page, text) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+export { getButton };

@@ -1,3 +1,4 @@
+import { pressButton } from './buttons';
 import { API_URL } from './environment';
 import { signIn } from './phone';
 import { createApiCaller, createCompany, setServerTime } from './server';
@@ -45,7 +46,7 @@ export function openClockConfirmation(page) {
 }
 
 export function confirmPunch(page) {
-  return page.getByRole('button', { name: 'Confirm', exact: true }).click();
+  return pressButton(page, 'Confirm');
 }
 
 export async function submitPunch(page) {

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { getButton } from './buttons';
 import { API_URL, E2E_DATABASE_URL } from './environment';
 
 export const ADMIN_URL = `${API_URL}/admin`;
@@ -31,10 +32,6 @@ export function runCreateCompany() {
   );
   const password = output.match(/Temporary password: (\S+)/)[1];
   return { companyCode, account: 'hr', password };
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export function followLink(scope, name) {

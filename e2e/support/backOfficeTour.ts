@@ -5,13 +5,13 @@ import {
   ADMIN_URL,
   fillFields,
   followLink,
-  getButton,
   getRosterCell,
   previewImport,
   replaceTemporaryPassword,
   runCreateCompany,
   signInToBackOffice,
 } from './backOffice';
+import { getButton } from './buttons';
 import { getSeedLogin } from './server';
 
 const LIST_PATHS = {

@@ -36,6 +36,11 @@ export function openTab(page, routeName) {
   return page.getByTestId(`tab-${routeName}`).click();
 }
 
+/** Opens a deep link, as the scan of a QR code does. */
+export function openLink(page, url) {
+  return page.evaluate(link => window.preview.openLink(link), url);
+}
+
 /** Leaves matching API calls unanswered, for loading and submitting states. */
 export function stallApiCalls(page, pathPattern) {
   return page.route(API_URL + pathPattern, () => undefined);

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildOrderLink } from '../../src/models/orderLink';
 import type { PrintTemplateChanges } from '../../src/models/printTemplate';
 import { API_URL } from './environment';
-import { openTab } from './phone';
+import { openLink, openTab } from './phone';
 
 const TEMPLATE_ROW_NAME = /^(Template|範本)/;
 
@@ -22,10 +22,7 @@ export async function openOrderPrint(
   page: Page,
   orderId: string,
 ): Promise<void> {
-  await page.evaluate(
-    url => window.preview.openLink(url),
-    buildOrderLink(orderId),
-  );
+  await openLink(page, buildOrderLink(orderId));
   await openPrintScreen(page);
 }
 

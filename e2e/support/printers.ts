@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildPrinter } from '../../test/printers/builders';
+import { pressButton } from './buttons';
 import { openTab } from './phone';
 
 export async function openPrinters(page) {
@@ -10,7 +11,7 @@ export async function openPrinters(page) {
 
 /** Starts a scan and selects the host whose card contains `text`. */
 export async function scanAndSelect(page, text) {
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await pressButton(page, 'Scan');
   await page.getByRole('button').filter({ hasText: text }).click();
 }
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { toTaipeiTime } from './attendance';
-import { signIn } from './phone';
+import { getButton } from './buttons';
+import { openLink, signIn } from './phone';
 import { createApiCaller, createCompany, setServerTime } from './server';
 
 export const HOUR_HEIGHT = 64;
@@ -44,13 +45,7 @@ export async function createPlant(lines = ['Line A', 'Line B']) {
   };
 }
 
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function openLink(page, url) {
-  return page.evaluate(link => window.preview.openLink(link), url);
-}
+export { getButton };
 
 /** Signs in and opens the app tile named `title`. */
 export async function openTile(page, login, title) {

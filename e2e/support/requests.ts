@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildShift, toTaipeiTime } from './attendance';
+import { pressButton } from './buttons';
 import { openTab } from './phone';
 import { createApiCaller, createCompany, setServerTime } from './server';
-import { pressButton } from './session';
 
 const UNPAID_BREAK = { breakStart: '12:00', breakEnd: '13:00' };
 const SHIFT_DATES = ['2026-06-09', '2026-06-10', '2026-06-11', '2026-06-12'];

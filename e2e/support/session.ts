@@ -1,3 +1,4 @@
+import { pressButton } from './buttons';
 import { openTab, signIn } from './phone';
 import { createCompany } from './server';
 
@@ -8,9 +9,7 @@ export async function createEmployeeLogin() {
   return company.getLogin('mei.lin');
 }
 
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
+export { pressButton };
 
 export async function signInWithQuickSignInOn(page, login) {
   await signIn(page, login, { biometricResult: 'success' });

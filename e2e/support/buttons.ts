@@ -1,0 +1,8 @@
+/** Finds a button in `scope`, a page or a locator, by its whole accessible name. */
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(scope, name) {
+  return getButton(scope, name).click();
+}
