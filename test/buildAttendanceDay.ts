@@ -1,6 +1,6 @@
 import type { AttendanceDay } from '../src/models/attendance';
 
-export const atTime = (time: string) => `2026-06-10T${time}:00+08:00`;
+export const buildTimestamp = (time: string) => `2026-06-10T${time}:00+08:00`;
 
 /** Builds a 09:00 to 18:00 day in Taipei, with a punch for each of `inAt` and `outAt`. */
 export function buildAttendanceDay(
@@ -16,15 +16,15 @@ export function buildAttendanceDay(
     shift: {
       date: '2026-06-10',
       name: 'Day shift',
-      start: atTime('09:00'),
-      end: atTime('18:00'),
+      start: buildTimestamp('09:00'),
+      end: buildTimestamp('18:00'),
       graceMinutes: 5,
       breakStart: null,
       breakEnd: null,
     },
     holiday: null,
-    expectedStart: atTime('09:00'),
-    expectedEnd: atTime('18:00'),
+    expectedStart: buildTimestamp('09:00'),
+    expectedEnd: buildTimestamp('18:00'),
     inAt,
     outAt,
     isClockedIn: false,

@@ -92,16 +92,16 @@ export class InMemoryNetwork implements TcpConnector, UdpSocketFactory {
       this.openSocketCount -= isOpen ? 1 : 0;
       isOpen = false;
     };
-    const deliver = (event: () => void) => {
+    const deliverEvent = (event: () => void) => {
       setTimeout(() => isOpen && event(), this.latencyMs);
     };
     const closeFromHost = (error?: Error) =>
-      deliver(() => {
+      deliverEvent(() => {
         close();
         options.onClose?.(error);
       });
     const session = service({
-      send: data => deliver(() => options.onData?.(data)),
+      send: data => deliverEvent(() => options.onData?.(data)),
       close: () => closeFromHost(),
       reset: () => closeFromHost(new Error('Connection reset by peer')),
     });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { getErrorMessage } from '../i18n/errorMessages';
 import type { Topic } from '../models/remoteState';
 import type { ApiClient } from '../services/apiClient';
+import { createUniqueId } from '../services/createUniqueId';
 import { useSession } from './SessionProvider';
 
 type Options<Input, Result> = {
@@ -27,10 +28,6 @@ export type RemoteMutation<Input> = {
   clearError: () => void;
 };
 
-function createIdempotencyKey(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
-
 /** Sends a write once. Offline it is refused, never queued. */
 export function useRemoteMutation<Input = void, Result = unknown>({
   send,
@@ -54,7 +51,7 @@ export function useRemoteMutation<Input = void, Result = unknown>({
     }
     const inputJson = JSON.stringify(input);
     const idempotencyKey =
-      keysByInput.current.get(inputJson) ?? createIdempotencyKey();
+      keysByInput.current.get(inputJson) ?? createUniqueId();
     keysByInput.current.set(inputJson, idempotencyKey);
     isInFlight.current = true;
     setIsSubmitting(true);

@@ -8,8 +8,6 @@ export type AssistantQuestion = Schemas['AssistantQuestion'];
 
 export type AssistantLink = Schemas['AssistantLink'];
 
-export type AssistantChoice = Schemas['AssistantChoice'];
-
 export type SubmitRequestAction = Schemas['SubmitRequestAction'];
 
 /** The values of a request card. A null value is unresolved or belongs to another type. */

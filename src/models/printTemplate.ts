@@ -3,7 +3,6 @@ import type { Schemas } from './schemas';
 export type PrintTemplate = Schemas['PrintTemplateResponse'];
 export type PrintTemplateChanges = Schemas['PrintTemplateChanges'];
 export type DocumentType = Schemas['DocumentType'];
-export type PrintTarget = Schemas['PrintTarget'];
 export type Logo = Schemas['PrintLogo'];
 
 export type TemplateBody = Schemas['TemplateBody'];

@@ -7,7 +7,6 @@ export type JobInput = Schemas['JobCreateBody'];
 export type JobChanges = Schemas['JobUpdateBody'];
 export type DaySchedule = Schemas['DaySchedule'];
 export type ProductionLine = Schemas['LineSummary'];
-export type LineLoad = Schemas['LineLoad'];
 
 /** A line's name and a half-open interval of timestamps. */
 export type Placement = Schemas['FreeInterval'];

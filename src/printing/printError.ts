@@ -46,10 +46,10 @@ export function rejectOnAbort<Result>(
   signal: AbortSignal,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const cancel = () => reject(createCancellationError());
-    signal.addEventListener('abort', cancel);
+    const handleAbort = () => reject(createCancellationError());
+    signal.addEventListener('abort', handleAbort);
     promise
       .then(resolve, reject)
-      .finally(() => signal.removeEventListener('abort', cancel));
+      .finally(() => signal.removeEventListener('abort', handleAbort));
   });
 }

@@ -51,7 +51,7 @@ export function isTemplateSuitable(
   );
 }
 
-/** True when the area inside the margins, moved by the offsets, leaves the paper or the centred head. */
+/** True when the area inside the margins, moved by the offsets, leaves the paper or the centered head. */
 export function isContentClipped(
   template: Template,
   printer: Printer,

@@ -1,12 +1,12 @@
 /** Resolves after `durationMs`, or as soon as `signal` is aborted. */
 export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, signal?.aborted ? 0 : durationMs);
-    signal?.addEventListener('abort', finish);
+    const timer = setTimeout(stopWaiting, signal?.aborted ? 0 : durationMs);
+    signal?.addEventListener('abort', stopWaiting);
 
-    function finish() {
+    function stopWaiting() {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', finish);
+      signal?.removeEventListener('abort', stopWaiting);
       resolve();
     }
   });

@@ -125,7 +125,7 @@ test.each(DEFAULT_TEMPLATE_KEYS)(
   },
 );
 
-test('a ruler label is centred on its distance from the paper edge', async () => {
+test('a ruler label is centered on its distance from the paper edge', async () => {
   const label = getTextRuns((await layoutTestPage('orderA4')).getPage(0)).find(
     run => run.text === '100',
   );

@@ -34,10 +34,6 @@ export async function loadSavedPrinters(
   return { printers, recentPrinterIds };
 }
 
-export function createPrinterId(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
-
 /** Adds `printer`, or replaces the printer with its ID. */
 export function savePrinter(
   store: KeyValueStore,

@@ -10,7 +10,7 @@ import type { ScanRange } from './ipv4';
 import { snmp } from './snmp';
 import { starSdp } from './starSdp';
 
-const PROTOCOLS = [snmp, epsonEnpc, starSdp];
+const IDENTITY_PROTOCOLS = [snmp, epsonEnpc, starSdp];
 const HOSTS_PER_SOCKET = 32;
 const BATCH_INTERVAL_MS = 40;
 
@@ -62,7 +62,7 @@ export class IdentityQuerier {
     }
     this.sockets.push(socket);
     for (const host of hosts) {
-      PROTOCOLS.forEach(({ port, initialQuery }) =>
+      IDENTITY_PROTOCOLS.forEach(({ port, initialQuery }) =>
         socket.send({ host, port, data: initialQuery }),
       );
     }
@@ -79,7 +79,7 @@ export class IdentityQuerier {
     socket: UdpSocket,
     answeredEndpoints: Set<string>,
   ): void {
-    for (const { port, parseReply, followUpQueries } of PROTOCOLS) {
+    for (const { port, parseReply, followUpQueries } of IDENTITY_PROTOCOLS) {
       const update = parseReply(data);
       if (!update || this.isClosed) {
         continue;

@@ -2,7 +2,7 @@ import type { Glyph } from './fontLibrary';
 import { MM_PER_POINT } from './units';
 
 /** Smaller text is illegible on a 203 dpi printer, so it is truncated instead. */
-export const MIN_FONT_SIZE_MM = 5 * MM_PER_POINT;
+const MIN_FONT_SIZE_MM = 5 * MM_PER_POINT;
 const SHRINK_STEP_RATIO = 0.97;
 
 const IDEOGRAPHIC_START = '\u2e80';

@@ -23,7 +23,7 @@ export function layoutText(
   context: LayoutContext,
 ): TextRun[] {
   const { lines, fontSizeMm } = fitElement(element, context);
-  // A single shrunk line keeps its baseline, so that it stays level with its neighbours.
+  // A single shrunk line keeps its baseline, so that it stays level with its neighbors.
   const ascentMm =
     lines.length === 1 ? element.fontSizePt * MM_PER_POINT : fontSizeMm;
 

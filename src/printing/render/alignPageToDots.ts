@@ -7,7 +7,7 @@ import {
 
 export type DotGrid = {
   dpi: number;
-  /** A wider page is cropped about its centre, as the print head is centred on the paper. */
+  /** A wider page is cropped about its center, as the print head is centered on the paper. */
   printableWidthDots?: number;
 };
 

@@ -74,7 +74,7 @@ test('content that an offset moves off the paper is clipped, not wrapped', async
   expect(rows).toEqual(['000000', '000000', '000000', '100000']);
 });
 
-test('a page wider than the print head is cropped about its centre', async () => {
+test('a page wider than the print head is cropped about its center', async () => {
   const rows = await renderElement(block, { printableWidthDots: 4 });
 
   expect(rows[1]).toBe('1100');

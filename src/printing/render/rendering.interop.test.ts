@@ -58,7 +58,7 @@ function readCodes(fileName: string, image: Uint8Array): string[] {
 /** Counts the dark pixels of `image` that have no ink within one pixel in `reference`. */
 function countUnmatchedPixels(image: RgbaImage, reference: RgbaImage): number {
   const { data, width, height } = image;
-  const neighbourOffsets = [-1, 0, 1].flatMap(row =>
+  const neighborOffsets = [-1, 0, 1].flatMap(row =>
     [-1, 0, 1].map(column => row * reference.width + column),
   );
   let unmatchedCount = 0;
@@ -66,7 +66,7 @@ function countUnmatchedPixels(image: RgbaImage, reference: RgbaImage): number {
     for (let x = 0; x < width; x++) {
       if (data[(y * width + x) * 4] < DARK_LEVEL) {
         const index = y * reference.width + x;
-        const hasInk = neighbourOffsets.some(
+        const hasInk = neighborOffsets.some(
           offset => reference.data[(index + offset) * 4] < INK_LEVEL,
         );
         unmatchedCount += hasInk ? 0 : 1;

@@ -42,7 +42,7 @@ function formatGray(gray: number): string {
   return `rgb(${gray},${gray},${gray})`;
 }
 
-/** Consecutive rectangles of one colour share a path, which leaves no seams inside a QR code. */
+/** Consecutive rectangles of one color share a path, which leaves no seams inside a QR code. */
 function appendRectangle(shapes: SvgShape[], rectangle: Rectangle): void {
   const [x, y, width, height] = [
     rectangle.xMm,

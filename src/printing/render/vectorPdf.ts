@@ -164,7 +164,7 @@ async function embedFont(pdf: PDFDocument, run: TextRun, { fonts }: Resources) {
   return embeddedFont;
 }
 
-/** Encodes one character at a time, so that neighbours cannot affect each other's glyphs. */
+/** Encodes one character at a time, so that neighbors cannot affect each other's glyphs. */
 function encodeGlyphs(
   glyphs: Glyph[],
   font: PDFFont,

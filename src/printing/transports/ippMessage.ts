@@ -67,8 +67,8 @@ function encodeAttribute({ tag, name, values }: IppAttribute): Uint8Array {
       toBytes(
         tag,
         // An additional value of the same attribute has an empty name.
-        prefixLength(toBytes(index === 0 ? name : '')),
-        prefixLength(
+        prependLength(toBytes(index === 0 ? name : '')),
+        prependLength(
           typeof value === 'number' ? encodeUint32BE(value) : toBytes(value),
         ),
       ),
@@ -76,7 +76,7 @@ function encodeAttribute({ tag, name, values }: IppAttribute): Uint8Array {
   );
 }
 
-function prefixLength(bytes: Uint8Array): Uint8Array {
+function prependLength(bytes: Uint8Array): Uint8Array {
   return toBytes(encodeUint16BE(bytes.length), bytes);
 }
 

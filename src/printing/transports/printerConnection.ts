@@ -19,7 +19,7 @@ export async function withConnection<Result>(
 ): Promise<Result> {
   throwIfCancelled(options.signal);
   const connection = new PrinterConnection(options);
-  const cancel = () => connection.fail(createCancellationError());
+  const handleAbort = () => connection.fail(createCancellationError());
   const timer = setTimeout(
     () =>
       connection.fail(
@@ -30,13 +30,13 @@ export async function withConnection<Result>(
       ),
     SEND_TIMEOUT_MS,
   );
-  options.signal.addEventListener('abort', cancel);
+  options.signal.addEventListener('abort', handleAbort);
   try {
     await connection.open();
     return await operation(connection);
   } finally {
     clearTimeout(timer);
-    options.signal.removeEventListener('abort', cancel);
+    options.signal.removeEventListener('abort', handleAbort);
     connection.close();
   }
 }

@@ -14,7 +14,7 @@ import { sendRaw } from './raw';
 const TEN_MINUTES_MS = 600_000;
 const CHUNKS = [new Uint8Array(64 * 1024)];
 
-const neverReadingService = () => ({ receive: () => new Promise(() => {}) });
+const createStalledService = () => ({ receive: () => new Promise(() => {}) });
 
 jest.useFakeTimers({ now: 42 });
 
@@ -36,14 +36,14 @@ describe.each([
   test('a peer that never reads times out after 10 minutes', async () => {
     const startTime = Date.now();
     await expect(
-      runUntilSettled(sendJob(createTransferOptions(neverReadingService))),
+      runUntilSettled(sendJob(createTransferOptions(createStalledService))),
     ).rejects.toMatchObject({ reason: 'timedOut' });
     expect(Date.now() - startTime).toBe(TEN_MINUTES_MS);
   });
 
   test('cancelling ends a blocked transfer and closes its socket', async () => {
     const controller = new AbortController();
-    const options = createTransferOptions(neverReadingService, {
+    const options = createTransferOptions(createStalledService, {
       signal: controller.signal,
     });
     setTimeout(() => controller.abort(), 5000);

@@ -1,4 +1,7 @@
-import { atTime, buildAttendanceDay } from '../../../test/buildAttendanceDay';
+import {
+  buildTimestamp,
+  buildAttendanceDay,
+} from '../../../test/buildAttendanceDay';
 import { i18next } from '../../i18n';
 import { createFormatter } from '../../i18n/format';
 import type { AttendanceDay } from '../../models/attendance';
@@ -11,12 +14,12 @@ const NO_SHIFT = { shift: null, expectedStart: null, expectedEnd: null };
 const LEAVE = {
   requestId: 'leave',
   leaveKindName: 'Annual leave',
-  start: atTime('09:00'),
-  end: atTime('18:00'),
+  start: buildTimestamp('09:00'),
+  end: buildTimestamp('18:00'),
   minutes: 540,
 };
-const inAt = atTime('08:52');
-const outAt = atTime('18:04');
+const inAt = buildTimestamp('08:52');
+const outAt = buildTimestamp('18:04');
 
 test.each<[string, Partial<AttendanceDay>, string[]]>([
   ['a shift that has not started', {}, []],

@@ -8,11 +8,8 @@ import {
   type DiscoveredHost,
 } from '../../printing/discovery/scanNetwork';
 import { PROTOCOLS, type Protocol } from '../../printing/printerProtocols';
-import {
-  createPrinterId,
-  deletePrinter,
-  savePrinter,
-} from '../../services/printerService';
+import { createUniqueId } from '../../services/createUniqueId';
+import { deletePrinter, savePrinter } from '../../services/printerService';
 import {
   buildPrinter,
   getHostFormValues,
@@ -46,7 +43,7 @@ export function usePrinterFormViewModel(
   const [showsMoreSettings, setShowsMoreSettings] = useState(false);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const [isDiscardRequested, setIsDiscardRequested] = useState(false);
-  const [newPrinterId] = useState(createPrinterId);
+  const [newPrinterId] = useState(createUniqueId);
   const defaultName = t('printers.form.defaultName', { ip: host?.ip });
   const form = useForm<PrinterFormValues>({
     defaultValues: host

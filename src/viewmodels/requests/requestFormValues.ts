@@ -44,7 +44,7 @@ export type FormDefaults = {
 
 const DEFAULT_OVERTIME_HOURS = 2;
 
-export function toLocalTime(
+function toLocalTime(
   timestamp: string,
   { toIsoDate, formatTime }: Formatter,
 ): LocalTime {

@@ -1,4 +1,7 @@
-import { atTime, buildAttendanceDay } from '../../../test/buildAttendanceDay';
+import {
+  buildTimestamp,
+  buildAttendanceDay,
+} from '../../../test/buildAttendanceDay';
 import { i18next } from '../../i18n';
 import { createFormatter } from '../../i18n/format';
 import type { AttendanceDay } from '../../models/attendance';
@@ -11,13 +14,17 @@ const formatter = createFormatter('Asia/Taipei', 'en', t);
 test.each<[string, Today['clockStatus'], Partial<AttendanceDay>]>([
   ['Not in', 'notIn', {}],
   ['On leave', 'notIn', { expectedStart: null, expectedEnd: null }],
-  ['In 08:02', 'in', { inAt: atTime('08:02') }],
-  ['In 09:07, late', 'in', { inAt: atTime('09:07'), anomalies: ['late'] }],
-  ['Out 18:04', 'out', { outAt: atTime('18:04') }],
+  ['In 08:02', 'in', { inAt: buildTimestamp('08:02') }],
+  [
+    'In 09:07, late',
+    'in',
+    { inAt: buildTimestamp('09:07'), anomalies: ['late'] },
+  ],
+  ['Out 18:04', 'out', { outAt: buildTimestamp('18:04') }],
   [
     'Out 16:00, early',
     'out',
-    { outAt: atTime('16:00'), anomalies: ['earlyDeparture'] },
+    { outAt: buildTimestamp('16:00'), anomalies: ['earlyDeparture'] },
   ],
 ])('shows the clock status "%s"', (expectedLabel, clockStatus, overrides) => {
   const today = { clockStatus, day: buildAttendanceDay(overrides) };
@@ -31,7 +38,7 @@ test.each([
   ['10:40', 'Started 1 h 40 min ago'],
   ['18:01', 'This shift has ended'],
 ])('at %s without a punch shows "%s"', (time, expectedText) => {
-  const now = Date.parse(atTime(time));
+  const now = Date.parse(buildTimestamp(time));
 
   expect(describeProgress(buildAttendanceDay(), now, t, formatter)).toBe(
     expectedText,
@@ -39,9 +46,12 @@ test.each([
 });
 
 test('shows the worked time after a punch', () => {
-  const day = buildAttendanceDay({ inAt: atTime('09:07'), workedMinutes: 128 });
+  const day = buildAttendanceDay({
+    inAt: buildTimestamp('09:07'),
+    workedMinutes: 128,
+  });
 
-  expect(describeProgress(day, Date.parse(atTime('11:15')), t, formatter)).toBe(
-    '2 h 08 min worked',
-  );
+  expect(
+    describeProgress(day, Date.parse(buildTimestamp('11:15')), t, formatter),
+  ).toBe('2 h 08 min worked');
 });

@@ -28,7 +28,7 @@ from shiftline.approvals.models import (
 )
 from shiftline.approvals.notifications import queue_request_refresh
 from shiftline.attendance.models import ApprovedInterval
-from shiftline.attendance.timesheets import NEIGHBOUR_RANGE
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE
 from shiftline.core.database import db
 from shiftline.core.dates import get_day_start, get_local_date
 from shiftline.employees.models import Company
@@ -71,15 +71,15 @@ def list_boundary_dates(request: EmployeeRequest, company: Company) -> list[date
 def list_approved_leave(
     employee_ids: Collection[UUID], first_date: date, last_date: date
 ) -> Sequence[EmployeeRequest]:
-    """Return, in order of approval, the leave on these dates and their neighbours."""
+    """Return, in order of approval, the leave on these dates and their neighbors."""
     return db.session.scalars(
         select(EmployeeRequest)
         .where(
             EmployeeRequest.employee_id.in_(employee_ids),
             EmployeeRequest.type == RequestType.LEAVE,
             EmployeeRequest.status == RequestStatus.APPROVED,
-            EmployeeRequest.last_work_date >= first_date - NEIGHBOUR_RANGE,
-            EmployeeRequest.work_date <= last_date + NEIGHBOUR_RANGE,
+            EmployeeRequest.last_work_date >= first_date - NEIGHBOR_RANGE,
+            EmployeeRequest.work_date <= last_date + NEIGHBOR_RANGE,
         )
         .order_by(EmployeeRequest.decided_at, EmployeeRequest.id)
     ).all()
@@ -112,7 +112,7 @@ def lock_affected_leave(
     company: Company, employee_ids: Collection[UUID], first_date: date, last_date: date
 ) -> Sequence[EmployeeRequest]:
     start = get_day_start(first_date, company.zone)
-    end = get_day_start(last_date + NEIGHBOUR_RANGE, company.zone)
+    end = get_day_start(last_date + NEIGHBOR_RANGE, company.zone)
     overlaps_dates = (EmployeeRequest.work_date <= last_date) & (
         EmployeeRequest.last_work_date >= first_date
     )

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from shiftline.attendance.models import Punch
 from shiftline.attendance.rules.days import DayResult
 from shiftline.attendance.rules.work_dates import find_work_date
-from shiftline.attendance.timesheets import NEIGHBOUR_RANGE, load_timesheet
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE, load_timesheet
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_day_start
 from shiftline.employees.models import Employee
@@ -21,8 +21,8 @@ def list_punches(employee: Employee, day: DayResult) -> list[Punch]:
     def get_work_date(punch: Punch) -> date:
         return punch.work_date or find_work_date(timesheet, punch.kind, punch.server_time, None)
 
-    start = get_day_start(day.date - NEIGHBOUR_RANGE, timesheet.zone)
-    end = get_day_start(day.date + NEIGHBOUR_RANGE + ONE_DAY, timesheet.zone)
+    start = get_day_start(day.date - NEIGHBOR_RANGE, timesheet.zone)
+    end = get_day_start(day.date + NEIGHBOR_RANGE + ONE_DAY, timesheet.zone)
     punches = db.session.scalars(
         select(Punch)
         .where(Punch.employee_id == employee.id, Punch.server_time.between(start, end))

@@ -8,7 +8,7 @@ from shiftline.attendance.rules.clocking import PUNCH_COOLDOWN, ClockState, get_
 from shiftline.attendance.rules.days import DayResult, calculate_days
 from shiftline.attendance.rules.records import IntervalKind, PunchKind, PunchSource
 from shiftline.attendance.schemas import PunchBody
-from shiftline.attendance.timesheets import NEIGHBOUR_RANGE, get_current_range, load_timesheet
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE, get_current_range, load_timesheet
 from shiftline.core.clock import Clock
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_local_date
@@ -76,7 +76,7 @@ def check_punch_time(
     if time > now:
         raise InvalidFieldError(field, "punchInFuture", f"{field} {time} is in the future")
     local_date = get_local_date(time, employee.company.zone)
-    if not work_date - ONE_DAY <= local_date <= work_date + NEIGHBOUR_RANGE:
+    if not work_date - ONE_DAY <= local_date <= work_date + NEIGHBOR_RANGE:
         message = f"{field} {time} must be from 1 day before to 2 days after {work_date}"
         raise InvalidFieldError(field, "punchOutsideWorkDate", message)
 
@@ -148,7 +148,7 @@ def list_days(
 
 
 def load_clock_state(employee: Employee, now: datetime) -> ClockState:
-    """`next_shift` is found up to 14 days ahead: the horizon and the neighbouring days."""
+    """`next_shift` is found up to 14 days ahead: the horizon and the neighboring days."""
     first_date, last_date = get_current_range(employee.company, now)
     timesheet = load_timesheet(employee, first_date, last_date + NEXT_SHIFT_HORIZON)
     return get_clock_state(timesheet, now)

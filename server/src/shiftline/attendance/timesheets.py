@@ -34,7 +34,7 @@ from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_day_start, get_local_date
 from shiftline.employees.models import Company, Employee
 
-NEIGHBOUR_RANGE = timedelta(days=2)
+NEIGHBOR_RANGE = timedelta(days=2)
 
 
 def aggregate_rows(
@@ -119,8 +119,8 @@ SELECT_TEAM_TIMESHEETS = SELECT_TIMESHEETS.where(
 
 
 def build_parameters(company: Company, first_date: date, last_date: date) -> dict[str, Any]:
-    first_date -= NEIGHBOUR_RANGE
-    last_date += NEIGHBOUR_RANGE
+    first_date -= NEIGHBOR_RANGE
+    last_date += NEIGHBOR_RANGE
     return {
         "company_id": company.id,
         "first_date": first_date,

@@ -43,7 +43,7 @@ def route(
 ) -> Callable[[ViewT], ViewT]:
     """Like `public_route`, and pass the signed-in employee to the view as `actor`.
 
-    A route honours the `Idempotency-Key` header if `status` is 201 or `supports_idempotency_key`
+    A route honors the `Idempotency-Key` header if `status` is 201 or `supports_idempotency_key`
     is set.
     """
     is_idempotent = status == 201 or supports_idempotency_key

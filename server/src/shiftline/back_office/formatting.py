@@ -62,7 +62,7 @@ def get_initials(name: str) -> str:
 
 
 def select_tone(text: str) -> str:
-    """The same text always gets the same colour."""
+    """The same text always gets the same color."""
     return TONES[zlib.crc32(text.encode()) % len(TONES)]
 
 

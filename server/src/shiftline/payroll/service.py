@@ -13,7 +13,7 @@ from shiftline.approvals.models import EmployeeRequest, RequestStatus
 from shiftline.attendance.batches import iterate_days
 from shiftline.attendance.models import ApprovedInterval, Punch
 from shiftline.attendance.rules.days import DayResult
-from shiftline.attendance.timesheets import NEIGHBOUR_RANGE
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_day_start
 from shiftline.core.jobs import report_progress
@@ -80,7 +80,7 @@ def list_leave_kind_names(company: Company, job: PayrollExport) -> list[str]:
         .where(
             ApprovedInterval.ends_at > get_day_start(job.first_date, company.zone),
             ApprovedInterval.starts_at
-            < get_day_start(job.last_date + NEIGHBOUR_RANGE, company.zone),
+            < get_day_start(job.last_date + NEIGHBOR_RANGE, company.zone),
         )
         .distinct()
         .order_by(ApprovedInterval.leave_kind_name)

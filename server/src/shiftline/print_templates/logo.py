@@ -24,7 +24,7 @@ def convert_logo(upload: FileStorage) -> bytes:
     image.thumbnail(STORED_LOGO_SIZE_PX)
     flattened = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image)
     quantized = flattened.convert("RGB").quantize()
-    # Quantizing averages white with its neighbours, which would print as a faint box.
+    # Quantizing averages white with its neighbors, which would print as a faint box.
     palette = quantized.getpalette() or []
     quantized.putpalette([255 if level >= NEAR_WHITE_LEVEL else level for level in palette])
     output = BytesIO()

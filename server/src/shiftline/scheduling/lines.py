@@ -76,14 +76,14 @@ def rename_line(line_id: UUID, line_input: LineInput) -> ProductionLine:
 
 
 def move_line(line_id: UUID, offset: Literal[-1, 1]) -> None:
-    """Swap a line with its neighbour. At either end of the list, nothing changes."""
+    """Swap a line with its neighbor. At either end of the list, nothing changes."""
     lock_company()
     line = get_line(line_id)
     lines = list_lines()
-    neighbour_index = lines.index(line) + offset
-    if 0 <= neighbour_index < len(lines):
-        neighbour = lines[neighbour_index]
-        line.position, neighbour.position = neighbour.position, line.position
+    neighbor_index = lines.index(line) + offset
+    if 0 <= neighbor_index < len(lines):
+        neighbor = lines[neighbor_index]
+        line.position, neighbor.position = neighbor.position, line.position
         notify_readers(line.company_id)
 
 

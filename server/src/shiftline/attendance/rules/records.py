@@ -54,7 +54,7 @@ class IntervalRecord(NamedTuple):
 
 @dataclass(frozen=True)
 class Timesheet:
-    """One employee's records for a date range and two neighbouring days on each side."""
+    """One employee's records for a date range and two neighboring days on each side."""
 
     employee_id: UUID
     display_name: str

@@ -14,7 +14,7 @@ CONTINUATION_GAP = timedelta(hours=2)
 NEAREST_SHIFT_DISTANCE = timedelta(hours=6)
 
 # A shift can end as late as the second midnight after its date.
-NEIGHBOUR_OFFSETS = [timedelta(days=day_count) for day_count in (-2, -1, 0, 1)]
+NEIGHBOR_OFFSETS = [timedelta(days=day_count) for day_count in (-2, -1, 0, 1)]
 
 
 class DatedPunch(NamedTuple):
@@ -25,7 +25,7 @@ class DatedPunch(NamedTuple):
 def list_nearby_shifts(timesheet: Timesheet, instant: datetime) -> list[ScheduledShift]:
     """Return, in date order, every shift that a punch at `instant` could belong to."""
     local_date = get_local_date(instant, timesheet.zone)
-    shifts = [timesheet.shifts.get(local_date + offset) for offset in NEIGHBOUR_OFFSETS]
+    shifts = [timesheet.shifts.get(local_date + offset) for offset in NEIGHBOR_OFFSETS]
     return [shift for shift in shifts if shift is not None]
 
 
