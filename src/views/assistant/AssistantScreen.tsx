@@ -17,6 +17,8 @@ export function AssistantScreen() {
   const { history } = chat;
   const status = <RemoteStatus query={history} skeleton={<ChatSkeleton />} />;
   const isStale = history.isOffline || history.errorMessage !== undefined;
+  // On a small phone, the suggestions would cover the error's Retry button.
+  const hasLoadFailed = isStale && !history.data;
 
   return (
     <Screen>
@@ -45,7 +47,7 @@ export function AssistantScreen() {
           </ScrollContent>
         )}
         <Composer
-          suggestions={chat.suggestions}
+          suggestions={hasLoadFailed ? [] : chat.suggestions}
           isSending={chat.isSending}
           onSend={text => chat.ask({ text })}
         />

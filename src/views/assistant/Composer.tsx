@@ -41,21 +41,23 @@ export function Composer({ suggestions, isSending, onSend }: Props) {
 
   return (
     <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.suggestions}
-      >
-        {suggestions.map(suggestion => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            disabled={isSending}
-            onPress={() => onSend(suggestion)}
-          />
-        ))}
-      </ScrollView>
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.suggestions}
+        >
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              disabled={isSending}
+              onPress={() => onSend(suggestion)}
+            />
+          ))}
+        </ScrollView>
+      )}
       <View style={styles.bar}>
         <Row>
           <View
