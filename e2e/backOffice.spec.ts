@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { listAccessibilityViolations } from './support/accessibility';
 import { submitPunch } from './support/attendance';
 import {
   ADMIN_URL,
@@ -6,7 +7,6 @@ import {
   fillFields,
   followLink,
   getRosterCell,
-  listAccessibilityViolations,
   previewImport,
   replaceTemporaryPassword,
   runCreateCompany,

@@ -1,11 +1,11 @@
 import {
   ask,
   FRIDAY_LEAVE,
-  getButton,
   openAssistant,
   sendQuestion,
   signInWithRoster,
 } from '../support/assistant';
+import { getButton } from '../support/buttons';
 import {
   abortApiCalls,
   openTab,

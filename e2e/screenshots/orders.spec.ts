@@ -1,3 +1,4 @@
+import { getButton } from '../support/buttons';
 import {
   abortApiCalls,
   restoreApiCalls,
@@ -8,7 +9,6 @@ import {
 import {
   createPlant,
   dragJobBlock,
-  getButton,
   getJobBlock,
   HOUR_HEIGHT,
   openOrder,
@@ -52,6 +52,9 @@ test('order form', async ({ page }) => {
   await page.getByTestId('qty').fill('2.5');
   await getButton(page, 'Create order').click();
   await captureScreen(page, 'orders/form-invalid');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'orders/form-discard');
 });
 
 test('saving an order', async ({ page }) => {
@@ -61,6 +64,18 @@ test('saving an order', async ({ page }) => {
   await stallApiCalls(page, '/orders/*');
   await getButton(page, 'Save changes').click();
   await captureScreen(page, 'orders/form-submitting');
+});
+
+test('loading an order', async ({ page }) => {
+  const plant = await createPlant();
+  const order = await plant.createOrder();
+  await openTile(page, plant.getLogin('planner'), 'Orders');
+  await stallApiCalls(page, `/orders/${order.id}`);
+  await page.getByTestId('orderCard').click();
+  await captureScreen(page, 'orders/detail-loading');
+
+  await getButton(page, 'Retry').waitFor({ timeout: 40_000 });
+  await captureScreen(page, 'orders/detail-error');
 });
 
 test('an order with long names', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { signIn, stallApiCalls, updatePhoneSettings } from '../support/phone';
 import {
   breakFileSharing,
@@ -11,7 +12,6 @@ import {
 } from '../support/print';
 import { captureScreen } from '../support/screenshots';
 import { createApiCaller, getSeedLogin } from '../support/server';
-import { pressButton } from '../support/session';
 import { test } from '../support/test';
 
 const login = getSeedLogin('planner');

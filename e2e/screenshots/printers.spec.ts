@@ -1,4 +1,5 @@
 import { LPD_SETTINGS, PRINTER_SETTINGS } from '../../test/printers/builders';
+import { pressButton } from '../support/buttons';
 import { signIn } from '../support/phone';
 import { openAttendancePrint } from '../support/print';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../support/printers';
 import { captureScreen } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { pressButton } from '../support/session';
 import { test } from '../support/test';
 
 const login = getSeedLogin('employee');

@@ -1,9 +1,11 @@
 import { buildPunch, toTaipeiTime } from '../support/attendance';
+import { pressButton } from '../support/buttons';
 import {
   abortApiCalls,
   openApp,
   openTab,
   pickDateTime,
+  restoreApiCalls,
   signIn,
   stallApiCalls,
   updatePhoneSettings,
@@ -20,7 +22,6 @@ import {
 } from '../support/requests';
 import { captureScreen } from '../support/screenshots';
 import { callApi, getSeedLogin } from '../support/server';
-import { pressButton } from '../support/session';
 import { expect, test } from '../support/test';
 
 const LONG_NAME = 'María Fernanda Villanueva-Santiago';
@@ -173,7 +174,13 @@ test('the detail for a requester', async ({ page }) => {
   await openFirstRequest(page);
   await captureScreen(page, 'requests/detail-loading');
 
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await abortApiCalls(page, '/requests/*');
+  await signIn(page, team.getLogin('ana'));
+  await openFirstRequest(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'requests/detail-error');
+
+  await restoreApiCalls(page);
   await signIn(page, team.getLogin('ana'));
   await openFirstRequest(page);
   await captureScreen(page, 'requests/detail-overtime');

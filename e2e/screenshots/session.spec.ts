@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import {
   openApp,
   openTab,
@@ -8,7 +9,7 @@ import {
 } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { openChangePassword, pressButton } from '../support/session';
+import { openChangePassword } from '../support/session';
 import { test } from '../support/test';
 
 const login = getSeedLogin('supervisor');

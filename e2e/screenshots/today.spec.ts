@@ -9,6 +9,7 @@ import {
 } from '../support/attendance';
 import {
   abortApiCalls,
+  openTab,
   restoreApiCalls,
   signIn,
   stallApiCalls,
@@ -87,4 +88,24 @@ test('error, then empty', async ({ page }) => {
   await overrideResponseFields(page, '/home/today', { apps: [] });
   await page.getByRole('button', { name: 'Retry' }).click();
   await captureScreen(page, 'today/today-empty');
+});
+
+test.describe('in Chinese', () => {
+  test.use({ locale: 'zh-TW' });
+
+  test('tabs and the clock confirmation', async ({ page }) => {
+    await signIn(page, getSeedLogin('supervisor'));
+    await page.getByTestId('clockButton').waitFor();
+    await captureScreen(page, 'today/today-chinese');
+
+    await openTab(page, 'Attendance');
+    await captureScreen(page, 'attendance/month-chinese');
+
+    await openTab(page, 'Settings');
+    await captureScreen(page, 'session/settings-chinese');
+
+    await openTab(page, 'Today');
+    await page.getByTestId('clockButton').click();
+    await captureScreen(page, 'today/clock-chinese');
+  });
 });

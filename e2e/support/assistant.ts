@@ -63,5 +63,3 @@ export async function ask(page, text) {
   await response;
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
-
-export { getButton };

@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { getButton } from './buttons';
 import { API_URL, E2E_DATABASE_URL } from './environment';
@@ -86,13 +85,4 @@ export function getRosterCell(page, name, dayOfMonth) {
     .getByRole('row', { name })
     .getByRole('gridcell')
     .nth(dayOfMonth - 1);
-}
-
-export async function listAccessibilityViolations(page) {
-  await page.waitForLoadState();
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page for each run. The back office has no frames.
-    .setLegacyMode()
-    .analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }

@@ -45,8 +45,6 @@ export async function createPlant(lines = ['Line A', 'Line B']) {
   };
 }
 
-export { getButton };
-
 /** Signs in and opens the app tile named `title`. */
 export async function openTile(page, login, title) {
   await signIn(page, login);

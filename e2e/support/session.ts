@@ -9,8 +9,6 @@ export async function createEmployeeLogin() {
   return company.getLogin('mei.lin');
 }
 
-export { pressButton };
-
 export async function signInWithQuickSignInOn(page, login) {
   await signIn(page, login, { biometricResult: 'success' });
   await pressButton(page, 'Turn on');
