@@ -11,6 +11,7 @@ import { useConnectivityTracking } from './src/context/useConnectivity';
 import type { Dependencies } from './src/device/dependencies';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { GradientViewContext } from './src/ui/Gradient';
+import { ThemeProvider } from './src/ui/ThemeProvider';
 import { StartupScreen } from './src/views/session/StartupScreen';
 
 type Props = { dependencies: Dependencies };
@@ -22,20 +23,22 @@ export function App({ dependencies }: Props) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
-        <DependenciesContext value={dependencies}>
-          <GradientViewContext value={dependencies.GradientView}>
-            <PreferencesProvider fallback={<StartupScreen />}>
-              <PendingLinkProvider>
-                <SessionProvider>
-                  <SignedInProviders>
-                    <RootNavigator />
-                  </SignedInProviders>
-                </SessionProvider>
-              </PendingLinkProvider>
-            </PreferencesProvider>
-            <BannerHost />
-          </GradientViewContext>
-        </DependenciesContext>
+        <ThemeProvider>
+          <DependenciesContext value={dependencies}>
+            <GradientViewContext value={dependencies.GradientView}>
+              <PreferencesProvider fallback={<StartupScreen />}>
+                <PendingLinkProvider>
+                  <SessionProvider>
+                    <SignedInProviders>
+                      <RootNavigator />
+                    </SignedInProviders>
+                  </SessionProvider>
+                </PendingLinkProvider>
+              </PreferencesProvider>
+              <BannerHost />
+            </GradientViewContext>
+          </DependenciesContext>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

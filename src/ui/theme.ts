@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   darkTones,
   lightTones,
@@ -14,6 +15,8 @@ const lightColors = {
   field: palette.slate50,
   subtle: palette.slate100,
   border: palette.slate200,
+  /** The unfilled part of a progress bar, visible on a card and on a field. */
+  track: palette.slate200,
   tint: palette.blue50,
   textPrimary: palette.slate900,
   textBody: palette.slate700,
@@ -48,6 +51,7 @@ export const darkTheme: Theme = {
     field: palette.slate800,
     subtle: palette.slate800,
     border: palette.slate800,
+    track: palette.slate700,
     tint: palette.blue950,
     textPrimary: palette.slate100,
     textBody: palette.slate300,
@@ -57,8 +61,10 @@ export const darkTheme: Theme = {
   tones: darkTones,
 };
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** Builds one style sheet per color scheme and returns the hook that selects it. */
