@@ -17,7 +17,7 @@ export const apps: typeof english = {
   companyApp: '公司應用程式',
   reload: '重新載入',
   unavailableTitle: '無法使用這個應用程式',
-  unavailableMessage: '它已被移除，或不再指派給您。',
+  unavailableMessage: '這個應用程式已移除，或不再指派給您。',
   pageFailedTitle: '無法開啟網頁',
   pageFailedMessage: '網站沒有回應，可能需要連上公司網路。',
   pageOfflineMessage: '目前離線，公司應用程式需要網路連線。',

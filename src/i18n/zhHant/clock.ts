@@ -23,7 +23,7 @@ export const clock: typeof english = {
     in: '重複打卡未記錄：您已於 {{time}} 上班打卡。',
     out: '重複打卡未記錄：您已於 {{time}} 下班打卡。',
   },
-  offline: '沒有連線，打卡未記錄',
+  offline: '沒有網路連線，打卡未記錄',
 };
 
 export const clockErrors: typeof englishErrors = {

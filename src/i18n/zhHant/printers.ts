@@ -42,7 +42,7 @@ export const printers: typeof english = {
     online: '已連線',
     noMac: '沒有 MAC 位址',
     noMacHint:
-      '這台印表機未回報 MAC 位址，IP 位址變更後 Shiftline 將無法自動找到它。',
+      '這台印表機未回報 MAC 位址，IP 位址變更後 Shiftline 將無法自動找到。',
     testPage: '測試頁',
     testPageFor: '測試頁，{{name}}',
     editPrinter: '編輯，{{name}}',
@@ -124,7 +124,7 @@ export const printers: typeof english = {
     offsets: 'X {{x}} mm · Y {{y}} mm',
     rulerHint: '刻度：距紙張邊緣的 mm',
     noPaperTitle: '沒有適用此印表機的紙張尺寸',
-    noPaperMessage: '請管理員為它新增列印範本。',
+    noPaperMessage: '請管理員新增適用的列印範本。',
   },
   job: {
     printer: '印表機',
@@ -149,7 +149,7 @@ export const printers: typeof english = {
       printed: '「{{name}}」已完成列印。',
       sent: '「{{name}}」未回報列印結果，請查看出紙。',
     },
-    newIp: '它的位址已變更為 {{ip}}。',
+    newIp: '印表機的位址已變更為 {{ip}}。',
     cancelled: '已取消列印',
     mayHavePrinted: '可能已印出部分內容，請先查看印表機。',
     failed: '列印失敗：{{reason}}',

@@ -15,9 +15,9 @@ export const schedule: typeof english = {
   noLinesTitle: '沒有產線',
   noLinesMessage: '請管理員在後台新增產線。',
   emptyDay: '這一天沒有工作。',
-  emptyDayHint: '這一天沒有工作，點一下空檔即可新增。',
+  emptyDayHint: '這一天沒有工作，點選空檔即可新增。',
   moved: '已移動 {{number}}',
-  moveFailed: '工作未移動',
+  moveFailed: '無法移動工作',
   tray: {
     title: '待排程訂單',
     count_one: '{{count}} 張訂單待排程',
@@ -70,7 +70,7 @@ export const schedule: typeof english = {
 };
 
 export const scheduleErrors: typeof englishErrors = {
-  lineBusy: '產線忙碌',
+  lineBusy: '產線已有排程',
   unknownLine: '{{line}} 已不在產線清單中，請改選其他產線。',
   endNotAfterStart: '結束時間必須晚於開始時間。',
   jobTooLong: '一項工作最長 {{limit}} 天。',

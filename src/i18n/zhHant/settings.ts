@@ -18,7 +18,7 @@ export const settings: typeof english = {
   quickSignInFailed: '無法開啟快速登入，請再試一次。',
   language: '語言',
   languages: {
-    system: '跟隨手機',
+    system: '與手機相同',
     en: 'English',
     'zh-Hant': '繁體中文',
   },
@@ -27,9 +27,9 @@ export const settings: typeof english = {
   signOut: '登出',
   signOutTitle: '要登出嗎？',
   signOutMessage: '下次登入需要輸入密碼。',
-  forgetAccount: '忘記此帳號',
+  forgetAccount: '從手機移除帳號',
   forgetAccountHint: '登出並移除您的帳號名稱',
-  forgetAccountTitle: '要忘記此帳號嗎？',
+  forgetAccountTitle: '要從手機移除帳號嗎？',
   forgetAccountMessage: '這會將您登出，並從這支手機移除您的帳號名稱。',
   version: 'Shiftline {{version}}',
   password: {

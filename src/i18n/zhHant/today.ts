@@ -4,7 +4,7 @@ export const today: typeof english = {
   greeting: {
     morning: '{{name}}，早安',
     afternoon: '{{name}}，午安',
-    evening: '{{name}}，晚上好',
+    evening: '{{name}}，晚安',
   },
   status: {
     notIn: '尚未上班',
