@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacingScale.md,
-    margin: spacingScale.md,
+    margin: spacingScale.lg,
     padding: spacingScale.lg,
     borderRadius: cornerRadii.card,
     borderWidth: 1,

@@ -59,7 +59,8 @@ export function ScreenHeader({
           {overline ? (
             <Typography
               variant="footnote"
-              color="onBrandSecondary"
+              // The secondary color's contrast on the blue gradient is below 4.5:1.
+              color={variant === 'list' ? 'onBrandSecondary' : 'onBrand'}
               align={align}
               numberOfLines={1}
             >

@@ -55,6 +55,7 @@ export function createFormatter(
     formatDateTime: createPatternFormatter(t('formats.dateTime')),
     /** `January 2027` */
     formatMonth: createPatternFormatter(t('formats.month')),
+    formatShortMonth: createPatternFormatter(t('formats.shortMonth')),
     /** `12,500` */
     formatNumber: (value: number): string => value.toLocaleString(language),
     /** `45 min`, `3 h` or `2 h 08 min` */

@@ -4,6 +4,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Typography } from './Typography';
 import { spacingScale, type Tone } from './tokens';
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 type Props = {
   icon: IconName;
@@ -11,7 +12,7 @@ type Props = {
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
-  /** Uses a smaller icon and padding, for use inside a card or a sheet. */
+  /** Uses a smaller icon and padding, for use inside a card or a sheet. Always on in a compact window. */
   compact?: boolean;
 };
 
@@ -23,12 +24,13 @@ export function EmptyList({
   action,
   compact = false,
 }: Props) {
+  const isCompact = useIsCompactWindow() || compact;
   return (
-    <View style={[styles.container, compact && styles.compact]}>
-      <IconBadge icon={icon} tone={tone} size={compact ? 56 : 88} round />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconBadge icon={icon} tone={tone} size={isCompact ? 56 : 88} round />
       <Typography
         role="heading"
-        variant={compact ? 'title' : 'subheading'}
+        variant={isCompact ? 'title' : 'subheading'}
         align="center"
         style={styles.title}
       >

@@ -21,7 +21,7 @@ export function ProgressBar({
 }: Props) {
   const { colors, tones } = useTheme();
   const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
-  const trackColor = onHeader ? palette.headerBorder : colors.border;
+  const trackColor = onHeader ? palette.headerBorder : colors.track;
   const fillColor = onHeader ? colors.onBrand : tones[tone].strip;
   return (
     <View

@@ -19,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   disabled = false,
 }: Props<Value>) {
   const styles = useStyles();
+  const selectedColor = onHeader ? 'brand' : 'active';
   const unselectedColor = onHeader ? 'onBrand' : 'textBody';
   return (
     <View role="tablist" style={[styles.track, onHeader && styles.headerTrack]}>
@@ -32,12 +33,16 @@ export function SegmentedControl<Value extends string>({
             disabled={disabled}
             hitSlop={{ top: spacingScale.xs, bottom: spacingScale.xs }}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isSelected && styles.selected,
+              isSelected && onHeader && styles.selectedOnHeader,
+            ]}
           >
             <Typography
               variant="bodyStrong"
               align="center"
-              color={isSelected ? 'active' : unselectedColor}
+              color={isSelected ? selectedColor : unselectedColor}
             >
               {label}
             </Typography>
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   track: {
     flexDirection: 'row',
     padding: spacingScale.xs,
@@ -63,5 +68,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadii.cell,
   },
-  selected: { backgroundColor: colors.card, ...elevations.card },
+  selected: {
+    backgroundColor: isDark ? colors.track : colors.card,
+    ...elevations.card,
+  },
+  selectedOnHeader: { backgroundColor: colors.onBrand },
 }));

@@ -169,6 +169,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     pointerEvents: 'none',
     borderTopLeftRadius: cornerRadii.sheet,
     borderTopRightRadius: cornerRadii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   handle: {

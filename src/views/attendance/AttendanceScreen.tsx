@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTranslation } from '../../i18n';
@@ -8,16 +9,22 @@ import { MonthButtons } from './MonthButtons';
 import { MonthContent } from './MonthContent';
 import { MonthSummary } from './MonthSummary';
 
+/** The window width at which the longest month name fits beside the header's buttons. */
+const MIN_FULL_MONTH_WIDTH = 375;
+
 export function AttendanceScreen() {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatter();
+  const { formatMonth, formatShortMonth } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const formatTitle =
+    width / fontScale < MIN_FULL_MONTH_WIDTH ? formatShortMonth : formatMonth;
   const viewModel = useAttendanceViewModel();
 
   return (
     <Screen>
       <ScreenHeader
         variant="list"
-        title={formatMonth(viewModel.month)}
+        title={formatTitle(viewModel.month)}
         actions={
           <>
             <MonthButtons viewModel={viewModel} />

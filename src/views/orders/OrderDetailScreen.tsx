@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
 import { IconButton } from '../../ui/IconButton';
 import { SkeletonCards } from '../../ui/SkeletonCards';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import { useOrderDetailViewModel } from '../../viewmodels/orders/useOrderDetailViewModel';
 import { OrderDetailContent } from './OrderDetailContent';
 import { OrderOverview, OrderOverviewSkeleton } from './OrderOverview';
@@ -24,6 +25,13 @@ export function OrderDetailScreen({ route }: Props) {
   const { query, overlay, closeOverlay } = viewModel;
   const order = query.data;
   const [isExpanded, setIsExpanded] = useState(false);
+  // In a compact window the summary scrolls with the content instead of staying in the header.
+  const isCompact = useIsCompactWindow();
+  const summary = order && (
+    <Card testID="orderSummary" onPress={() => setIsExpanded(!isExpanded)}>
+      <OrderOverview order={order} large expanded={isExpanded} />
+    </Card>
+  );
 
   return (
     <Screen>
@@ -41,15 +49,8 @@ export function OrderDetailScreen({ route }: Props) {
           )
         }
       >
-        {order && (
-          <Card
-            testID="orderSummary"
-            onPress={() => setIsExpanded(!isExpanded)}
-          >
-            <OrderOverview order={order} large expanded={isExpanded} />
-          </Card>
-        )}
-        {query.isLoading && (
+        {!isCompact && summary}
+        {!isCompact && query.isLoading && (
           <Card>
             <OrderOverviewSkeleton />
           </Card>
@@ -59,7 +60,12 @@ export function OrderDetailScreen({ route }: Props) {
         query={query}
         skeleton={<SkeletonCards count={2} withInfoCells />}
       >
-        {data => <OrderDetailContent order={data} viewModel={viewModel} />}
+        {data => (
+          <>
+            {isCompact && summary}
+            <OrderDetailContent order={data} viewModel={viewModel} />
+          </>
+        )}
       </RemoteContent>
       {order && viewModel.canChange && (
         <>

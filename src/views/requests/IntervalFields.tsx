@@ -1,8 +1,8 @@
 import { DateField } from '../../components/DateField';
 import { TimeField } from '../../components/TimeField';
 import { useTranslation } from '../../i18n';
+import { FieldPair } from '../../ui/FieldPair';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
-import { FieldPair } from './FieldPair';
 
 export function IntervalFields({ form }: { form: RequestFormViewModel }) {
   const { t } = useTranslation();
@@ -11,6 +11,7 @@ export function IntervalFields({ form }: { form: RequestFormViewModel }) {
     const value = form.values[name];
     return (
       <FieldPair
+        isSecondNarrow
         error={form.getError(name)}
         first={
           <DateField

@@ -4,9 +4,9 @@ import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { FieldLayout } from '../../ui/FieldLayout';
+import { FieldPair } from '../../ui/FieldPair';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
 import { DaySummary } from './DaySummary';
-import { FieldPair } from './FieldPair';
 
 export function MissedPunchFields({ form }: { form: RequestFormViewModel }) {
   const { t } = useTranslation();
@@ -31,6 +31,7 @@ export function MissedPunchFields({ form }: { form: RequestFormViewModel }) {
         />
       </FieldLayout>
       <FieldPair
+        isSecondNarrow
         error={form.getError('workDate') ?? form.getError('start')}
         hint={
           start.date === workDate

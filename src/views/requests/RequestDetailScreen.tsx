@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { RemoteContent } from '../../components/RemoteContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -14,6 +14,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { SkeletonCards } from '../../ui/SkeletonCards';
 import { Typography } from '../../ui/Typography';
 import { useTheme } from '../../ui/theme';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import {
   useRequestDetailViewModel,
   type RequestDetailViewModel,
@@ -26,17 +27,14 @@ import { RequestActions } from './RequestActions';
 import { fitsInSummary, RequestSummaryCard } from './RequestSummaryCard';
 import { RequestTimeline } from './RequestTimeline';
 
-/** Below this window height the summary scrolls with the content instead of staying in the header. */
-const COMPACT_HEIGHT = 640;
-
 export function RequestDetailScreen() {
   const { t } = useTranslation();
   const { params } = useRoute<RouteProp<RouteParams, 'RequestDetail'>>();
   const detail = useRequestDetailViewModel(params.requestId);
   const { failure } = detail;
   const request = detail.request.data;
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  // In a compact window the summary scrolls with the content instead of staying in the header.
+  const isCompact = useIsCompactWindow();
   const summary = request && <RequestSummaryCard request={request} />;
 
   return (
@@ -60,10 +58,13 @@ export function RequestDetailScreen() {
         }
       >
         {!isCompact && summary}
+        {!isCompact && detail.request.isLoading && (
+          <SkeletonCards count={1} withInfoCells />
+        )}
       </ScreenHeader>
       <RemoteContent
         query={detail.request}
-        skeleton={<SkeletonCards count={3} withInfoCells />}
+        skeleton={<SkeletonCards count={3} />}
       >
         {loadedRequest => (
           <>

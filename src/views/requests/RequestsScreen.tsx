@@ -32,9 +32,11 @@ export function RequestsScreen() {
   const { params } = useRoute<RouteProp<TabParams, 'Requests'>>();
   const list = useRequestsViewModel(params?.scope);
   const isOwnList = list.scope === 'mine';
-  // The button would cover the action of these empty states.
-  const hasEmptyAction =
-    list.requests.data?.length === 0 && (isOwnList || list.isFiltered);
+  const { data, errorMessage } = list.requests;
+  // The floating button would cover the action of the error state and of these empty states.
+  const hasStateAction = data
+    ? data.length === 0 && (isOwnList || list.isFiltered)
+    : errorMessage !== undefined;
 
   return (
     <Screen>
@@ -65,7 +67,7 @@ export function RequestsScreen() {
         empty={<EmptyRequests list={list} />}
         hasFloatingButton
       />
-      {!hasEmptyAction && (
+      {!hasStateAction && (
         <FloatingButton
           label={t('requests.list.create')}
           onPress={() => list.createRequest()}

@@ -50,7 +50,8 @@ export function JobBlock({
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const formatInterval = useIntervalFormatter();
-  const { fill, strip } = useTheme().tones[jobTones[job.status]];
+  const tone = jobTones[job.status];
+  const { fill, strip } = useTheme().tones[tone];
   const status = t(`schedule.statuses.${job.status}`);
   const { fontScale } = useWindowDimensions();
   const lineHeight = TEXT_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
@@ -108,12 +109,10 @@ export function JobBlock({
             {lineCount >= 2 && (
               <Typography
                 variant="caption"
-                color="textBody"
+                color={tone}
                 numberOfLines={fitsAllLines ? 2 : 1}
               >
-                {[formatNumber(job.qty), status].join(
-                  fitsAllLines ? '\n' : ' · ',
-                )}
+                {`${formatNumber(job.qty)} · ${status}`}
               </Typography>
             )}
           </Animated.View>

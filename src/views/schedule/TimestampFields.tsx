@@ -1,10 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../components/DateField';
 import { TimeField } from '../../components/TimeField';
 import { useFormatter } from '../../i18n/useFormatter';
-import { FieldMessage } from '../../ui/FieldMessage';
-import { Row } from '../../ui/Row';
-import { spacingScale } from '../../ui/tokens';
+import { FieldPair } from '../../ui/FieldPair';
 
 type Props = {
   dateLabel: string;
@@ -29,30 +26,26 @@ export function TimestampFields({
   const time = formatTime(value);
 
   return (
-    <View style={styles.container}>
-      <Row align="flex-start">
+    <FieldPair
+      isSecondNarrow
+      error={error}
+      hint={hint}
+      first={
         <DateField
           label={dateLabel}
           value={date}
+          invalid={Boolean(error)}
           onChange={nextDate => onChange(toTimestamp(nextDate, time))}
-          containerStyle={styles.date}
         />
+      }
+      second={
         <TimeField
           label={timeLabel}
-          // Without the icon, the date fits on one line on a narrow phone.
-          icon={undefined}
           value={time}
+          invalid={Boolean(error)}
           onChange={nextTime => onChange(toTimestamp(date, nextTime))}
-          containerStyle={styles.time}
         />
-      </Row>
-      <FieldMessage error={error} hint={hint} />
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacingScale.xs },
-  date: { flex: 2 },
-  time: { flex: 1 },
-});

@@ -58,14 +58,14 @@ export function ChangePasswordScreen() {
           returnKeyType="done"
           onSubmitEditing={form.submit}
         />
-        {errorMessage && <Notice tone="danger" text={errorMessage} />}
-        <Button
-          label={t('common.save')}
-          icon="check"
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
       </Card>
+      {errorMessage && <Notice tone="danger" text={errorMessage} />}
+      <Button
+        label={t('common.save')}
+        icon="check"
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
       {isTemporary && (
         <Button
           variant="text"

@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import { IconButton } from '../../ui/IconButton';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import { useTodayViewModel } from '../../viewmodels/today/useTodayViewModel';
 import { AppGrid, AppGridSkeleton } from '../apps/AppGrid';
 import { ClockSheet } from '../clock/ClockSheet';
@@ -19,6 +20,15 @@ export function TodayScreen() {
   const viewModel = useTodayViewModel();
   const { today, now, clock } = viewModel;
   const unreadCount = today.data?.counts.unreadNotificationCount ?? 0;
+  // In a compact window these cards follow the app grid, which must be visible without scrolling.
+  const isCompact = useIsCompactWindow();
+  const supervisorCards = today.data && (
+    <SupervisorCards
+      today={today.data}
+      onOpenTeam={viewModel.openTeam}
+      onOpenApprovals={viewModel.openApprovals}
+    />
+  );
 
   return (
     <Screen>
@@ -56,11 +66,7 @@ export function TodayScreen() {
       <RemoteContent query={today} skeleton={<AppGridSkeleton />}>
         {data => (
           <>
-            <SupervisorCards
-              today={data}
-              onOpenTeam={viewModel.openTeam}
-              onOpenApprovals={viewModel.openApprovals}
-            />
+            {!isCompact && supervisorCards}
             <SectionTitle title={t('apps.title')} />
             <AppGrid
               apps={data.apps}
@@ -69,6 +75,7 @@ export function TodayScreen() {
                 requests: data.counts.unreadDecisionCount,
               }}
             />
+            {isCompact && supervisorCards}
           </>
         )}
       </RemoteContent>
