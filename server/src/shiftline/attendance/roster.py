@@ -1,14 +1,10 @@
-from collections.abc import Iterable
-from datetime import date
-from typing import Any, NamedTuple
-from uuid import UUID
+"""The copy of a shift's times that each roster assignment stores."""
 
-from sqlalchemy.dialects.postgresql import insert
+from datetime import date
+from typing import Any
 
 from shiftline.attendance.models import Shift, ShiftAssignment
 from shiftline.attendance.rules.shifts import schedule_shift
-from shiftline.core.database import db
-from shiftline.core.events import queue_invalidation
 from shiftline.employees.models import Company
 from shiftline.employees.service import build_employment_condition
 
@@ -26,13 +22,6 @@ SNAPSHOT_COLUMNS = (
 IS_WITHIN_EMPLOYMENT = build_employment_condition(ShiftAssignment.date, ShiftAssignment.date)
 
 
-class RosterEntry(NamedTuple):
-    employee_id: UUID
-    date: date
-    # None is a rest day.
-    shift: Shift | None
-
-
 def build_snapshot(company: Company, shift: Shift | None, day: date) -> dict[str, Any]:
     if shift is None:
         return dict.fromkeys(SNAPSHOT_COLUMNS)
@@ -46,25 +35,3 @@ def build_snapshot(company: Company, shift: Shift | None, day: date) -> dict[str
         "break_starts_at": scheduled.break_start,
         "break_ends_at": scheduled.break_end,
     }
-
-
-def assign_shifts(company: Company, entries: Iterable[RosterEntry]) -> None:
-    """Insert or replace assignments. The caller checks that the employees are the company's."""
-    rows = [
-        {"company_id": company.id, "employee_id": employee_id, "date": day}
-        | build_snapshot(company, shift, day)
-        for employee_id, day, shift in entries
-    ]
-    if not rows:
-        return
-    statement = insert(ShiftAssignment)
-    db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[ShiftAssignment.employee_id, ShiftAssignment.date],
-            set_={name: statement.excluded[name] for name in SNAPSHOT_COLUMNS},
-        ),
-        rows,
-        # Keeps rest days and working days in one batch.
-        execution_options={"render_nulls": True},
-    )
-    queue_invalidation(["today", "attendance", "team", "requests"], [company.id])
