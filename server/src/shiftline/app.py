@@ -28,10 +28,12 @@ from shiftline.core.events import init_events
 from shiftline.core.mail import init_mail
 from shiftline.core.rate_limits import RateLimiter
 from shiftline.core.scope import require_company_scope
+from shiftline.employee_import.tasks import delete_expired_imports
 from shiftline.home import routes as home_routes
 from shiftline.notifications import routes as notification_routes
 from shiftline.orders import routes as order_routes
 from shiftline.password_reset import routes as password_reset_routes
+from shiftline.payroll.tasks import delete_expired_exports
 from shiftline.print_templates import routes as print_template_routes
 from shiftline.scheduling import routes as scheduling_routes
 
@@ -53,6 +55,14 @@ BLUEPRINTS = [
     scheduling_routes.blueprint,
     print_template_routes.blueprint,
     assistant_routes.blueprint,
+]
+
+CLEANUP_INTERVAL = timedelta(hours=1)
+CLEANUP_TASKS = [
+    delete_expired_records,
+    delete_expired_request_data,
+    delete_expired_imports,
+    delete_expired_exports,
 ]
 
 
@@ -85,8 +95,8 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> APIFlask:
     socketio = init_events(app, settings)
     socketio.on_event("connect", connect_socket)
     celery = init_celery(app, settings)
-    celery.add_periodic_task(timedelta(hours=1), delete_expired_records.s())
-    celery.add_periodic_task(timedelta(hours=1), delete_expired_request_data.s())
+    for task in CLEANUP_TASKS:
+        celery.add_periodic_task(CLEANUP_INTERVAL, task.s())
 
     register_error_handlers(app)
     app.before_request(require_company_scope)

@@ -1,7 +1,5 @@
 """Mounts the back office at /admin."""
 
-from datetime import timedelta
-
 from apiflask import APIBlueprint
 from flask import Flask, Response, abort
 from flask_babel import Babel
@@ -28,8 +26,6 @@ from shiftline.back_office.pages import (
     templates,
 )
 from shiftline.core.config import Settings
-from shiftline.employee_import.tasks import delete_expired_imports
-from shiftline.payroll.tasks import delete_expired_exports
 
 URL_PREFIX = "/admin"
 CONTENT_SECURITY_POLICY = (
@@ -96,5 +92,3 @@ def init_back_office(app: Flask, settings: Settings) -> None:
     app.register_blueprint(blueprint)
     app.cli.add_command(commands.create_company)
     app.cli.add_command(commands.import_employees)
-    for task in (delete_expired_imports, delete_expired_exports):
-        app.extensions["celery"].add_periodic_task(timedelta(hours=1), task.s())
