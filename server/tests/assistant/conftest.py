@@ -17,7 +17,7 @@ from tests.approvals.builders import assign_day_shifts
 from tests.support.builders import create_employee
 from tests.support.client import ApiClient
 
-Ask = Callable[..., dict[str, Any]]
+AskQuestion = Callable[..., dict[str, Any]]
 
 ROSTERED_DATES = ["2026-05-28", "2026-05-29"] + [
     f"2026-06-{day:02}" for day in (1, 2, 3, 4, 5, 8, 9, 10, 11, 12)
@@ -35,7 +35,7 @@ def supervisor(company: Company) -> Employee:
 
 
 @pytest.fixture
-def ask(company: Company, employee: Employee, employee_client: ApiClient) -> Ask:
+def ask_question(company: Company, employee: Employee, employee_client: ApiClient) -> AskQuestion:
     """Ask as an employee who works 09:00 to 18:00 on weekdays."""
     set_company_scope(company.id)
     create_default_leave_kinds()

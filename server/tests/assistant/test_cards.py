@@ -12,7 +12,7 @@ from tests.approvals.builders import (
     submit_request,
     withdraw_request,
 )
-from tests.assistant.conftest import Ask
+from tests.assistant.conftest import AskQuestion
 from tests.attendance.builders import assign_shift, create_punch
 from tests.support.builders import save_record
 from tests.support.client import ApiClient
@@ -63,8 +63,10 @@ def reload_message(client: ApiClient, reply: Reply) -> Reply:
         ("上週四忘記打上班卡", "05-28 09:00 to 05-28 09:00"),
     ],
 )
-def test_draft_is_resolved_against_the_shift(ask: Ask, text: str, expected: str) -> None:
-    assert format_interval(ask(text)) == expected
+def test_draft_is_resolved_against_the_shift(
+    ask_question: AskQuestion, text: str, expected: str
+) -> None:
+    assert format_interval(ask_question(text)) == expected
 
 
 @pytest.mark.parametrize(
@@ -76,12 +78,12 @@ def test_draft_is_resolved_against_the_shift(ask: Ask, text: str, expected: str)
     ],
 )
 def test_draft_for_a_night_shift_ends_on_the_next_date(
-    ask: Ask, employee: Employee, clock: FakeClock, text: str, expected: str
+    ask_question: AskQuestion, employee: Employee, clock: FakeClock, text: str, expected: str
 ) -> None:
     assign_shift(employee, "2026-06-06", "22:00", "06:00")
     clock.set("2026-06-07T15:00")
 
-    assert format_interval(ask(text)) == expected
+    assert format_interval(ask_question(text)) == expected
 
 
 @pytest.mark.parametrize(
@@ -99,12 +101,14 @@ def test_draft_for_a_night_shift_ends_on_the_next_date(
         ("forgot to clock out today", ["time"]),
     ],
 )
-def test_card_asks_for_what_is_unresolved(ask: Ask, text: str, expected_fields: list[str]) -> None:
-    assert ask(text)["action"]["missingFields"] == expected_fields
+def test_card_asks_for_what_is_unresolved(
+    ask_question: AskQuestion, text: str, expected_fields: list[str]
+) -> None:
+    assert ask_question(text)["action"]["missingFields"] == expected_fields
 
 
-def test_leave_on_a_rest_day_is_explained(ask: Ask) -> None:
-    assert "aren’t rostered to work then (Sat 6 Jun)" in ask("take Saturday off")["text"]
+def test_leave_on_a_rest_day_is_explained(ask_question: AskQuestion) -> None:
+    assert "aren’t rostered to work then (Sat 6 Jun)" in ask_question("take Saturday off")["text"]
 
 
 @pytest.mark.parametrize(
@@ -115,12 +119,14 @@ def test_leave_on_a_rest_day_is_explained(ask: Ask) -> None:
         ("明天請事假", "Personal leave"),
     ],
 )
-def test_leave_kind_comes_from_the_sentence(ask: Ask, text: str, expected_kind: str) -> None:
-    assert ask(text)["action"]["draft"]["leaveKind"] == expected_kind
+def test_leave_kind_comes_from_the_sentence(
+    ask_question: AskQuestion, text: str, expected_kind: str
+) -> None:
+    assert ask_question(text)["action"]["draft"]["leaveKind"] == expected_kind
 
 
-def test_reason_clause_becomes_the_reason(ask: Ask) -> None:
-    reply = ask("Take Friday off because I move to Tainan on Saturday.")
+def test_reason_clause_becomes_the_reason(ask_question: AskQuestion) -> None:
+    reply = ask_question("Take Friday off because I move to Tainan on Saturday.")
 
     assert reply["action"]["draft"]["reason"] == "I move to Tainan on Saturday"
 
@@ -129,64 +135,70 @@ def test_reason_clause_becomes_the_reason(ask: Ask) -> None:
     "text",
     ["take tomorrow afternoon off", "overtime today until 8", "forgot to clock out on Friday"],
 )
-def test_confirmed_card_keeps_its_request(ask: Ask, employee_client: ApiClient, text: str) -> None:
-    reply = ask(text)
+def test_confirmed_card_keeps_its_request(
+    ask_question: AskQuestion, employee_client: ApiClient, text: str
+) -> None:
+    reply = ask_question(text)
 
     request = submit_request(employee_client, build_confirmation(reply))
 
     assert reload_message(employee_client, reply)["request"]["id"] == request["id"]
 
 
-def test_card_can_be_confirmed_only_once(ask: Ask, employee_client: ApiClient) -> None:
-    body = build_confirmation(ask("take Friday off"))
+def test_card_can_be_confirmed_only_once(
+    ask_question: AskQuestion, employee_client: ApiClient
+) -> None:
+    body = build_confirmation(ask_question("take Friday off"))
     withdraw_request(employee_client, submit_request(employee_client, body))
 
     assert employee_client.post("/requests", json=body).json["code"] == "draftAlreadySubmitted"
 
 
 def test_card_follows_the_decision(
-    ask: Ask, employee_client: ApiClient, supervisor_client: ApiClient
+    ask_question: AskQuestion, employee_client: ApiClient, supervisor_client: ApiClient
 ) -> None:
-    reply = ask("take Friday off")
+    reply = ask_question("take Friday off")
 
     approve_request(supervisor_client, submit_request(employee_client, build_confirmation(reply)))
 
     assert reload_message(employee_client, reply)["request"]["status"] == "approved"
 
 
-def test_withdrawal_card_targets_the_named_request(ask: Ask, employee_client: ApiClient) -> None:
+def test_withdrawal_card_targets_the_named_request(
+    ask_question: AskQuestion, employee_client: ApiClient
+) -> None:
     thursday = submit_request(employee_client, build_shift_leave("2026-06-04"))
     submit_request(employee_client, build_shift_leave("2026-06-10"))
 
-    assert ask("cancel my leave on Thursday")["action"]["requestId"] == thursday["id"]
+    assert ask_question("cancel my leave on Thursday")["action"]["requestId"] == thursday["id"]
 
 
 def test_decided_request_is_not_offered_for_withdrawal(
-    ask: Ask, employee_client: ApiClient, supervisor_client: ApiClient
+    ask_question: AskQuestion, employee_client: ApiClient, supervisor_client: ApiClient
 ) -> None:
     approve_request(supervisor_client, submit_request(employee_client))
 
-    assert ask("withdraw my overtime request")["action"] is None
+    assert ask_question("withdraw my overtime request")["action"] is None
 
 
 @pytest.mark.parametrize(("text", "expected_kind"), [("clock me out", "out"), ("打卡", "in")])
 def test_punch_card_has_the_named_or_suggested_kind(
-    ask: Ask, text: str, expected_kind: str
+    ask_question: AskQuestion, text: str, expected_kind: str
 ) -> None:
-    assert ask(text)["action"] == {"type": "punch", "punchKind": expected_kind}
+    assert ask_question(text)["action"] == {"type": "punch", "punchKind": expected_kind}
 
 
 def test_punch_card_keeps_the_punch_that_followed_it(
-    ask: Ask, employee: Employee, employee_client: ApiClient
+    ask_question: AskQuestion, employee: Employee, employee_client: ApiClient
 ) -> None:
-    reply = ask("clock me in")
+    reply = ask_question("clock me in")
 
     create_punch(employee, "in", "2026-06-01T09:01")
 
     assert reload_message(employee_client, reply)["punchedAt"] == "2026-06-01T01:01:00Z"
 
 
-def test_distributed_app_is_found_by_its_title(ask: Ask, company: Company) -> None:
+def test_distributed_app_is_found_by_its_title(ask_question: AskQuestion, company: Company) -> None:
     app = save_record(
         AppEntry(
             company_id=company.id,
@@ -199,8 +211,8 @@ def test_distributed_app_is_found_by_its_title(ask: Ask, company: Company) -> No
         )
     )
 
-    assert ask("open the forklift log")["action"]["app"]["id"] == str(app.id)
+    assert ask_question("open the forklift log")["action"]["app"]["id"] == str(app.id)
 
 
-def test_app_of_another_role_is_not_offered(ask: Ask) -> None:
-    assert ask("open orders")["action"] is None
+def test_app_of_another_role_is_not_offered(ask_question: AskQuestion) -> None:
+    assert ask_question("open orders")["action"] is None

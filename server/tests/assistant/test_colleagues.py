@@ -2,7 +2,7 @@ import pytest
 
 from shiftline.employees.models import Company
 from tests.approvals.builders import submit_request
-from tests.assistant.conftest import Ask
+from tests.assistant.conftest import AskQuestion
 from tests.support.builders import create_employee
 from tests.support.client import ApiClient
 
@@ -19,10 +19,12 @@ from tests.support.client import ApiClient
         "幫我查小明的特休",
     ],
 )
-def test_question_about_a_colleague_is_declined(ask: Ask, company: Company, text: str) -> None:
+def test_question_about_a_colleague_is_declined(
+    ask_question: AskQuestion, company: Company, text: str
+) -> None:
     create_employee(company, display_name="王小明")
 
-    reply = ask(text)
+    reply = ask_question(text)
 
     assert "colleague" in reply["text"] or "同事" in reply["text"]
 
@@ -30,15 +32,15 @@ def test_question_about_a_colleague_is_declined(ask: Ask, company: Company, text
 @pytest.mark.parametrize(
     "text", ["did Grace approve my leave", "need today off, she has a fever", "主管簽了我的假嗎"]
 )
-def test_own_question_may_mention_someone_else(ask: Ask, text: str) -> None:
-    assert ask(text)["intent"] != "showHelp"
+def test_own_question_may_mention_someone_else(ask_question: AskQuestion, text: str) -> None:
+    assert ask_question(text)["intent"] != "showHelp"
 
 
 def test_supervisor_does_not_get_the_request_status_of_a_team_member(
-    ask: Ask, employee_client: ApiClient, supervisor_client: ApiClient
+    ask_question: AskQuestion, employee_client: ApiClient, supervisor_client: ApiClient
 ) -> None:
     submit_request(employee_client)
 
-    reply = ask("what is the status of the overtime request", supervisor_client)
+    reply = ask_question("what is the status of the overtime request", supervisor_client)
 
     assert reply["text"] == "I found no request of yours that matches."

@@ -1,4 +1,4 @@
-from tests.assistant.conftest import Ask
+from tests.assistant.conftest import AskQuestion
 from tests.support.client import ApiClient
 
 
@@ -7,22 +7,26 @@ def list_texts(client: ApiClient, **query: object) -> list[str]:
     return [message["text"] for message in page["items"]]
 
 
-def test_history_lists_the_reply_before_its_question(ask: Ask, employee_client: ApiClient) -> None:
-    reply = ask("hello")
+def test_history_lists_the_reply_before_its_question(
+    ask_question: AskQuestion, employee_client: ApiClient
+) -> None:
+    reply = ask_question("hello")
 
     assert list_texts(employee_client) == [reply["text"], "hello"]
 
 
-def test_history_continues_at_the_cursor(ask: Ask, employee_client: ApiClient) -> None:
-    first_reply = ask("hello")
-    ask("leave balance")
+def test_history_continues_at_the_cursor(
+    ask_question: AskQuestion, employee_client: ApiClient
+) -> None:
+    first_reply = ask_question("hello")
+    ask_question("leave balance")
     cursor = employee_client.get("/assistant/messages?limit=2").json["nextCursor"]
 
     assert list_texts(employee_client, cursor=cursor) == [first_reply["text"], "hello"]
 
 
-def test_history_is_private(ask: Ask, supervisor_client: ApiClient) -> None:
-    ask("hello")
+def test_history_is_private(ask_question: AskQuestion, supervisor_client: ApiClient) -> None:
+    ask_question("hello")
 
     assert list_texts(supervisor_client) == []
 

@@ -70,5 +70,5 @@ def is_about_colleague(question: Question, intent: Intent, vocabulary: Set[str])
     possessive = rf"(?:{owners})(?:'s? |的)|\b(?:his|her|their) "
     if re.search(rf"(?:{possessive})(?:[a-z]+ )?(?:{RECORDS})", question.normalized_text):
         return True
-    has_pronoun = intent not in DRAFT_INTENTS and question.mentions(PRONOUN_PATTERN)
-    return (bool(names) or has_pronoun) and not question.mentions(SELF_PATTERN)
+    has_pronoun = intent not in DRAFT_INTENTS and question.matches_pattern(PRONOUN_PATTERN)
+    return (bool(names) or has_pronoun) and not question.matches_pattern(SELF_PATTERN)

@@ -35,7 +35,7 @@ def offer_app(question: Question) -> Reply | None:
     if named_apps:
         return create_app_card(question, max(named_apps, key=lambda app: len(app.title)))
     for route, pattern in ROUTE_PATTERNS.items():
-        if question.mentions(pattern):
+        if question.matches_pattern(pattern):
             app = next((app for app in question.apps if app.route is route), None)
             if app is None:
                 return Reply(question.wording.render(APP_NOT_ASSIGNED))

@@ -21,18 +21,20 @@ FIELD_NAMES: dict[DraftField, Text] = {
 }
 
 
-def to_local_time(instant: datetime, zone: ZoneInfo) -> datetime:
+def convert_to_local_time(instant: datetime, zone: ZoneInfo) -> datetime:
     return instant.astimezone(zone).replace(tzinfo=None)
 
 
-def to_instant(local_time: datetime, zone: ZoneInfo) -> datetime:
+def convert_to_instant(local_time: datetime, zone: ZoneInfo) -> datetime:
     return convert_local_time(local_time.date(), local_time.time(), zone)
 
 
-def to_local_interval(shift: ScheduledShift | None, zone: ZoneInfo) -> Interval | None:
+def convert_to_local_interval(shift: ScheduledShift | None, zone: ZoneInfo) -> Interval | None:
     if shift is None:
         return None
-    return Interval(to_local_time(shift.start, zone), to_local_time(shift.end, zone))
+    return Interval(
+        convert_to_local_time(shift.start, zone), convert_to_local_time(shift.end, zone)
+    )
 
 
 def create_empty_draft(question: Question, request_type: RequestType) -> RequestDraft:

@@ -91,9 +91,9 @@ def answer_next_holiday(question: Question) -> Reply:
         if holidays := list_holidays(DateRange(first, dates.last)):
             return create_list_reply(question, holidays)
         sentences.append(wording.render(NO_HOLIDAY_ON_DATES, dates=wording.format_dates(dates)))
-    elif upcoming and question.mentions(ASKS_FOR_LIST):
+    elif upcoming and question.matches_pattern(ASKS_FOR_LIST):
         return create_list_reply(question, upcoming)
-    elif question.mentions(ASKS_FOR_REST_DAY) and (rest_day := find_next_rest_day(question)):
+    elif question.matches_pattern(ASKS_FOR_REST_DAY) and (rest_day := find_next_rest_day(question)):
         sentences.append(wording.render(NEXT_REST_DAY, date=wording.format_date(rest_day)))
 
     if not upcoming:

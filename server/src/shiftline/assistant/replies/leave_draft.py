@@ -11,11 +11,11 @@ from shiftline.assistant.dates.resolver import DatePhrase
 from shiftline.assistant.dates.times import Interval, resolve_time_near, resolve_time_range
 from shiftline.assistant.dates.tokens import ClockTime, DayPart, Month, Week, Year
 from shiftline.assistant.replies.drafts import (
+    convert_to_instant,
+    convert_to_local_interval,
+    convert_to_local_time,
     create_draft_reply,
     create_empty_draft,
-    to_instant,
-    to_local_interval,
-    to_local_time,
 )
 from shiftline.assistant.replies.entities import (
     ANNUAL_LEAVE_PATTERN,
@@ -45,7 +45,7 @@ def choose_leave_kind(question: Question) -> str | None:
     """Default to the company's first kind, but never substitute one for a kind that was named."""
     names = [kind.name for kind in list_leave_kinds()]
     named = filter_leave_kinds(question.normalized_text, names)
-    is_generic = named is None or (not named and question.mentions(ANNUAL_LEAVE_PATTERN))
+    is_generic = named is None or (not named and question.matches_pattern(ANNUAL_LEAVE_PATTERN))
     return next(iter(names if is_generic else named or []), None)
 
 
@@ -53,7 +53,7 @@ def choose_dates(question: Question, phrase: DatePhrase) -> DateRange | None:
     today = question.today
     if phrase.is_unresolved or isinstance(phrase.period, Month | Year):
         return None
-    if question.mentions(NAMES_RETURN_DAY):
+    if question.matches_pattern(NAMES_RETURN_DAY):
         return None
     if phrase.dates:
         # "This week" means what is left of it.
@@ -61,7 +61,7 @@ def choose_dates(question: Question, phrase: DatePhrase) -> DateRange | None:
         dates = DateRange(today, phrase.dates.last) if is_current_week else phrase.dates
         return dates if dates.day_count <= MAX_LEAVE_DAYS else None
     states_time = phrase.start_time or phrase.end_time or phrase.start_part or phrase.duration
-    is_now = question.mentions(SICK_LEAVE_PATTERN) or question.mentions(REST_OF_DAY)
+    is_now = question.matches_pattern(SICK_LEAVE_PATTERN) or question.matches_pattern(REST_OF_DAY)
     return DateRange(today, today) if states_time or (is_now and not phrase.day_count) else None
 
 
@@ -82,18 +82,23 @@ def choose_span(
     question: Question, phrase: DatePhrase, dates: DateRange, roster: Roster
 ) -> LeaveSpan | None:
     """Return None when the sentence asks for part of a day without saying which part."""
-    if phrase.start_time or phrase.end_time or phrase.duration or question.mentions(REST_OF_DAY):
+    if (
+        phrase.start_time
+        or phrase.end_time
+        or phrase.duration
+        or question.matches_pattern(REST_OF_DAY)
+    ):
         return LeaveSpan.EXACT_TIMES
     part = phrase.start_part
     if dates.day_count > 1:
         is_partial = part or phrase.end_part or phrase.is_half_day
         return LeaveSpan.EXACT_TIMES if is_partial else LeaveSpan.WHOLE_SHIFTS
     if part is None:
-        is_partial = phrase.is_half_day or question.mentions(LEAVES_EARLY)
+        is_partial = phrase.is_half_day or question.matches_pattern(LEAVES_EARLY)
         return None if is_partial else LeaveSpan.WHOLE_SHIFTS
     if part is DayPart.MORNING:
         return LeaveSpan.WHOLE_SHIFTS if phrase.end_part else LeaveSpan.FIRST_HALF
-    shift = to_local_interval(roster.shifts.get(dates.first), roster.zone)
+    shift = convert_to_local_interval(roster.shifts.get(dates.first), roster.zone)
     is_evening_shift = part is DayPart.EVENING and shift is not None and shift.start.hour >= 12
     return LeaveSpan.WHOLE_SHIFTS if is_evening_shift else LeaveSpan.SECOND_HALF
 
@@ -105,7 +110,7 @@ def resolve_within_day(
     if phrase.start_time and phrase.end_time:
         return resolve_time_range(phrase.start_time, phrase.end_time, day, shift)
     stated_time = phrase.start_time or phrase.end_time
-    is_arrival = question.mentions(ARRIVES_LATE)
+    is_arrival = question.matches_pattern(ARRIVES_LATE)
     if stated_time:
         time = resolve_time_near(stated_time, day, shift)
         if phrase.end_time or is_arrival:
@@ -118,9 +123,9 @@ def resolve_within_day(
     if shift is None:
         return None
     if phrase.duration is None:
-        now = to_local_time(question.now, question.actor.company.zone)
+        now = convert_to_local_time(question.now, question.actor.company.zone)
         return Interval(max(now.replace(second=0, microsecond=0), shift.start), shift.end)
-    if question.mentions(LEAVES_EARLY) or phrase.start_part is DayPart.AFTERNOON:
+    if question.matches_pattern(LEAVES_EARLY) or phrase.start_part is DayPart.AFTERNOON:
         return Interval(shift.end - phrase.duration, shift.end)
     if is_arrival or phrase.start_part is DayPart.MORNING:
         return Interval(shift.start, shift.start + phrase.duration)
@@ -144,8 +149,12 @@ def resolve_across_days(
         return None
 
     def resolve_boundary(time: ClockTime | None, day: date, default: datetime) -> datetime:
-        shift = to_local_interval(roster.shifts.get(day), roster.zone)
-        return to_instant(resolve_time_near(time, day, shift), roster.zone) if time else default
+        shift = convert_to_local_interval(roster.shifts.get(day), roster.zone)
+        return (
+            convert_to_instant(resolve_time_near(time, day, shift), roster.zone)
+            if time
+            else default
+        )
 
     return (
         resolve_boundary(phrase.start_time, dates.first, first_day.starts_at),
@@ -159,11 +168,14 @@ def plan_exact_times(
     if dates.day_count > 1:
         instants = resolve_across_days(phrase, dates, roster)
         return plan_exact_leave(roster, *instants) if instants else None
-    shift = to_local_interval(roster.shifts.get(dates.first), roster.zone)
+    shift = convert_to_local_interval(roster.shifts.get(dates.first), roster.zone)
     interval = resolve_within_day(question, phrase, dates.first, shift)
     if interval is None or interval.end <= interval.start:
         return None
-    start, end = to_instant(interval.start, roster.zone), to_instant(interval.end, roster.zone)
+    start, end = (
+        convert_to_instant(interval.start, roster.zone),
+        convert_to_instant(interval.end, roster.zone),
+    )
     return plan_exact_leave(roster, start, end)
 
 

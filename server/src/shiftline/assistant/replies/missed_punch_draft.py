@@ -8,10 +8,10 @@ from shiftline.assistant.dates.resolver import DatePhrase
 from shiftline.assistant.dates.times import Interval, resolve_time_near
 from shiftline.assistant.dates.tokens import DayPart
 from shiftline.assistant.replies.drafts import (
+    convert_to_instant,
+    convert_to_local_time,
     create_draft_reply,
     create_empty_draft,
-    to_instant,
-    to_local_time,
 )
 from shiftline.assistant.replies.entities import find_punch_kind
 from shiftline.assistant.replies.question import Question, Reply
@@ -78,9 +78,11 @@ def find_punch_time(
         return boundary
     target = None
     if boundary:
-        target = Interval(to_local_time(boundary, zone), to_local_time(boundary, zone))
+        target = Interval(
+            convert_to_local_time(boundary, zone), convert_to_local_time(boundary, zone)
+        )
     stated_time = times[-1] if kind is PunchKind.OUT else times[0]
-    return to_instant(resolve_time_near(stated_time, day.date, target), zone)
+    return convert_to_instant(resolve_time_near(stated_time, day.date, target), zone)
 
 
 def draft_missed_punch(question: Question) -> Reply:

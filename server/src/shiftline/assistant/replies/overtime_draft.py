@@ -13,10 +13,10 @@ from shiftline.assistant.dates.times import (
 )
 from shiftline.assistant.dates.tokens import DayPart
 from shiftline.assistant.replies.drafts import (
+    convert_to_instant,
+    convert_to_local_interval,
     create_draft_reply,
     create_empty_draft,
-    to_instant,
-    to_local_interval,
 )
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.text import compile_words
@@ -65,19 +65,19 @@ def resolve_interval(
 
 def draft_overtime(question: Question) -> Reply:
     draft = create_empty_draft(question, RequestType.OVERTIME)
-    direction = Direction.PAST if question.mentions(REPORTS_PAST_WORK) else Direction.FUTURE
+    direction = Direction.PAST if question.matches_pattern(REPORTS_PAST_WORK) else Direction.FUTURE
     phrase = question.resolve_phrase(direction)
     if phrase.is_unresolved or (phrase.dates and phrase.dates.day_count > 1):
         return create_draft_reply(question, draft)
 
     zone = question.actor.company.zone
     draft.work_date = phrase.dates.first if phrase.dates else question.today
-    shift = to_local_interval(question.load_day(draft.work_date).shift, zone)
+    shift = convert_to_local_interval(question.load_day(draft.work_date).shift, zone)
     is_before_day_shift = phrase.start_part is DayPart.MORNING and shift and shift.start.hour < 12
-    precedes_shift = question.mentions(PRECEDES_SHIFT) or bool(is_before_day_shift)
+    precedes_shift = question.matches_pattern(PRECEDES_SHIFT) or bool(is_before_day_shift)
     start, end = resolve_interval(phrase, draft.work_date, shift, precedes_shift=precedes_shift)
-    draft.start = start and to_instant(start, zone)
-    draft.end = end and to_instant(end, zone)
+    draft.start = start and convert_to_instant(start, zone)
+    draft.end = end and convert_to_instant(end, zone)
     if draft.start and draft.end:
         draft.duration_minutes = (draft.end - draft.start) // ONE_MINUTE
     return create_draft_reply(question, draft)

@@ -71,7 +71,7 @@ class Question:
     def calendar_date(self) -> date:
         return get_local_date(self.now, self.actor.company.zone)
 
-    def mentions(self, pattern: re.Pattern[str]) -> bool:
+    def matches_pattern(self, pattern: re.Pattern[str]) -> bool:
         return pattern.search(self.normalized_text) is not None
 
     def resolve_phrase(self, direction: Direction) -> DatePhrase:

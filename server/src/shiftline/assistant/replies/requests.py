@@ -87,7 +87,7 @@ def filter_by_date(question: Question, requests: list[EmployeeRequest]) -> list[
             for dates in readings
         )
     ]
-    if matches or not question.mentions(NAMES_SUBMISSION_DATE):
+    if matches or not question.matches_pattern(NAMES_SUBMISSION_DATE):
         return matches
     zone = question.actor.company.zone
     return [
@@ -158,7 +158,7 @@ def create_request_links(
 def answer_request_status(question: Question) -> Reply:
     """Describe the newest match and any other match that is still pending."""
     wording = question.wording
-    status = RequestStatus.REJECTED if question.mentions(ASKS_FOR_REJECTED) else None
+    status = RequestStatus.REJECTED if question.matches_pattern(ASKS_FOR_REJECTED) else None
     matches = find_requests(question, status)
     if not matches:
         return Reply(wording.render(NO_MATCH), links=[question.create_link("requests")])

@@ -50,7 +50,7 @@ def describe_day(question: Question, day: DayResult, shift: ScheduledShift) -> R
     sentences = [
         wording.render(SHIFT_ON_DATE, date=wording.format_date(day.date), shift=description)
     ]
-    if shift.break_start and shift.break_end and question.mentions(ASKS_FOR_BREAK):
+    if shift.break_start and shift.break_end and question.matches_pattern(ASKS_FOR_BREAK):
         times = wording.format_times(shift.break_start, shift.break_end)
         sentences.append(wording.render(BREAK, times=times))
     if day.leave_minutes:
@@ -68,12 +68,12 @@ def format_day_line(wording: Wording, day: DayResult) -> str:
 def answer_shift_lookup(question: Question) -> Reply:
     wording, today = question.wording, question.today
     phrase = question.resolve_phrase(Direction.FUTURE)
-    if phrase.is_unresolved and not question.mentions(ASKS_FOR_BREAK):
+    if phrase.is_unresolved and not question.matches_pattern(ASKS_FOR_BREAK):
         return ask_for_dates(question)
-    if phrase.dates is None and question.mentions(ASKS_FOR_NEXT):
+    if phrase.dates is None and question.matches_pattern(ASKS_FOR_NEXT):
         return describe_next_shift(question)
 
-    default_day_count = 7 if question.mentions(ASKS_FOR_ROSTER) else 1
+    default_day_count = 7 if question.matches_pattern(ASKS_FOR_ROSTER) else 1
     dates = phrase.dates or DateRange(today, today + timedelta(days=default_day_count - 1))
     if dates.day_count > MAX_LISTED_DAY_COUNT:
         first = today if today in dates else dates.first

@@ -19,7 +19,7 @@ class Text(NamedTuple):
 DATE = Text("{day:%a} {day.day} {day:%b}", "{day.month}月{day.day}日（週{weekday}）")
 DATE_WITH_YEAR = Text("{date} {day.year}", "{day.year}年{date}")
 DATE_RANGE = Text("{first} to {last}", "{first}至{last}")
-ONE_DAY = Text("1 day", "1 天")
+SINGLE_DAY = Text("1 day", "1 天")
 DAYS = Text("{count} days", "{count} 天")
 HOURS = Text("{count} h", "{count} 小時")
 MINUTES = Text("{count} min", "{count} 分鐘")
@@ -60,7 +60,7 @@ class Wording:
         return f"{self.format_time(start)}–{self.format_time(end)}"
 
     def format_days(self, count: int) -> str:
-        return self.render(ONE_DAY if count == 1 else DAYS, count=count)
+        return self.render(SINGLE_DAY if count == 1 else DAYS, count=count)
 
     def format_duration(self, total_minutes: int) -> str:
         hours, minutes = divmod(total_minutes, 60)
