@@ -24,6 +24,8 @@ import { TOP_PADDING, type Frame } from './timelineLayout';
 
 const TEXT_LINE_HEIGHT = 16;
 const MAX_LINE_COUNT = 5;
+/** The text lines that stay in view until the end of the block is scrolled past. */
+const STICKY_LINE_COUNT = 3;
 const PADDING = 6;
 
 type Props = {
@@ -62,7 +64,7 @@ export function JobBlock({
   // The text stays in view while the block's start is scrolled past.
   const textStyle = useAnimatedStyle(() => {
     const hiddenHeight = scrollOffsetY.get() - TOP_PADDING - top;
-    const maxOffset = height - MAX_LINE_COUNT * lineHeight;
+    const maxOffset = height - PADDING - STICKY_LINE_COUNT * lineHeight;
     const translateY = Math.max(0, Math.min(hiddenHeight, maxOffset));
     return { transform: [{ translateY }] };
   });
