@@ -1,5 +1,5 @@
 import {
-  ask,
+  askQuestion,
   FRIDAY_LEAVE,
   openAssistant,
   sendQuestion,
@@ -22,7 +22,7 @@ test('acceptance 10: the reply names the pending status and the approver', async
   const { callAsEmployee } = await openAssistant(page);
   await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
 
-  await ask(page, 'where is my leave request');
+  await askQuestion(page, 'where is my leave request');
 
   await expect(page.getByTestId('reply')).toContainText(
     'Your annual leave for Fri 12 Jun is pending with Grace Ho.',
@@ -32,7 +32,7 @@ test('acceptance 10: the reply names the pending status and the approver', async
 test('a reply links to the request that it names', async ({ page }) => {
   const { callAsEmployee } = await openAssistant(page);
   await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
-  await ask(page, 'has my PTO been approved');
+  await askQuestion(page, 'has my PTO been approved');
 
   await getButton(page, 'View request').click();
 
@@ -51,7 +51,7 @@ test('a suggestion is sent as a question', async ({ page }) => {
 
 test('an ambiguous question is answered after a choice', async ({ page }) => {
   await openAssistant(page);
-  await ask(page, 'time off');
+  await askQuestion(page, 'time off');
 
   await getButton(page, 'See my leave balance').click();
 
@@ -105,7 +105,7 @@ test('offline, the history stays and a question is refused', async ({
   page,
 }) => {
   await openAssistant(page);
-  await ask(page, 'leave balance');
+  await askQuestion(page, 'leave balance');
   await updatePhoneSettings(page, { isOffline: true });
 
   await sendQuestion(page, 'next holiday');
@@ -158,7 +158,7 @@ test.describe('a long history', () => {
   test('returns to the end for a new reply', async ({ page }) => {
     await scrollToFirstMessage(page);
 
-    await ask(page, 'take Friday off');
+    await askQuestion(page, 'take Friday off');
 
     await expect(getButton(page, 'Confirm')).toBeInViewport();
   });

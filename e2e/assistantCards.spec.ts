@@ -1,5 +1,5 @@
 import {
-  ask,
+  askQuestion,
   FRIDAY_LEAVE,
   openAssistant,
   reopenAssistant,
@@ -13,7 +13,7 @@ test.describe('a leave draft', () => {
   test('shows its values and sends nothing', async ({ page }) => {
     const { listRequests } = await openAssistant(page);
 
-    await ask(page, 'take tomorrow afternoon off');
+    await askQuestion(page, 'take tomorrow afternoon off');
 
     await expect(page.getByTestId('card')).toContainText(
       /Annual leave.*not sent yet.*Thu 11 Jun.*14:00 – 18:00.*4 h/,
@@ -25,7 +25,7 @@ test.describe('a leave draft', () => {
     page,
   }) => {
     const { listRequests } = await openAssistant(page);
-    await ask(page, 'take tomorrow afternoon off');
+    await askQuestion(page, 'take tomorrow afternoon off');
 
     await getButton(page, 'Confirm').dblclick();
 
@@ -37,7 +37,7 @@ test.describe('a leave draft', () => {
 
   test('keeps its outcome after a restart', async ({ page }) => {
     const { company } = await openAssistant(page);
-    await ask(page, 'take Friday off');
+    await askQuestion(page, 'take Friday off');
     await getButton(page, 'Confirm').click();
     await expect(page.getByTestId('card')).toContainText('Pending');
 
@@ -49,7 +49,7 @@ test.describe('a leave draft', () => {
 
   test('shows the decision when it is made', async ({ page }) => {
     const { company, listRequests } = await openAssistant(page);
-    await ask(page, 'take Friday off');
+    await askQuestion(page, 'take Friday off');
     await getButton(page, 'Confirm').click();
     await expect(page.getByTestId('card')).toContainText('Pending');
     const [{ id }] = await listRequests();
@@ -64,7 +64,7 @@ test.describe('a leave draft', () => {
 
   test('shows what was submitted through Edit', async ({ page }) => {
     await openAssistant(page);
-    await ask(page, 'take Friday off because of a wedding');
+    await askQuestion(page, 'take Friday off because of a wedding');
 
     await getButton(page, 'Edit').click();
     await pickDateTime(page, 'Last day', '2026-06-15');
@@ -77,7 +77,7 @@ test.describe('a leave draft', () => {
 
   test('without a date is completed in the form', async ({ page }) => {
     await openAssistant(page);
-    await ask(page, 'I need a day off');
+    await askQuestion(page, 'I need a day off');
 
     await getButton(page, 'Add details').click();
     await pickDateTime(page, 'First day', '2026-06-16');
@@ -89,7 +89,7 @@ test.describe('a leave draft', () => {
   test('shows why the request was refused', async ({ page }) => {
     const { callAsEmployee } = await openAssistant(page);
     await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
-    await ask(page, 'take Friday off');
+    await askQuestion(page, 'take Friday off');
 
     await getButton(page, 'Confirm').click();
 
@@ -103,7 +103,7 @@ test('a missed-punch draft is confirmed with the end of the shift', async ({
   page,
 }) => {
   const { listRequests } = await openAssistant(page);
-  await ask(page, 'forgot to clock out yesterday');
+  await askQuestion(page, 'forgot to clock out yesterday');
 
   await getButton(page, 'Confirm').click();
 
@@ -116,7 +116,7 @@ test('a missed-punch draft is confirmed with the end of the shift', async ({
 test('a withdrawal card withdraws its request', async ({ page }) => {
   const { callAsEmployee, listRequests } = await openAssistant(page);
   await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
-  await ask(page, 'cancel my leave');
+  await askQuestion(page, 'cancel my leave');
 
   await getButton(page, 'Confirm withdrawal').click();
 
@@ -128,7 +128,7 @@ test('a punch card records a punch through the clock confirmation', async ({
   page,
 }) => {
   await openAssistant(page);
-  await ask(page, 'clock me in');
+  await askQuestion(page, 'clock me in');
 
   await getButton(page, 'Continue').click();
   await getButton(page, 'Confirm').click();
@@ -138,7 +138,7 @@ test('a punch card records a punch through the clock confirmation', async ({
 
 test('an app card opens its app', async ({ page }) => {
   await openAssistant(page);
-  await ask(page, 'open printers');
+  await askQuestion(page, 'open printers');
 
   await getButton(page, 'Open').click();
 

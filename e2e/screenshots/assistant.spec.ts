@@ -1,5 +1,5 @@
 import {
-  ask,
+  askQuestion,
   FRIDAY_LEAVE,
   openAssistant,
   sendQuestion,
@@ -21,19 +21,19 @@ test('answers and a confirmed draft', async ({ page }) => {
   await captureScreen(page, 'assistant/chat-empty');
 
   await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
-  await ask(page, 'where is my leave request');
-  await ask(page, 'take tomorrow afternoon off');
+  await askQuestion(page, 'where is my leave request');
+  await askQuestion(page, 'take tomorrow afternoon off');
   await captureScreen(page, 'assistant/chat-loaded');
 
   await getButton(page, 'Confirm').click();
-  await ask(page, 'leave balance');
+  await askQuestion(page, 'leave balance');
   await captureScreen(page, 'assistant/card-confirmed');
 
-  await ask(page, 'my schedule');
-  await ask(page, 'tell me a joke');
+  await askQuestion(page, 'my schedule');
+  await askQuestion(page, 'tell me a joke');
   await captureScreen(page, 'assistant/chat-help');
 
-  await ask(page, 'time off');
+  await askQuestion(page, 'time off');
   await captureScreen(page, 'assistant/chat-choices');
 });
 
@@ -43,7 +43,7 @@ test('each other card, with long names', async ({ page }) => {
     'Anastasia-Wilhelmina Reyes de la Cruz',
   );
   await callAsEmployee('POST', '/requests', FRIDAY_LEAVE);
-  await ask(
+  await askQuestion(
     page,
     'take Friday off because my grandmother moves into a new flat',
   );
@@ -51,15 +51,15 @@ test('each other card, with long names', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'assistant/card-refused');
 
-  await ask(page, 'I need a day off');
-  await ask(page, 'cancel my leave');
+  await askQuestion(page, 'I need a day off');
+  await askQuestion(page, 'cancel my leave');
   await captureScreen(page, 'assistant/card-withdrawal');
 
-  await ask(page, 'clock me in');
-  await ask(page, 'open printers');
+  await askQuestion(page, 'clock me in');
+  await askQuestion(page, 'open printers');
   await captureScreen(page, 'assistant/card-punch');
 
-  await ask(page, 'forgot to clock out yesterday');
+  await askQuestion(page, 'forgot to clock out yesterday');
   await stallApiCalls(page, '/requests');
   await getButton(page, 'Confirm').last().click();
   await captureScreen(page, 'assistant/card-submitting');
@@ -67,7 +67,7 @@ test('each other card, with long names', async ({ page }) => {
 
 test('pending, offline and too long', async ({ page }) => {
   await openAssistant(page);
-  await ask(page, 'was I late this month');
+  await askQuestion(page, 'was I late this month');
   await updatePhoneSettings(page, { isOffline: true });
   await sendQuestion(page, 'next holiday');
   await captureScreen(page, 'assistant/chat-offline');
@@ -97,8 +97,8 @@ test.describe('in Traditional Chinese', () => {
 
   test('an answer and a draft', async ({ page }) => {
     await openAssistant(page);
-    await ask(page, '我還有幾天特休');
-    await ask(page, '今晚加班到九點');
+    await askQuestion(page, '我還有幾天特休');
+    await askQuestion(page, '今晚加班到九點');
     await captureScreen(page, 'assistant/chat-chinese');
   });
 });

@@ -51,7 +51,7 @@ export async function sendQuestion(page, text) {
 }
 
 /** Sends a question and waits for its reply. */
-export async function ask(page, text) {
+export async function askQuestion(page, text) {
   const response = page.waitForResponse(
     candidate =>
       candidate.url().endsWith('/assistant') &&
