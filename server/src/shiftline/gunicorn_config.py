@@ -6,6 +6,8 @@ This module imports no part of the application, which must load after gevent's p
 import gc
 import resource
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
 wsgi_app = "shiftline.wsgi:app"
 worker_class = "gevent"
 # Each connected phone holds a WebSocket, and workers do not receive equal shares.
@@ -33,5 +35,6 @@ def on_starting(_arbiter: object) -> None:
 
 
 def post_worker_init(_worker: object) -> None:
-    """Exclude the loaded modules from garbage collection, which pauses every request."""
+    """Garbage collection pauses every request, so it skips the loaded modules and runs rarely."""
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
