@@ -34,11 +34,19 @@ const fontPaths = new Map(
   ),
 );
 
-function renderPage(fileName: string): string {
-  const fontFaces = [...fontPaths.keys()].map(
+const fontFaces = [
+  ...[...fontPaths.keys()].map(
     url =>
       `@font-face { font-family: '${path.basename(url, '.ttf')}'; src: url(${url}); }`,
-  );
+  ),
+  // A phone's fallback font takes the weight of the Inter file. A browser's follows `font-weight`, which the app does not set.
+  ...['Inter-SemiBold', 'Inter-Bold', 'Inter-ExtraBold'].map(
+    family =>
+      `@font-face { font-family: '${family}'; src: local('Noto Sans CJK TC Bold'), url(/fonts/NotoSansTC-Bold.ttf); unicode-range: U+3000-9FFF, U+FF00-FFEF; }`,
+  ),
+];
+
+function renderPage(fileName: string): string {
   return readFileSync(path.join(__dirname, 'preview', fileName), 'utf8')
     .replace('/* {{fontFaces}} */', fontFaces.join('\n'))
     .replace('{{apiUrl}}', `http://${HOST}:${API_PORT}`)

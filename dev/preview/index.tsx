@@ -4,6 +4,7 @@ import type { Dependencies } from '../../src/device/dependencies';
 import { API_URL } from './apiUrl';
 import { ControlPanel } from './controls/ControlPanel';
 import { updatePhoneSettings } from './phoneSettings';
+import { simulateFontScale } from './simulateFontScale';
 import { CssGradientView } from './standIns/CssGradientView';
 import { HtmlDateTimePicker } from './standIns/HtmlDateTimePicker';
 import { SamplePageWebView } from './standIns/SamplePageWebView';
@@ -55,6 +56,7 @@ Object.assign(window, {
   },
 });
 
+simulateFontScale();
 createRoot(document.getElementById('root')!).render(
   <App dependencies={dependencies} />,
 );

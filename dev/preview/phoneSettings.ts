@@ -3,6 +3,7 @@ import type { BiometricFailure } from '../../src/device/secureTokenStore';
 /** The state of the simulated phone, set from the control panel or by a test. */
 export type PhoneSettings = {
   isOffline: boolean;
+  fontScale: number;
   biometricResult: 'success' | 'notEnrolled' | BiometricFailure;
   locationPermission: 'granted' | 'denied' | 'noResponse';
 };
@@ -13,6 +14,7 @@ const listeners = new Set<() => void>();
 
 let settings: PhoneSettings = {
   isOffline: false,
+  fontScale: 1,
   biometricResult: 'success',
   locationPermission: 'granted',
   ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),

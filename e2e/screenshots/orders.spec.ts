@@ -14,7 +14,7 @@ import {
   openOrder,
   openTile,
 } from '../support/production';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, writeScreenshot } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
 import { expect, test } from '../support/test';
 
@@ -151,9 +151,7 @@ test('a job', async ({ page }) => {
   const block = getJobBlock(page, 'Line B', '07:30');
 
   await dragJobBlock(page, block, { x: -110, y: HOUR_HEIGHT * 3.5 });
-  await page.screenshot({
-    path: 'screenshots/schedule/day-dragging.light.png',
-  });
+  await writeScreenshot(page, 'schedule/day-dragging.light');
   await page.mouse.up();
   await captureScreen(page, 'schedule/line-busy');
 

@@ -20,7 +20,7 @@ import {
   OVERTIME,
   PDF_FILE,
 } from '../support/requests';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, writeScreenshot } from '../support/screenshots';
 import { callApi, getSeedLogin } from '../support/server';
 import { expect, test } from '../support/test';
 
@@ -161,7 +161,7 @@ test('the detail for an approver', async ({ page }) => {
   });
   const banner = page.getByText('Daniel Wu sent you a request');
   await expect(banner).toBeInViewport({ ratio: 1 });
-  await page.screenshot({ path: 'screenshots/requests/banner.light.png' });
+  await writeScreenshot(page, 'requests/banner.light');
   await banner.click();
   await captureScreen(page, 'requests/detail-missed-punch');
 });
@@ -200,7 +200,7 @@ test('forgot password', async ({ page }) => {
 
   const { items } = await callApi('GET', '/dev/mail');
   await page.goto(items.at(-1).body.match(/http\S+/)[0]);
-  await captureScreen(page, 'requests/reset-page');
+  await writeScreenshot(page, 'requests/reset-page.light');
 });
 
 test.describe('in Chinese', () => {

@@ -14,6 +14,19 @@ import { test } from '../support/test';
 
 const login = getSeedLogin('supervisor');
 
+test('startup', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function getItemOrStall(key) {
+      return key.startsWith('asyncStorage:')
+        ? new Promise(() => undefined)
+        : getItem.call(this, key);
+    };
+  });
+  await openApp(page);
+  await captureScreen(page, 'session/startup');
+});
+
 test('sign-in', async ({ page }) => {
   await openApp(page);
   await captureScreen(page, 'session/sign-in-empty');

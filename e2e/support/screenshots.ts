@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 import { listAccessibilityViolations } from './accessibility';
+import { updatePhoneSettings } from './phone';
 
 const ANIMATION_DURATION_MS = 700;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_VIEWPORT = { width: 360, height: 740 };
+const LARGE_FONT_SCALE = 1.3;
 
 /** axe rules about a web page's structure and its Tab key order, which a native screen does not have. */
 const WEB_PAGE_RULE_IDS = [
@@ -16,13 +19,15 @@ const WEB_PAGE_RULE_IDS = [
 ];
 
 /**
- * Writes `screenshots/<name>.{light,dark,320}.png` and runs axe in both color
- * schemes. `name` is `<feature>/<screen>-<state>`. A violation fails the test
- * without stopping it, so the remaining screenshots are written.
+ * Writes `screenshots/<name>.{light,dark,large-text,320}.png` and runs axe in both
+ * color schemes. `name` is `<feature>/<screen>-<state>`. A violation fails the
+ * test without stopping it, so the remaining screenshots are written.
  */
 export async function captureScreen(page, name) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
+    await waitForRender(page);
     await writeScreenshot(page, `${name}.${colorScheme}`);
     const violations = await listAccessibilityViolations(
       page,
@@ -30,15 +35,32 @@ export async function captureScreen(page, name) {
     );
     expect.soft(violations, `${name}.${colorScheme}`).toEqual([]);
   }
-
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+
+  await setDisplay(page, LARGE_TEXT_VIEWPORT, LARGE_FONT_SCALE);
+  await writeScreenshot(page, `${name}.large-text`);
+  await setDisplay(page, SMALL_PHONE_VIEWPORT, 1);
   await writeScreenshot(page, `${name}.320`);
-  await page.setViewportSize(PHONE_VIEWPORT);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await setDisplay(page, PHONE_VIEWPORT, 1);
 }
 
-async function writeScreenshot(page, fileName) {
+/** Writes `screenshots/<name>.png` at once, for a state that does not last. */
+export function writeScreenshot(page, name) {
+  return page.screenshot({ path: `screenshots/${name}.png` });
+}
+
+/** Waits for the second animation frame, by which React has committed a pending update. */
+function waitForRender(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
+}
+
+async function setDisplay(page, viewport, fontScale) {
+  await page.setViewportSize(viewport);
+  await updatePhoneSettings(page, { fontScale });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
 }

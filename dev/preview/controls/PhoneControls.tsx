@@ -53,6 +53,19 @@ export function PhoneControls() {
           }
         />
       </label>
+      <label>
+        Text size ×{settings.fontScale}
+        <input
+          type="range"
+          min={1}
+          max={2}
+          step={0.1}
+          value={settings.fontScale}
+          onChange={event =>
+            updatePhoneSettings({ fontScale: event.target.valueAsNumber })
+          }
+        />
+      </label>
       <SettingSelect
         label="Biometric result"
         name="biometricResult"
