@@ -25,7 +25,7 @@ export function ProfileProvider({ session, children }: Props) {
     refetchOnMount: false,
     meta: { isPersisted: false },
   });
-  useLiveUpdates(profile.mustChangePassword ? null : session.token);
+  useLiveUpdates(profile.mustChangePassword ? null : session.token, profile);
 
   return (
     <ProfileContext value={profile}>

@@ -1,16 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { Profile } from '../models/session';
 import { subscribeToLiveUpdates } from '../services/liveUpdateService';
 import { useSession } from './SessionProvider';
 import { useIsInForeground, useIsOnline } from './useConnectivity';
 
 /** Refetches what the server invalidates. A null `token` keeps the socket closed. */
-export function useLiveUpdates(token: string | null): void {
+export function useLiveUpdates(token: string | null, profile: Profile): void {
   const { serverUrl } = useSession();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   // A suspended app's socket dies without an event, and would look open until its ping times out.
   const isInForeground = useIsInForeground();
+  // The server assigns a socket's rooms when it connects, so a promotion needs a new socket.
+  const isManager = profile.role !== 'employee' || profile.isSupervisor;
 
   useEffect(() => {
     if (token === null || !isOnline || !isInForeground) {
@@ -24,5 +27,5 @@ export function useLiveUpdates(token: string | null): void {
       onConnect: () =>
         queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
     });
-  }, [serverUrl, token, isOnline, isInForeground, queryClient]);
+  }, [serverUrl, token, isOnline, isInForeground, isManager, queryClient]);
 }

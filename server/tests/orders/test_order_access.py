@@ -53,11 +53,37 @@ def test_another_company_sees_no_order(planner_client, sign_in, other_company):
     assert other_client.get("/orders/suggestions?field=customer").json["items"] == []
 
 
-def test_only_readers_receive_the_invalidation(planner_client, supervisor_client, employee_client):
-    supervisor_socket = connect_socket(supervisor_client)
-    employee_socket = connect_socket(employee_client)
+@pytest.mark.parametrize("role", [Role.SUPERVISOR, Role.PLANNER, Role.ADMIN])
+def test_a_reader_receives_the_invalidation(planner_client, sign_in, company, role):
+    socket = connect_socket(sign_in(create_employee(company, role)))
 
     create_order(planner_client)
 
-    assert read_topics(supervisor_socket) == {"orders", "schedule"}
-    assert read_topics(employee_socket) == set()
+    assert read_topics(socket) == {"orders", "schedule"}
+
+
+def test_an_employee_with_a_direct_report_receives_the_invalidation(
+    planner_client, company, employee, employee_client
+):
+    create_employee(company, supervisor=employee)
+    socket = connect_socket(employee_client)
+
+    create_order(planner_client)
+
+    assert read_topics(socket) == {"orders", "schedule"}
+
+
+def test_an_employee_receives_no_invalidation(planner_client, employee_client):
+    socket = connect_socket(employee_client)
+
+    create_order(planner_client)
+
+    assert read_topics(socket) == set()
+
+
+def test_another_company_receives_no_invalidation(planner_client, sign_in, other_company):
+    socket = connect_socket(sign_in(create_employee(other_company, Role.PLANNER)))
+
+    create_order(planner_client)
+
+    assert read_topics(socket) == set()

@@ -4,7 +4,7 @@ from sqlalchemy import exc
 from shiftline.auth.sessions import authenticate_session, decode_session_token
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import UnauthenticatedError
-from shiftline.core.events import get_room_name
+from shiftline.core.events import get_manager_room_name, get_room_name
 from shiftline.core.transaction import transaction
 
 
@@ -17,6 +17,7 @@ def connect_socket(auth: object = None) -> None:
         join_room(get_room_name(session_id))
         with transaction():
             employee = authenticate_session(session_id, get_current_time())
+            is_manager = employee.is_manager
     except UnauthenticatedError as error:
         raise ConnectionRefusedError(error.code) from None
     except (exc.OperationalError, exc.TimeoutError):
@@ -24,3 +25,5 @@ def connect_socket(auth: object = None) -> None:
         raise ConnectionRefusedError("serviceUnavailable") from None
     join_room(get_room_name(employee.id))
     join_room(get_room_name(employee.company_id))
+    if is_manager:
+        join_room(get_manager_room_name(employee.company_id))

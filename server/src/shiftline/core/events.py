@@ -52,16 +52,25 @@ def get_room_name(record_id: UUID) -> str:
     return str(record_id)
 
 
+def get_manager_room_name(company_id: UUID) -> str:
+    """A manager's socket also joins this room. The app reconnects when its role changes."""
+    return f"{company_id}/managers"
+
+
+def queue_room_invalidation(topics: Iterable[Topic], rooms: list[str]) -> None:
+    # Socket.IO treats an empty recipient list as a broadcast.
+    if rooms:
+        payload = {"topics": list(topics)}
+        run_after_commit(partial(get_socketio().emit, "invalidate", payload, to=rooms))
+
+
 def queue_invalidation(topics: Iterable[Topic], recipient_ids: Iterable[UUID | None]) -> None:
     """After the commit, tell employees to refetch `topics`.
 
     `recipient_ids` holds employee IDs, or a company ID for everyone in it. None is skipped.
     """
     rooms = [get_room_name(recipient_id) for recipient_id in recipient_ids if recipient_id]
-    # Socket.IO treats an empty recipient list as a broadcast.
-    if rooms:
-        payload = {"topics": list(topics)}
-        run_after_commit(partial(get_socketio().emit, "invalidate", payload, to=rooms))
+    queue_room_invalidation(topics, rooms)
 
 
 def queue_disconnection(session_id: UUID) -> None:

@@ -79,6 +79,11 @@ class Employee(CompanyModel):
     def is_supervisor(self) -> bool:
         return self.role is Role.SUPERVISOR or self.has_assigned_requests or self.has_direct_reports
 
+    @property
+    def is_manager(self) -> bool:
+        """True for a supervisor, a planner or an administrator."""
+        return self.role is not Role.EMPLOYEE or self.is_supervisor
+
     @validates("account")
     def validate_account(self, _key: str, account: str) -> str:
         return normalize_account(account)
