@@ -14,6 +14,7 @@ from shiftline.core.errors import ForbiddenError, InvalidFieldError
 from shiftline.core.events import queue_invalidation
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee, Role
+from shiftline.employees.service import lock_company
 
 
 def find_approver(employee: Employee) -> Employee | None:
@@ -63,9 +64,11 @@ def reassign_request(
 ) -> EmployeeRequest:
     if actor.role is not Role.ADMIN:
         raise ForbiddenError(f"Role {actor.role} may not reassign a request")
+    lock_company()
     request = get_record(EmployeeRequest, request_id, lock=True)
     check_pending(request)
-    approver = get_record(Employee, approver_id)
+    # The caller may have loaded the approver before a concurrent deactivation.
+    approver = get_record(Employee, approver_id, lock=True)
     if not approver.active or approver.id == request.employee_id:
         message = f"approverId {approver_id} must be an active employee other than the requester"
         raise InvalidFieldError("approverId", "invalidApprover", message)
@@ -74,7 +77,7 @@ def reassign_request(
 
 
 def move_pending_requests(changed_employee_ids: Collection[UUID], now: datetime) -> None:
-    """Call with the employees whose `supervisor_id` or `active` has changed.
+    """Call after `lock_company`, with the employees whose `supervisor_id` or `active` has changed.
 
     A request stays where it is when no one else can decide it.
     """

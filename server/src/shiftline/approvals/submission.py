@@ -25,6 +25,7 @@ from shiftline.core.dates import ONE_MINUTE, get_local_date
 from shiftline.core.errors import InvalidFieldError, InvalidInputError
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee
+from shiftline.employees.service import lock_company_shared
 
 MAX_OVERTIME_HOURS = 12
 
@@ -98,8 +99,9 @@ def build_request(actor: Employee, body: RequestBody, now: datetime) -> Employee
 
 
 def submit_request(actor: Employee, body: RequestBody, now: datetime) -> EmployeeRequest:
-    # The lock serializes the overlap and balance checks, and rereads a changed supervisor.
-    db.session.flush()
+    # A concurrent deactivation or transfer either precedes `find_approver` or moves this request.
+    lock_company_shared()
+    # This lock serializes the overlap and balance checks, and rereads a changed supervisor.
     actor = get_record(Employee, actor.id, lock=True)
     if body.assistant_message_id:
         check_draft_is_unused(actor.id, body.assistant_message_id)

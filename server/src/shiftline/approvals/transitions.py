@@ -72,7 +72,7 @@ def decide_request(
         raise InvalidFieldError("rejectReason", "rejectReasonRequired", message)
 
     if status is RequestStatus.APPROVED and request.type is RequestType.LEAVE:
-        # Applies a roster change that was concurrent with the submission, and later approvals.
+        # Subtracts the time of overlapping leave that was approved after the submission.
         recalculate_requests(actor.company, [request])
     close_request(request, status, actor, now)
     request.is_unread_by_requester = True

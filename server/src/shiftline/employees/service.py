@@ -57,6 +57,12 @@ def lock_company() -> None:
     db.session.execute(statement.with_for_update(key_share=True))
 
 
+def lock_company_shared() -> None:
+    """Exclude the holders of `lock_company`, but not each other, until the transaction ends."""
+    statement = select(Company.id).where(Company.id == get_company_scope())
+    db.session.execute(statement.with_for_update(read=True))
+
+
 def build_employment_condition(
     first_date: date | SQLColumnExpression[date], last_date: date | SQLColumnExpression[date]
 ) -> ColumnElement[bool]:
