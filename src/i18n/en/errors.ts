@@ -23,7 +23,7 @@ export const errors = {
   notFound: 'This no longer exists, or you don’t have access to it.',
   validationFailed: 'Check the marked fields and try again.',
   invalidValue: 'This value is not accepted.',
-  required: 'This field is required.',
+  missing: 'This field is required.',
   invalidCredentials: 'Account or password incorrect',
   currentPasswordIncorrect: 'This is not your current password.',
   passwordChangeRequired: 'Change your temporary password first.',

@@ -21,7 +21,7 @@ export const errors: typeof english = {
   notFound: '這筆資料已不存在，或您沒有檢視權限。',
   validationFailed: '請檢查標示的欄位後再試一次。',
   invalidValue: '輸入的內容不正確。',
-  required: '此欄位為必填。',
+  missing: '此欄位為必填。',
   invalidCredentials: '帳號或密碼錯誤',
   currentPasswordIncorrect: '這不是您目前的密碼。',
   passwordChangeRequired: '請先變更臨時密碼。',

@@ -164,7 +164,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     const input = toRequestInput(values, formatter);
     const missingFields = listMissingFields(input);
     missingFields.forEach(name =>
-      form.setError(name, { message: t('errors.required') }),
+      form.setError(name, { message: t('errors.missing') }),
     );
     if (missingFields.length === 0) {
       await submission.submit({

@@ -21,7 +21,7 @@ ValueT = TypeVar("ValueT")
 
 def require_field(value: ValueT | None, field: str) -> ValueT:
     if value is None:
-        raise InvalidFieldError(field, "required", f"{field} is required for this request")
+        raise InvalidFieldError(field, "missing", f"{field} is required for this request")
     return value
 
 
