@@ -26,10 +26,10 @@ test.describe('the form', () => {
     await openRequestForm(page);
     await pickDateTime(page, 'Last day', '2026-06-12');
 
-    await expect(page.getByTestId('leave-preview')).toContainText(
+    await expect(page.getByTestId('leavePreview')).toContainText(
       'Time charged3 days',
     );
-    await expect(page.getByTestId('leave-preview')).toContainText(
+    await expect(page.getByTestId('leavePreview')).toContainText(
       '11 of 14 days',
     );
   });
@@ -43,7 +43,7 @@ test.describe('the form', () => {
     await page.getByRole('tab', { name: 'Second half' }).click();
     await pressButton(page, 'Submit request');
 
-    await expect(page.getByTestId('request-summary')).toContainText(
+    await expect(page.getByTestId('requestSummary')).toContainText(
       /4 h.*Sick leave.*14:00.*18:00/,
     );
   });
@@ -197,5 +197,5 @@ test('overtime that is shortened to before midnight keeps its date', async ({
   await pickDateTime(page, 'End time', '23:30');
   await pressButton(page, 'Submit request');
 
-  await expect(page.getByTestId('request-summary')).toContainText('1 h 30 min');
+  await expect(page.getByTestId('requestSummary')).toContainText('1 h 30 min');
 });

@@ -93,7 +93,7 @@ test('the list and the tab badge catch up after a reconnect', async ({
   await team.submitAs('ana', OVERTIME);
   await updatePhoneSettings(page, { isOffline: false });
 
-  await expect(page.getByTestId('request-card')).toContainText('New');
+  await expect(page.getByTestId('requestCard')).toContainText('New');
   await expect(page.getByTestId('tab-Requests')).toContainText('1');
 });
 
@@ -127,7 +127,7 @@ test('a withdrawn request shows as withdrawn in the list', async ({ page }) => {
   await expectRequestStatus(page, 'Withdrawn');
   await pressButton(page, 'Back');
 
-  await expect(page.getByTestId('request-card')).toContainText('Withdrawn');
+  await expect(page.getByTestId('requestCard')).toContainText('Withdrawn');
 });
 
 test('the approver sees the balance after approval and who else is away', async ({
@@ -152,12 +152,12 @@ test('search narrows the approval list', async ({ page }) => {
   await team.submitAs('ben', OVERTIME);
   await signIn(page, team.getLogin('mei'));
   await openTab(page, 'Requests');
-  await expect(page.getByTestId('request-card')).toHaveCount(2);
+  await expect(page.getByTestId('requestCard')).toHaveCount(2);
 
   await pressButton(page, 'Search');
   await page.getByPlaceholder('Name, type or reason').fill('ana');
 
-  await expect(page.getByTestId('request-card')).toHaveText([/Ana Reyes/]);
+  await expect(page.getByTestId('requestCard')).toHaveText([/Ana Reyes/]);
 });
 
 test('an employee has no approval list', async ({ page }) => {
@@ -176,7 +176,7 @@ test('the bell lists a notification that opens its request', async ({
   await signIn(page, team.getLogin('mei'));
 
   await pressButton(page, 'Notifications, 1 unread');
-  await page.getByTestId('notification-card').click();
+  await page.getByTestId('notificationCard').click();
 
   await expect(page.getByText('Waiting for your decision')).toBeVisible();
 });
@@ -190,7 +190,7 @@ test('the list catches up after a return to the foreground', async ({
   await team.submitAs('ana', OVERTIME);
   await setVisibilityState(page, 'visible');
 
-  await expect(page.getByTestId('request-card')).toContainText('Ana Reyes');
+  await expect(page.getByTestId('requestCard')).toContainText('Ana Reyes');
 });
 
 test('scrolling to the end loads the next page', async ({ page }) => {
@@ -206,7 +206,7 @@ test('scrolling to the end loads the next page', async ({ page }) => {
   }
   await signIn(page, team.getLogin('ana'));
   await openTab(page, 'Requests');
-  await page.getByTestId('request-card').first().hover();
+  await page.getByTestId('requestCard').first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);

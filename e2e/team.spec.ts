@@ -58,7 +58,7 @@ test('Team shows the status of each member', async ({ page }) => {
   await signInAsSupervisor(page);
   await getTeamCard(page).click();
 
-  await expect(page.getByTestId('member-card')).toHaveText([
+  await expect(page.getByTestId('memberCard')).toHaveText([
     /ANA.*In$/,
     /BEN.*Late$/,
     /CAI.*Not in$/,
@@ -70,7 +70,7 @@ test('a member opens their month', async ({ page }) => {
   await signInAsSupervisor(page);
   await getTeamCard(page).click();
 
-  await page.getByTestId('member-card').filter({ hasText: 'BEN' }).click();
+  await page.getByTestId('memberCard').filter({ hasText: 'BEN' }).click();
 
   await expect(page.getByTestId(`day-${WORK_DATE}`)).toContainText(
     'Late 20 min',

@@ -210,7 +210,7 @@ test.describe('in Chinese', () => {
     await signIn(page, getSeedLogin('supervisor'));
     await openTab(page, 'Requests');
     await captureScreen(page, 'requests/list-chinese');
-    await page.getByTestId('request-card').first().click();
+    await page.getByTestId('requestCard').first().click();
     await captureScreen(page, 'requests/detail-chinese');
     await pressButton(page, '返回');
     await pressButton(page, '新增');

@@ -63,7 +63,7 @@ export async function openRequestForm(page, typeLabel = 'Leave') {
 
 export async function openFirstRequest(page) {
   await openTab(page, 'Requests');
-  await page.getByTestId('request-card').first().click();
+  await page.getByTestId('requestCard').first().click();
 }
 
 export async function attachFiles(page, files) {
@@ -79,5 +79,5 @@ export async function confirmAction(page, name) {
 }
 
 export function expectRequestStatus(page, statusLabel) {
-  return expect(page.getByTestId('request-summary')).toContainText(statusLabel);
+  return expect(page.getByTestId('requestSummary')).toContainText(statusLabel);
 }

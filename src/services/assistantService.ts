@@ -6,7 +6,7 @@ import type {
 import type { Page } from '../models/remoteState';
 import { withIdempotencyKey, type ApiClient } from './apiClient';
 
-export async function askQuestion(
+export async function submitQuestion(
   api: ApiClient,
   question: AssistantQuestion,
   idempotencyKey: string,

@@ -9,7 +9,7 @@ import type {
   AssistantReply,
   UnsentQuestion,
 } from '../../models/assistant';
-import { askQuestion } from '../../services/assistantService';
+import { submitQuestion } from '../../services/assistantService';
 import { useClockViewModel } from '../clock/useClockViewModel';
 import { createChatRows } from './chatRows';
 import { useMessageHistory } from './useMessageHistory';
@@ -27,40 +27,43 @@ export function useAssistantViewModel() {
   // State updates too late to block the second press of a double tap.
   const isSendingRef = useRef(false);
 
-  function discard({ key }: UnsentQuestion): void {
+  function discardQuestion({ key }: UnsentQuestion): void {
     setUnsentQuestions(current => current.filter(other => other.key !== key));
   }
 
-  function moveToEnd(unsent: UnsentQuestion): void {
-    discard(unsent);
+  function moveQuestionToEnd(unsent: UnsentQuestion): void {
+    discardQuestion(unsent);
     setUnsentQuestions(current => [...current, unsent]);
   }
 
   const mutation = useRemoteMutation<UnsentQuestion, AssistantReply>({
     send: (api, { question }, idempotencyKey) =>
-      askQuestion(api, question, idempotencyKey),
+      submitQuestion(api, question, idempotencyKey),
     invalidates: [],
     onSuccess(reply, unsent) {
       addReply(reply);
-      discard(unsent);
+      discardQuestion(unsent);
     },
     onError(error, unsent) {
-      moveToEnd({ ...unsent, errorMessage: getErrorMessage(error) });
+      moveQuestionToEnd({ ...unsent, errorMessage: getErrorMessage(error) });
     },
   });
 
-  async function send({ key, question }: UnsentQuestion): Promise<void> {
+  async function sendUnsentQuestion({
+    key,
+    question,
+  }: UnsentQuestion): Promise<void> {
     if (!isSendingRef.current) {
       isSendingRef.current = true;
-      moveToEnd({ key, question });
+      moveQuestionToEnd({ key, question });
       await mutation.submit({ key, question });
       isSendingRef.current = false;
     }
   }
 
-  function ask(question: AssistantQuestion): void {
+  function askQuestion(question: AssistantQuestion): void {
     lastKeyRef.current += 1;
-    send({ key: lastKeyRef.current, question });
+    sendUnsentQuestion({ key: lastKeyRef.current, question });
   }
 
   // A new punch can be the outcome of a punch card.
@@ -86,8 +89,8 @@ export function useAssistantViewModel() {
     suggestions,
     clock,
     isSending: mutation.isSubmitting,
-    ask,
-    retry: send,
-    discard,
+    askQuestion,
+    retryQuestion: sendUnsentQuestion,
+    discardQuestion,
   };
 }

@@ -71,10 +71,11 @@ export function useRequestCardViewModel(message: AssistantMessage) {
     request,
     isSubmitting: submission.isSubmitting || withdrawal.isSubmitting,
     errorMessage: error ? getRequestErrorMessage(error) : undefined,
-    confirm: (draft: CardValues) =>
+    submitDraft: (draft: CardValues) =>
       submission.submit(toRequestInput(draft, message.id)),
-    withdraw: withdrawal.submit,
-    edit: () => navigate('RequestForm', { assistantMessageId: message.id }),
+    withdrawRequest: withdrawal.submit,
+    editDraft: () =>
+      navigate('RequestForm', { assistantMessageId: message.id }),
     openRequest: (requestId: string) =>
       navigate('RequestDetail', { requestId }),
   };

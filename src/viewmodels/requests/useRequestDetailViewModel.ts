@@ -122,12 +122,12 @@ export function useRequestDetailViewModel(requestId: string) {
     openPrompt,
     closePrompt: () => setPrompt(undefined),
     closeFailure: () => setFailure(undefined),
-    approve: () => transition.submit({ status: 'approved' }),
-    reject: (rejectReason: string) =>
+    approveRequest: () => transition.submit({ status: 'approved' }),
+    rejectRequest: (rejectReason: string) =>
       transition.submit({ status: 'rejected', rejectReason }),
-    withdraw: () => transition.submit({ status: 'withdrawn' }),
+    withdrawRequest: () => transition.submit({ status: 'withdrawn' }),
     openAttachment: viewing.submit,
-    print: () =>
+    printRequest: () =>
       navigation.navigate('Print', {
         documentType: 'request',
         documentId: requestId,

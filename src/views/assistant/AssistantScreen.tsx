@@ -38,7 +38,7 @@ export function AssistantScreen() {
                 action={{
                   label: t('assistant.empty.action'),
                   onPress: () =>
-                    chat.ask({ text: t('assistant.empty.action') }),
+                    chat.askQuestion({ text: t('assistant.empty.action') }),
                 }}
               />
             ) : (
@@ -49,7 +49,7 @@ export function AssistantScreen() {
         <Composer
           suggestions={hasLoadFailed ? [] : chat.suggestions}
           isSending={chat.isSending}
-          onSend={text => chat.ask({ text })}
+          onSend={text => chat.askQuestion({ text })}
         />
       </KeyboardAvoidingView>
       <ClockSheet clock={chat.clock} />

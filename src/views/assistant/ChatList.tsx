@@ -56,7 +56,7 @@ export function ChatList({ chat }: { chat: AssistantViewModel }) {
           <TextReply
             message={row.message}
             isSending={isSending}
-            onChoose={chat.ask}
+            onChoose={chat.askQuestion}
           />
         );
     }

@@ -46,7 +46,7 @@ export function RequestCard({ message }: { message: AssistantMessage }) {
             <Button
               compact
               label={t('assistant.card.complete')}
-              onPress={card.edit}
+              onPress={card.editDraft}
             />
           </>
         ) : (
@@ -56,13 +56,13 @@ export function RequestCard({ message }: { message: AssistantMessage }) {
               variant="secondary"
               label={t('common.edit')}
               disabled={card.isSubmitting}
-              onPress={card.edit}
+              onPress={card.editDraft}
             />
             <Button
               compact
               label={t('common.confirm')}
               busy={card.isSubmitting}
-              onPress={() => card.confirm(draft)}
+              onPress={() => card.submitDraft(draft)}
             />
           </ButtonRow>
         )}
@@ -95,7 +95,7 @@ export function RequestCard({ message }: { message: AssistantMessage }) {
               variant="destructive"
               label={t('assistant.card.confirmWithdrawal')}
               busy={card.isSubmitting}
-              onPress={() => card.withdraw(id)}
+              onPress={() => card.withdrawRequest(id)}
             />
           </>
         )}

@@ -12,7 +12,10 @@ import { QuestionBubble, ReplyBubble } from './Bubble';
 
 type Props = {
   unsent: UnsentQuestion;
-  chat: Pick<AssistantViewModel, 'isSending' | 'retry' | 'discard'>;
+  chat: Pick<
+    AssistantViewModel,
+    'isSending' | 'retryQuestion' | 'discardQuestion'
+  >;
 };
 
 const DOT_SIZE = 8;
@@ -50,14 +53,14 @@ export function UnsentMessage({ unsent, chat }: Props) {
               compact
               variant="secondary"
               label={t('common.discard')}
-              onPress={() => chat.discard(unsent)}
+              onPress={() => chat.discardQuestion(unsent)}
             />
             <Button
               compact
               icon="refresh-cw"
               label={t('common.retry')}
               disabled={chat.isSending}
-              onPress={() => chat.retry(unsent)}
+              onPress={() => chat.retryQuestion(unsent)}
             />
           </Row>
         </Notice>

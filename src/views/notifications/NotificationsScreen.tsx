@@ -72,7 +72,7 @@ function NotificationCard({ notification, onPress }: Props) {
 
   return (
     <Card
-      testID="notification-card"
+      testID="notificationCard"
       tone={isRead ? 'neutral' : 'active'}
       onPress={onPress}
     >

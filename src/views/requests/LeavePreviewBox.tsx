@@ -37,7 +37,7 @@ export function LeavePreviewBox({
     return <Skeleton height={112} radius={cornerRadii.field} />;
   }
   return (
-    <View testID="leave-preview" aria-live="polite" style={styles.box}>
+    <View testID="leavePreview" aria-live="polite" style={styles.box}>
       <View>
         <LabeledValue
           label={t('requests.form.timeCharged')}

@@ -51,7 +51,7 @@ function DecisionActions({ request, detail }: Props) {
         confirmLabel={t('requests.detail.approve')}
         cancelLabel={t('common.cancel')}
         busy={detail.isSubmitting}
-        onConfirm={detail.approve}
+        onConfirm={detail.approveRequest}
         onCancel={detail.closePrompt}
       />
       <Sheet
@@ -78,7 +78,7 @@ function DecisionActions({ request, detail }: Props) {
           variant="destructive"
           label={t('requests.detail.rejectConfirm')}
           busy={detail.isSubmitting}
-          onPress={() => detail.reject(rejectReason.current)}
+          onPress={() => detail.rejectRequest(rejectReason.current)}
         />
       </Sheet>
     </>
@@ -108,7 +108,7 @@ function WithdrawAction({ request, detail }: Props) {
         cancelLabel={t('requests.detail.keep')}
         destructive
         busy={detail.isSubmitting}
-        onConfirm={detail.withdraw}
+        onConfirm={detail.withdrawRequest}
         onCancel={detail.closePrompt}
       />
     </>

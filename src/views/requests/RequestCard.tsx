@@ -25,7 +25,7 @@ export function RequestCard({ request, isOwn, onPress }: Props) {
   const amount = getAmount(request);
 
   return (
-    <Card testID="request-card" tone={tone} onPress={onPress}>
+    <Card testID="requestCard" tone={tone} onPress={onPress}>
       <Row gap="md">
         <IconBadge icon={REQUEST_TYPE_ICONS[type]} />
         <View style={styles.titles}>

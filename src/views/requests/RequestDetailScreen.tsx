@@ -52,7 +52,7 @@ export function RequestDetailScreen() {
             <IconButton
               icon="printer"
               label={t('common.print')}
-              onPress={detail.print}
+              onPress={detail.printRequest}
             />
           )
         }

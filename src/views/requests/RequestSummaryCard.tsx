@@ -23,7 +23,7 @@ export function RequestSummaryCard({ request }: { request: RequestDetail }) {
   const { status, reason, employee } = request;
 
   return (
-    <Card testID="request-summary">
+    <Card testID="requestSummary">
       <Row>
         <View style={styles.titles}>
           <Typography variant="footnote" numberOfLines={2}>

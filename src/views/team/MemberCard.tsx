@@ -57,12 +57,7 @@ export function MemberCard({ member, onPress }: Props) {
   const tone = isNotDueYet ? 'neutral' : APPEARANCES[status].tone;
 
   return (
-    <Card
-      testID="member-card"
-      tone={tone}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card testID="memberCard" tone={tone} onPress={onPress} style={styles.card}>
       <ListRow
         icon={icon}
         iconTone={tone}
