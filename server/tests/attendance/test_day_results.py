@@ -38,6 +38,10 @@ def test_worked_time(punches, expected_hours):
     assert calculate_office_day(punches).worked_minutes == expected_hours * 60
 
 
+def test_worked_time_ignores_the_seconds_of_a_punch():
+    assert calculate_office_day("in 09:00:40, out 18:00:05").worked_minutes == 480
+
+
 def test_open_in_counts_until_now():
     assert calculate_office_day("in 09:07", now=f"{DAY}T11:15").worked_minutes == 128
 

@@ -99,16 +99,20 @@ def find_last_out(punches: list[PunchRecord], expected_end: datetime | None) -> 
 
 
 def calculate_worked_time(day: DayResult, now: datetime) -> timedelta:
-    """Consecutive ins count from the first, and consecutive outs to the last."""
+    """Consecutive ins count from the first, and consecutive outs to the last.
+
+    Seconds are dropped from each punch, so that the result agrees with the times that are shown.
+    """
     worked_time = ZERO_DURATION
     counted_until = None
     previous_kind = None
     for punch in day.punches:
+        punch_time = truncate_to_minute(punch.server_time)
         if punch.kind is PunchKind.IN and previous_kind is not PunchKind.IN:
-            counted_until = punch.server_time
+            counted_until = punch_time
         elif punch.kind is PunchKind.OUT and counted_until:
-            worked_time += subtract_break(day.shift, counted_until, punch.server_time)
-            counted_until = punch.server_time
+            worked_time += subtract_break(day.shift, counted_until, punch_time)
+            counted_until = punch_time
         previous_kind = punch.kind
     if day.is_clocked_in and counted_until and counted_until < now:
         worked_time += subtract_break(day.shift, counted_until, now)
