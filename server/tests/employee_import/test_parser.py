@@ -124,6 +124,9 @@ def test_sheet_without_a_header_is_skipped():
         "25-Mar-2026",
         "March 25, 2026",
         "2026-03-25 00:00:00",
+        "46106",
+        "115/03/25",
+        "民國115年3月25日",
     ],
 )
 def test_unambiguous_date_has_one_candidate(text):
@@ -136,6 +139,7 @@ def test_unambiguous_date_has_one_candidate(text):
         ("ana,Ana,,,03/04/2026", "hire_date", "ambiguousDate"),
         ("ana,Ana,,,2026-02-30", "hire_date", "invalidDate"),
         ("ana,Ana,,,3/4/26", "hire_date", "invalidDate"),
+        ("ana,Ana,,,99/03/25", "hire_date", "invalidDate"),
         (",Ana,,,", "account", "missing"),
         ("ana,Ana,boss,,", "role", "invalidRole"),
         ("ana,#N/A,,,", "display_name", "damagedCell"),
