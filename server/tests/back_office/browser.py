@@ -95,6 +95,9 @@ class Browser:
     def apply_import(self, preview: Page) -> Page:
         return self.wait_until_finished(self.post(f"{preview.path}/apply"))
 
+    def import_file(self, content: str | bytes) -> Page:
+        return self.apply_import(self.preview_import(content))
+
     def download_export(self, first_date: str, last_date: str, export_format: str) -> bytes:
         page = self.submit(
             "/exports", first_date=first_date, last_date=last_date, format=export_format

@@ -38,7 +38,7 @@ def test_password_reset_records_no_secret(browser, employee):
 
 
 def test_import_records_each_changed_employee(browser, employee):
-    browser.apply_import(browser.preview_import(f"Account,Department\n{employee.account},Paint"))
+    browser.import_file(f"Account,Department\n{employee.account},Paint")
 
     assert list_changes() == [("update", {"department": None}, {"department": "Paint"})]
 
@@ -70,7 +70,7 @@ def test_voided_punch_records_its_reason(browser, employee):
 
 def test_older_entries_are_on_the_next_page(browser):
     rows = [f"person{index},Person" for index in range(31)]
-    browser.apply_import(browser.preview_import("\n".join(["Account,Name", *rows])))
+    browser.import_file("\n".join(["Account,Name", *rows]))
 
     older_path = browser.get("/audit").document.select_one(".card-footer a")["href"]
 

@@ -50,6 +50,30 @@ def test_account_is_unique_in_any_letter_case(browser, employee):
     assert page.errors == ["Someone already has this account."]
 
 
+def test_employee_number_of_another_employee_is_refused(browser, company, employee):
+    create_employee(company, account="ana", display_name="Ana", employee_number="A1", active=False)
+
+    page = browser.submit(f"/employees/{employee.id}", employee_number="a1")
+
+    assert page.errors == ["Ana (ana) already has this employee number."]
+
+
+def test_new_employee_needs_an_unused_employee_number(browser, company):
+    create_employee(company, account="ana", display_name="Ana", employee_number="A1")
+
+    page = browser.submit("/employees/new", account="ben", display_name="Ben", employee_number="A1")
+
+    assert page.errors == ["Ana (ana) already has this employee number."]
+
+
+def test_employee_with_a_stored_duplicate_number_can_be_edited(browser, company):
+    employee, _ = (create_employee(company, employee_number="A1") for _ in range(2))
+
+    browser.submit(f"/employees/{employee.id}", department="Paint")
+
+    assert employee.department == "Paint"
+
+
 def test_invalid_form_keeps_its_input(browser):
     page = browser.submit("/employees/new", account="", display_name="Ana")
 

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
-from shiftline.core.database import Base, db
+from shiftline.core.database import db
 from shiftline.employee_import import importer
 from shiftline.employee_import.service import delete_expired_imports
 from shiftline.employees.models import Employee
@@ -20,10 +20,6 @@ def build_file(bad_row_number=None):
         for number in range(2, 302)
     ]
     return "\n".join(["Account,Name,Role", *rows])
-
-
-def import_file(browser, content):
-    return browser.apply_import(browser.preview_import(content))
 
 
 def count_employees():
@@ -43,27 +39,27 @@ def test_preview_names_the_row_and_column_of_an_error(browser):
 
 
 def test_bad_row_stores_nothing(browser):
-    import_file(browser, build_file(bad_row_number=200))
+    browser.import_file(build_file(bad_row_number=200))
 
     assert count_employees() == 1
 
 
 def test_corrected_file_creates_everyone(browser):
-    import_file(browser, build_file())
+    browser.import_file(build_file())
 
     assert count_employees() == 301
 
 
 def test_second_import_creates_no_one(browser):
-    import_file(browser, build_file())
+    browser.import_file(build_file())
 
-    page = import_file(browser, build_file())
+    page = browser.import_file(build_file())
 
     assert page.list_texts(".statistic") == ["New 0", "Changed 0", "Unchanged 300", "Errors 0"]
 
 
 def test_supervisor_may_be_on_a_later_row(browser):
-    import_file(browser, "Account,Name,Supervisor\nana,Ana,LEE\nlee,Lee,")
+    browser.import_file("Account,Name,Supervisor\nana,Ana,LEE\nlee,Lee,")
 
     assert find_employee("ana").supervisor.account == "lee"
 
@@ -71,7 +67,7 @@ def test_supervisor_may_be_on_a_later_row(browser):
 def test_blank_cell_and_absent_column_keep_the_stored_value(browser, company):
     employee = create_employee(company, account="ana", display_name="Ana", department="Paint")
 
-    import_file(browser, "Account,Name,Employee number\nANA,,007")
+    browser.import_file("Account,Name,Employee number\nANA,,007")
 
     assert (employee.display_name, employee.department, employee.employee_number) == (
         "Ana",
@@ -83,7 +79,7 @@ def test_blank_cell_and_absent_column_keep_the_stored_value(browser, company):
 def test_account_of_another_company_is_a_new_employee(browser, other_company):
     foreign_employee = create_employee(other_company, account="ana", display_name="Other Ana")
 
-    import_file(browser, ONE_ROW)
+    browser.import_file(ONE_ROW)
 
     assert (foreign_employee.display_name, count_employees()) == ("Other Ana", 3)
 
@@ -91,7 +87,7 @@ def test_account_of_another_company_is_a_new_employee(browser, other_company):
 def test_transfer_moves_pending_requests(browser, employee, employee_client, planner):
     request = submit_request(employee_client)
 
-    import_file(browser, f"Account,Supervisor\n{employee.account},{planner.account}")
+    browser.import_file(f"Account,Supervisor\n{employee.account},{planner.account}")
 
     assert get_request(employee_client, request)["approver"]["id"] == str(planner.id)
 
@@ -111,61 +107,15 @@ def test_failure_after_the_inserts_stores_nothing(browser, monkeypatch):
 
     monkeypatch.setattr(importer, "move_pending_requests", raise_error)
 
-    page = import_file(browser, ONE_ROW)
+    page = browser.import_file(ONE_ROW)
 
     assert (page.list_texts("main h2"), count_employees()) == (["The import failed"], 1)
-
-
-def test_password_on_the_sheet_signs_in(browser, client):
-    sheet = browser.post(f"{import_file(browser, ONE_ROW).path}/passwords")
-
-    body = {"companyCode": "NORTH", "account": "ana", "password": sheet.list_texts("code")[0]}
-    assert client.post("/auth/login", json=body).json["profile"]["mustChangePassword"] is True
-
-
-def test_sheet_is_shown_once(browser):
-    path = f"{import_file(browser, ONE_ROW).path}/passwords"
-    browser.post(path)
-
-    assert browser.post(path).errors[0].startswith("These passwords were already shown.")
-
-
-def replace_password_sheet(browser, result):
-    browser.wait_until_finished(browser.post(f"{result.path}/replace-passwords"))
-    return browser.post(f"{result.path}/passwords")
-
-
-def test_password_on_a_replaced_sheet_signs_in(browser, client):
-    result = import_file(browser, ONE_ROW)
-    browser.post(f"{result.path}/passwords")
-
-    [password] = replace_password_sheet(browser, result).list_texts("code")
-
-    body = {"companyCode": "NORTH", "account": "ana", "password": password}
-    assert client.post("/auth/login", json=body).status_code == 200
-
-
-def test_replaced_sheet_skips_those_who_chose_a_password(browser):
-    result = import_file(browser, f"{ONE_ROW}\nben,Ben Ito")
-    find_employee("ana").must_change_password = False
-
-    assert replace_password_sheet(browser, result).list_texts(".slip h2") == ["Ben Ito"]
-
-
-def test_password_is_in_no_table(browser):
-    path = f"{import_file(browser, ONE_ROW).path}/passwords"
-    dump = "".join(
-        str(db.session.execute(text(f"SELECT * FROM {name}")).all())
-        for name in Base.metadata.tables
-    )
-
-    assert browser.post(path).list_texts("code")[0] not in dump
 
 
 def test_sample_file_imports(browser):
     sample = browser.client.get("/admin/imports/sample.xlsx").data
 
-    import_file(browser, sample)
+    browser.import_file(sample)
 
     assert find_employee("ya.wang").employee_number == "00417"
 

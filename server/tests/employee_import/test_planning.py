@@ -12,13 +12,15 @@ def build_stored_employee(account, *, active=True, role="employee", **values):
 
 STORED = {
     "hr": build_stored_employee("hr", role="admin"),
-    "lee": build_stored_employee("lee", supervisor_account="hr"),
+    "lee": build_stored_employee("lee", supervisor_account="hr", employee_number="A1"),
+    "kim": build_stored_employee("kim", employee_number="A2"),
+    "kim.duplicate": build_stored_employee("kim.duplicate", employee_number="A2"),
     "leaver": build_stored_employee("leaver", role="admin", active=False),
 }
 
 
 def plan_rows(*rows):
-    content = "\n".join(["Account,Name,Role,Supervisor", *rows]).encode()
+    content = "\n".join(["Account,Name,Role,Supervisor,Employee number", *rows]).encode()
     return plan_import(parse_file(content), STORED)
 
 
@@ -36,6 +38,12 @@ def plan_rows(*rows):
         ),
         (["hr,,,lee"], [(2, "supervisorCycle")]),
         (["hr,,employee,"], [(2, "lastAdministrator")]),
+        (["ana,Ana,,,a1"], [(2, "employeeNumberTaken")]),
+        (["hr,,,,A1"], [(2, "employeeNumberTaken")]),
+        (
+            ["ana,Ana,,,B1", "ben,Ben,,,B1"],
+            [(2, "employeeNumberTaken"), (3, "employeeNumberTaken")],
+        ),
     ],
 )
 def test_rule_violation_is_reported_on_its_row(rows, expected):
@@ -52,3 +60,11 @@ def test_supervisor_with_an_invalid_row_is_one_error():
 
 def test_new_employee_without_a_role_is_an_employee():
     assert plan_rows("ana,Ana,,").rows[0].fields.role == "employee"
+
+
+def test_employee_number_may_move_to_another_employee_in_one_file():
+    assert plan_rows("hr,,,,A1", "lee,,,,A3").errors == []
+
+
+def test_stored_duplicate_employee_number_does_not_block_an_update():
+    assert plan_rows("kim,Kim Park,,,A2").errors == []

@@ -26,8 +26,8 @@ from shiftline.employee_import.schemas import Outcome, ParsedFile, RowError
 from shiftline.employee_import.table import UnreadableFileError
 from shiftline.employees.models import Language, Role
 from shiftline.employees.service import find_company
-from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
-from shiftline.personnel.service import create_employee, describe_employee, get_audit_name
+from shiftline.personnel.schemas import EmployeeFields, EmployeeInput, format_name_and_account
+from shiftline.personnel.service import create_employee, describe_employee
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
 
 
@@ -84,7 +84,7 @@ def create_company(
         company.standard_day_minutes = round(standard_day_hours * 60)
         admin, password = create_employee(admin_input)
         AuditLog(actor_id=None, now=get_current_time()).record_change(
-            AuditSubject.EMPLOYEE, get_audit_name(admin), None, describe_employee(admin)
+            AuditSubject.EMPLOYEE, format_name_and_account(admin), None, describe_employee(admin)
         )
     click.echo(f"Created {company.name}. Sign in at /admin and choose a new password.")
     click.echo(f"Company code: {company.code}")

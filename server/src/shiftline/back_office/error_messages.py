@@ -45,6 +45,7 @@ MESSAGES = {
     "passwordMismatch": _("The two passwords differ."),
     # Employees
     "accountTaken": _("Someone already has this account."),
+    "employeeNumberTaken": _("%(name)s already has this employee number."),
     "invalidAccount": _("Use only letters, digits and . _ - @ +, with no spaces."),
     "invalidEmail": _("Enter an address such as name@company.com."),
     "unknownAccount": _("Nobody has the account “%(account)s”."),

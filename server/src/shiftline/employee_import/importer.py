@@ -18,9 +18,8 @@ from shiftline.employee_import.planning import ImportPlan, StoredEmployee, plan_
 from shiftline.employee_import.schemas import Outcome, ParsedFile, PlannedRow
 from shiftline.employees.models import Company, Employee
 from shiftline.employees.service import lock_company
-from shiftline.personnel.schemas import EmployeeFields
+from shiftline.personnel.schemas import EmployeeFields, format_name_and_account
 from shiftline.personnel.service import (
-    get_audit_name,
     queue_employee_refresh,
     recalculate_all_leave,
 )
@@ -91,7 +90,7 @@ def import_employees(
     recalculate_all_leave(company, list_changed_ids("hire_date"))
     for row in rows:
         before = dict(row.before) if row.before else None
-        name = get_audit_name(row.fields)
+        name = format_name_and_account(row.fields)
         audit_log.record_change(AuditSubject.EMPLOYEE, name, before, dict(row.fields))
     queue_employee_refresh([company.id])
     return plan

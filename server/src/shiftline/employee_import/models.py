@@ -16,6 +16,7 @@ class EmployeeImport(Job):
     content: Mapped[bytes] = mapped_column(deferred=True)
     # An `ImportPreview`.
     preview: Mapped[dict[str, Any]]
+    # The accounts of the password sheet.
     created_accounts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, deferred=True)
     # Set from the moment the import is applied until its password sheet is shown.
     password_salt: Mapped[str | None]

@@ -1,7 +1,7 @@
 """Compares parsed rows with the stored employees. Pure functions."""
 
-from collections import Counter
-from collections.abc import Iterator, Mapping
+from collections import Counter, defaultdict
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import date
 
@@ -13,7 +13,7 @@ from shiftline.employee_import.schemas import (
     RowError,
 )
 from shiftline.employees.models import Role
-from shiftline.personnel.schemas import EmployeeFields
+from shiftline.personnel.schemas import EmployeeFields, format_name_and_account
 from shiftline.personnel.supervision import find_cycle_members
 
 PREVIEW_ROW_COUNT = 200
@@ -107,6 +107,8 @@ def list_company_errors(
     for account in find_cycle_members(supervisors, rows) & rows.keys():
         yield build_error(rows[account], "supervisor_account", "supervisorCycle")
 
+    yield from list_employee_number_errors(rows.values(), result.values())
+
     has_administrator = any(
         fields.role is Role.ADMIN and (account not in stored or stored[account].active)
         for account, fields in result.items()
@@ -115,3 +117,20 @@ def list_company_errors(
         for row in rows.values():
             if row.before and row.before.role is Role.ADMIN and row.fields.role is not Role.ADMIN:
                 yield build_error(row, "role", "lastAdministrator")
+
+
+def list_employee_number_errors(
+    rows: Iterable[PlannedRow], employees: Iterable[EmployeeFields]
+) -> Iterator[RowError]:
+    """An unchanged number passes, because stored data may hold duplicates."""
+    holders_by_number = defaultdict(list)
+    for fields in employees:
+        if fields.employee_number:
+            holders_by_number[fields.employee_number.lower()].append(fields)
+    for row in rows:
+        number = row.fields.employee_number
+        if number and (row.before is None or row.has_changed("employee_number")):
+            holders = holders_by_number[number.lower()]
+            if other := next((holder for holder in holders if holder is not row.fields), None):
+                name = format_name_and_account(other)
+                yield build_error(row, "employee_number", "employeeNumberTaken", name=name)

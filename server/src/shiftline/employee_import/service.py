@@ -23,7 +23,7 @@ from shiftline.employee_import.parser import parse_file
 from shiftline.employee_import.planning import plan_import
 from shiftline.employee_import.schemas import Outcome
 from shiftline.employees.models import Employee
-from shiftline.personnel.service import get_audit_name
+from shiftline.personnel.schemas import format_name_and_account
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
 
 RETENTION = timedelta(days=7)
@@ -78,19 +78,24 @@ def select_temporary_password_holders(job: EmployeeImport) -> Select[Employee]:
 
 def replace_temporary_passwords(job: EmployeeImport, now: datetime) -> None:
     """Make another sheet possible after the first one is lost."""
-    statement = select_temporary_password_holders(job)
-    accounts = [employee.account for employee in db.session.scalars(statement)]
+    employees = db.session.scalars(select_temporary_password_holders(job))
+    accounts = [employee.account for employee in employees]
     job.total_count = len(accounts)
     commit_transaction()
     salt = generate_salt()
     hashes = hash_temporary_passwords(accounts, salt, partial(report_progress, job))
-    # Whoever chose a password during hashing keeps it.
-    statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    # A password that was chosen or reset during hashing stays.
+    db.session.refresh(job, ["created_accounts"], with_for_update=True)
+    statement = (
+        select_temporary_password_holders(job)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
     audit_log = AuditLog(job.created_by_id, now)
     for employee in db.session.scalars(statement).all():
         if password_hash := hashes.get(employee.account):
             replace_password(employee, password_hash, is_temporary=True)
-            name = get_audit_name(employee)
+            name = format_name_and_account(employee)
             audit_log.record_action(AuditSubject.EMPLOYEE, name, AuditAction.RESET_PASSWORD)
     job.password_salt = salt if hashes else None
 
@@ -103,6 +108,21 @@ def consume_temporary_passwords(job: EmployeeImport) -> list[tuple[Employee, str
     statement = select_temporary_password_holders(job)
     employees = db.session.scalars(statement.order_by(Employee.department, Employee.display_name))
     return [(employee, derive_temporary_password(salt, employee.account)) for employee in employees]
+
+
+def remove_from_password_sheet(account: str) -> bool:
+    """Call when the password derived for `account` stops working. Return True if it was unseen."""
+    statement = select(EmployeeImport).where(
+        literal(account) == any_(EmployeeImport.created_accounts)
+    )
+    job = db.session.scalar(statement.with_for_update())
+    if job is None:
+        return False
+    was_unseen = job.password_salt is not None
+    job.created_accounts = [other for other in job.created_accounts if other != account]
+    if not job.created_accounts:
+        job.password_salt = None
+    return was_unseen
 
 
 def delete_expired_imports(now: datetime) -> None:

@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field, StringConstraints, ValidationInfo, f
 from pydantic_core import PydanticCustomError
 
 from shiftline.core.schemas import CalendarDate, Schema, ShortText
-from shiftline.employees.models import Role, normalize_account
+from shiftline.employees.models import Employee, Role, normalize_account
 
 ACCOUNT_PUNCTUATION = "._-@+"
 
@@ -67,3 +67,7 @@ class EmployeeInput(EmployeeFields):
         if end_date and hire_date and end_date < hire_date:
             raise PydanticCustomError("hire_after_end", "endDate must not be before hireDate")
         return end_date
+
+
+def format_name_and_account(employee: Employee | EmployeeFields) -> str:
+    return f"{employee.display_name} ({employee.account})"

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from shiftline.approvals.approvers import move_pending_requests
 from shiftline.approvals.recalculation import recalculate_leave
@@ -21,7 +21,7 @@ from shiftline.core.schemas import MAX_YEAR, MIN_YEAR
 from shiftline.employees.models import Company, Employee, Role
 from shiftline.employees.service import lock_company
 from shiftline.personnel.directory import find_employee, get_employee_by_account
-from shiftline.personnel.schemas import EmployeeFields, EmployeeInput
+from shiftline.personnel.schemas import EmployeeInput, format_name_and_account
 from shiftline.personnel.supervision import find_cycle_members
 from shiftline.personnel.temporary_passwords import generate_temporary_password
 
@@ -32,10 +32,6 @@ def describe_employee(employee: Employee) -> dict[str, Any]:
     return {name: getattr(employee, name) for name in [*names, "active"]} | {
         "supervisor_account": employee.supervisor.account if employee.supervisor else None
     }
-
-
-def get_audit_name(employee: Employee | EmployeeFields) -> str:
-    return f"{employee.display_name} ({employee.account})"
 
 
 def queue_employee_refresh(employee_ids: Collection[UUID | None]) -> None:
@@ -59,6 +55,18 @@ def check_other_administrator_exists(employee: Employee) -> None:
 def check_account_is_unique(account: str, owner: Employee | None) -> None:
     if find_employee(account) not in (None, owner):
         raise InvalidFieldError("account", "accountTaken", f"account {account!r} is in use")
+
+
+def check_employee_number_is_unique(number: str | None, owner: Employee | None) -> None:
+    """An unchanged number passes, because stored data may hold duplicates."""
+    if number is None or (owner and owner.employee_number == number):
+        return
+    has_number = func.lower(Employee.employee_number) == func.lower(number)
+    for holder in db.session.scalars(select(Employee).where(has_number)):
+        if holder is not owner:
+            message = f"employeeNumber {number!r} belongs to employee {holder.id}"
+            params = {"name": format_name_and_account(holder)}
+            raise InvalidFieldError("employeeNumber", "employeeNumberTaken", message, params)
 
 
 def resolve_supervisor(account: str | None, employee: Employee | None) -> Employee | None:
@@ -85,6 +93,7 @@ def create_employee(employee_input: EmployeeInput) -> tuple[Employee, str]:
     password_hash = hash_password(password)
     lock_company()
     check_account_is_unique(employee_input.account, None)
+    check_employee_number_is_unique(employee_input.employee_number, None)
     values = dict(employee_input)
     supervisor = resolve_supervisor(values.pop("supervisor_account"), None)
     employee = Employee(
@@ -100,6 +109,7 @@ def update_employee(employee: Employee, employee_input: EmployeeInput, now: date
     lock_company()
     db.session.refresh(employee)
     check_account_is_unique(employee_input.account, employee)
+    check_employee_number_is_unique(employee_input.employee_number, employee)
     if employee_input.role is not Role.ADMIN:
         check_other_administrator_exists(employee)
     if not employee.active and employee_input.end_date is None:

@@ -48,7 +48,7 @@ from shiftline.personnel.directory import (
     load_employees,
     select_employees,
 )
-from shiftline.personnel.service import get_audit_name
+from shiftline.personnel.schemas import format_name_and_account
 
 blueprint = Blueprint("attendance", __name__, url_prefix="/attendance")
 
@@ -167,7 +167,9 @@ def show_day(employee_id: UUID, work_date: str) -> PageResult:
                 now=now,
             )
             after = describe_punch(punch, employee) | {"date": date}
-            get_audit_log().record_change(AuditSubject.PUNCH, get_audit_name(employee), None, after)
+            get_audit_log().record_change(
+                AuditSubject.PUNCH, format_name_and_account(employee), None, after
+            )
             return commit_and_redirect(request.path, gettext("The punch is added."))
     return render_template(
         "admin/attendance/day.html",
@@ -186,6 +188,6 @@ def void_punch(punch_id: UUID) -> PageResult:
     employee = get_record(Employee, punch.employee_id)
     before, after = describe_punch(punch, employee), {"void_reason": reason}
     get_audit_log().record_action(
-        AuditSubject.PUNCH, get_audit_name(employee), AuditAction.VOID, before, after
+        AuditSubject.PUNCH, format_name_and_account(employee), AuditAction.VOID, before, after
     )
     return commit_and_redirect(get_referrer_path(), gettext("The punch is voided."))

@@ -2,7 +2,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
-from flask import Blueprint, jsonify, render_template, url_for
+from flask import Blueprint, flash, jsonify, render_template, url_for
 from flask_babel import gettext
 from flask_babel import lazy_gettext as _
 from sqlalchemy.orm import selectinload
@@ -33,11 +33,12 @@ from shiftline.core.clock import get_current_time
 from shiftline.core.database import db
 from shiftline.core.scope import get_record
 from shiftline.core.transaction import commit_transaction
+from shiftline.employee_import.service import remove_from_password_sheet
 from shiftline.employees.models import Employee
 from shiftline.personnel import service
 from shiftline.personnel.directory import EmployeeFilter, list_departments, select_employees
-from shiftline.personnel.schemas import EmployeeInput
-from shiftline.personnel.service import describe_employee, get_audit_name
+from shiftline.personnel.schemas import EmployeeInput, format_name_and_account
+from shiftline.personnel.service import describe_employee
 
 SUGGESTION_COUNT = 10
 
@@ -66,11 +67,13 @@ def audit_update(employee: Employee) -> Iterator[None]:
     before = describe_employee(employee) | describe_allowances(employee)
     yield
     after = describe_employee(employee) | describe_allowances(employee)
-    get_audit_log().record_change(AuditSubject.EMPLOYEE, get_audit_name(employee), before, after)
+    get_audit_log().record_change(
+        AuditSubject.EMPLOYEE, format_name_and_account(employee), before, after
+    )
 
 
 def audit_action(employee: Employee, action: AuditAction) -> None:
-    get_audit_log().record_action(AuditSubject.EMPLOYEE, get_audit_name(employee), action)
+    get_audit_log().record_action(AuditSubject.EMPLOYEE, format_name_and_account(employee), action)
 
 
 def commit_and_show_password(employee: Employee, password: str) -> str:
@@ -81,6 +84,14 @@ def commit_and_show_password(employee: Employee, password: str) -> str:
         credentials=[(employee, password)],
         done_url=get_employee_url(employee),
     )
+
+
+def flash_missing_slip_warning(employee: Employee) -> None:
+    message = gettext(
+        "%(name)s is no longer on the import’s password sheet. Reset their password to get a slip.",
+        name=employee.display_name,
+    )
+    flash(message, "warning")
 
 
 def render_employee(employee: Employee, form: EmployeeForm, allowance_form: object) -> str:
@@ -118,7 +129,7 @@ def create_employee() -> PageResult:
     if form.is_submitted():
         with form.show_errors():
             employee, password = service.create_employee(form.parse())
-            name, after = get_audit_name(employee), describe_employee(employee)
+            name, after = format_name_and_account(employee), describe_employee(employee)
             get_audit_log().record_change(AuditSubject.EMPLOYEE, name, None, after)
             return commit_and_show_password(employee, password)
     return render_form_page(form, gettext("New employee"), url_for(".list_employees"), None)
@@ -130,8 +141,13 @@ def edit_employee(employee_id: UUID) -> PageResult:
     form = EmployeeForm(data=describe_employee(employee))
     if form.is_submitted():
         with form.show_errors():
+            previous_account = employee.account
             with audit_update(employee):
                 service.update_employee(employee, form.parse(), get_current_time())
+            if employee.account != previous_account and remove_from_password_sheet(
+                previous_account
+            ):
+                flash_missing_slip_warning(employee)
             return commit_save(get_employee_url(employee), employee.display_name)
     return render_employee(employee, form, build_allowance_form(employee, formdata=None))
 
@@ -170,6 +186,7 @@ def reactivate_employee(employee_id: UUID) -> PageResult:
 def reset_password(employee_id: UUID) -> PageResult:
     employee = get_record(Employee, employee_id)
     password = service.reset_password(employee)
+    remove_from_password_sheet(employee.account)
     audit_action(employee, AuditAction.RESET_PASSWORD)
     return commit_and_show_password(employee, password)
 

@@ -21,7 +21,7 @@ from shiftline.personnel.directory import (
     get_employee_by_account,
     list_departments,
 )
-from shiftline.personnel.service import get_audit_name
+from shiftline.personnel.schemas import format_name_and_account
 
 blueprint = Blueprint("requests", __name__, url_prefix="/requests")
 
@@ -52,7 +52,10 @@ def reassign_request(request_id: UUID) -> PageResult:
     approver = get_employee_by_account(account, "approverAccount")
     before = {"approver_account": employee_request.approver.account}
     approvers.reassign_request(get_admin(), request_id, approver.id, get_current_time())
-    name, after = get_audit_name(employee_request.employee), {"approver_account": approver.account}
+    name, after = (
+        format_name_and_account(employee_request.employee),
+        {"approver_account": approver.account},
+    )
     get_audit_log().record_change(AuditSubject.REQUEST, name, before, after)
     message = gettext("%(name)s now decides this request.", name=approver.display_name)
     return commit_and_redirect(get_referrer_path(), message)
