@@ -1,22 +1,15 @@
 import { defineConfig } from '@playwright/test';
 import {
-  API_PORT,
-  API_URL,
-  E2E_DATABASE_URL,
   findChromium,
   PREVIEW_PORT,
   PREVIEW_URL,
+  WORKER_COUNT,
+  WORKER_SERVERS,
 } from './e2e/support/environment';
 
-const env = {
-  DATABASE_URL: E2E_DATABASE_URL,
-  API_PORT: String(API_PORT),
-  PREVIEW_PORT: String(PREVIEW_PORT),
-};
-
 export default defineConfig({
-  // The server has one adjustable clock, which tests set.
-  workers: 1,
+  workers: WORKER_COUNT,
+  fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -36,16 +29,16 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
   webServer: [
-    {
+    ...WORKER_SERVERS.map(({ port, apiUrl, databaseUrl }) => ({
       command: 'uv run --project server python dev/server/main.py --reset',
-      url: `${API_URL}/health`,
-      env,
+      url: `${apiUrl}/health`,
+      env: { DATABASE_URL: databaseUrl, API_PORT: String(port) },
       timeout: 180_000,
-    },
+    })),
     {
       command: 'npx tsx dev/servePreview.ts --optimized',
       url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web&minify=false&dev=false`,
-      env,
+      env: { PREVIEW_PORT: String(PREVIEW_PORT) },
       timeout: 600_000,
     },
   ],

@@ -1,4 +1,5 @@
 import { getButton } from './support/buttons';
+import { APP_PATH } from './support/environment';
 import {
   openApp,
   openLink,
@@ -46,7 +47,7 @@ test('back from the link that launched the app leads to Today', async ({
   page,
 }) => {
   await openApp(page);
-  await page.goto(`/app?link=${encodeURIComponent(link)}`);
+  await page.goto(`${APP_PATH}&link=${encodeURIComponent(link)}`);
   await submitSignIn(page, plant.getLogin('planner'));
   await expectOrderDetail(page);
 

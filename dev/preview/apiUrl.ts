@@ -1,2 +1,4 @@
-/** Written into the page by dev/servePreview.ts. */
-export const API_URL = document.documentElement.dataset.apiUrl as string;
+/** The `apiUrl` query parameter, or the address that dev/servePreview.ts wrote into the page. */
+export const API_URL =
+  new URLSearchParams(window.location.search).get('apiUrl') ??
+  (document.documentElement.dataset.apiUrl as string);

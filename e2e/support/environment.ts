@@ -1,14 +1,33 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { DATABASE_URL, HOST } from '../../dev/settings';
 
-export const API_PORT = Number(process.env.E2E_API_PORT ?? 8002);
+export const WORKER_COUNT = Number(
+  process.env.E2E_WORKERS ?? Math.min(availableParallelism(), 3),
+);
+
 export const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8082);
-export const API_URL = `http://${HOST}:${API_PORT}`;
 export const PREVIEW_URL = `http://${HOST}:${PREVIEW_PORT}`;
 
-/** `DATABASE_URL` with `_e2e` appended to the database name. */
-export const E2E_DATABASE_URL = DATABASE_URL.replace(/(\?|$)/, '_e2e$1');
+/** Tests set the server's clock, so each worker has its own server and database. */
+export const WORKER_SERVERS = Array.from(
+  { length: WORKER_COUNT },
+  (_, workerIndex) => {
+    const port = Number(process.env.E2E_API_PORT ?? 8002) + workerIndex;
+    return {
+      port,
+      apiUrl: `http://${HOST}:${port}`,
+      databaseUrl: DATABASE_URL.replace(/(\?|$)/, `_e2e_${workerIndex}$1`),
+    };
+  },
+);
+
+export const { apiUrl: API_URL, databaseUrl: E2E_DATABASE_URL } =
+  WORKER_SERVERS[Number(process.env.TEST_PARALLEL_INDEX ?? 0)];
+
+/** The app's page in the preview, connected to this worker's server. */
+export const APP_PATH = `/app?apiUrl=${API_URL}`;
 
 export function findChromium(): string {
   const executablePath =

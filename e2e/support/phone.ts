@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { API_URL } from './environment';
+import { API_URL, APP_PATH } from './environment';
 
 export function updatePhoneSettings(page, changes) {
   return page.evaluate(
@@ -10,7 +10,7 @@ export function updatePhoneSettings(page, changes) {
 
 /** Opens the app. By default the phone has no biometrics, so quick sign-in is not offered. */
 export async function openApp(page, settings = {}) {
-  await page.goto('/app');
+  await page.goto(APP_PATH);
   await updatePhoneSettings(page, {
     biometricResult: 'notEnrolled',
     ...settings,
