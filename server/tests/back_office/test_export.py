@@ -94,6 +94,11 @@ def test_summary_sums_the_days(browser, employee):
         "Days late": "1",
         "Days left early": "1",
         "Days with a missing punch": "1",
+        "Absent (min)": "480",
+        "Worked on holidays (min)": "0",
+        "Overtime on rest days (min)": "0",
+        "Overtime on holidays (min)": "0",
+        "Overtime not clocked (min)": "120",
     }
 
 
@@ -139,6 +144,35 @@ def test_result_warns_of_pending_requests_in_the_period(
     page = browser.wait_until_finished(browser.submit("/exports", last_date=last_date))
 
     assert len(page.list_texts(".notice.tone-warning")) == notice_count
+
+
+def run_export(browser, first_date, last_date):
+    page = browser.submit("/exports", first_date=first_date, last_date=last_date)
+    return browser.wait_until_finished(page)
+
+
+def test_result_lists_a_missing_punch_of_any_age(browser, employee):
+    assign_shift(employee, "2026-02-02")
+    create_punch(employee, "in", "2026-02-02T09:00")
+
+    [row] = run_export(browser, *PERIOD).rows
+
+    assert row.endswith("2 Feb Missing out")
+
+
+def test_corrected_day_links_back_to_the_result(browser, employee):
+    assign_shift(employee, "2026-02-02")
+    result = run_export(browser, *PERIOD)
+
+    day = browser.submit(result.document.select_one("tbody a")["href"], reason="Forgot")
+
+    assert day.document.select_one(".back-link")["href"] == result.path
+
+
+def test_result_says_when_the_period_has_not_ended(browser):
+    page = run_export(browser, "2026-05-02", "2026-06-01")
+
+    assert page.list_texts(".notice")[0].startswith("This period had not ended")
 
 
 def test_name_that_looks_like_a_formula_is_quoted_in_csv(browser, admin):

@@ -8,6 +8,7 @@ from shiftline.attendance.rules.records import PunchKind, PunchSource
 from shiftline.audit.models import AuditAction, AuditSubject
 from shiftline.employees.models import Role
 from shiftline.payroll.models import ExportFormat
+from shiftline.payroll.schemas import DayProblem
 from shiftline.print_templates.models import DocumentType, PrintTarget
 
 ROLES = {
@@ -31,6 +32,12 @@ EXPORT_FORMATS = {
     ExportFormat.XLSX: _("Excel, both tables"),
     ExportFormat.DAILY_CSV: _("CSV per day"),
     ExportFormat.SUMMARY_CSV: _("CSV per employee"),
+}
+DAY_PROBLEMS = {
+    DayProblem.ABSENT: _("Absent"),
+    DayProblem.MISSING_IN: _("Missing in"),
+    DayProblem.MISSING_OUT: _("Missing out"),
+    DayProblem.UNCLOCKED_OVERTIME: _("Overtime not clocked"),
 }
 DOCUMENT_TYPES = {
     DocumentType.ORDER: _("Order"),

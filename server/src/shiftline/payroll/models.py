@@ -1,7 +1,8 @@
 from datetime import date
 from enum import StrEnum
+from typing import Any
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftline.core.jobs import Job
 
@@ -22,3 +23,5 @@ class PayrollExport(Job):
     format: Mapped[ExportFormat]
     # The Babel locale of the headings.
     locale: Mapped[str]
+    # An `ExportReview`, once the file is written.
+    review: Mapped[dict[str, Any] | None] = mapped_column(deferred=True)

@@ -11,6 +11,7 @@ from flask_babel import gettext, lazy_gettext
 
 from shiftline.attendance.rules.days import Anomaly, DayResult
 from shiftline.attendance.rules.summary import AttendanceSummary, summarize_days
+from shiftline.payroll import figures
 
 Cell = str | int | date | datetime | None
 
@@ -20,6 +21,15 @@ ANOMALY_LABELS = {
     Anomaly.EARLY_DEPARTURE: lazy_gettext("Left early"),
     Anomaly.MISSING_OUT: lazy_gettext("Missing out"),
 }
+
+# The last columns of both tables, each with the function that counts a day's minutes.
+BREAKDOWN_COLUMNS = [
+    (lazy_gettext("Absent"), figures.count_absent_minutes),
+    (lazy_gettext("Worked on holidays"), figures.count_holiday_worked_minutes),
+    (lazy_gettext("Overtime on rest days"), figures.count_rest_day_overtime_minutes),
+    (lazy_gettext("Overtime on holidays"), figures.count_holiday_overtime_minutes),
+    (lazy_gettext("Overtime not clocked"), figures.count_unclocked_overtime_minutes),
+]
 
 
 class EmployeeIdentity(NamedTuple):
@@ -54,11 +64,13 @@ class PayrollTables:
                 *leave_kind_names,
             ]
         ]
+        breakdown_headings = [gettext("%(name)s (min)", name=name) for name, _ in BREAKDOWN_COLUMNS]
         self.daily_headings = [
             *identity_headings,
             *(gettext("Date"), gettext("Shift"), gettext("Holiday"), gettext("In"), gettext("Out")),
             *minute_headings,
             gettext("Anomalies"),
+            *breakdown_headings,
         ]
         self.summary_headings = [
             *identity_headings,
@@ -67,6 +79,7 @@ class PayrollTables:
             gettext("Days late"),
             gettext("Days left early"),
             gettext("Days with a missing punch"),
+            *breakdown_headings,
         ]
 
     def convert_time(self, instant: datetime | None) -> datetime | None:
@@ -100,6 +113,7 @@ class PayrollTables:
             self.convert_time(day.out_at),
             *self.list_minutes(day, [day]),
             ", ".join(self.anomaly_labels[anomaly] for anomaly in day.anomalies) or None,
+            *[count_minutes(day) for _, count_minutes in BREAKDOWN_COLUMNS],
         ]
 
     def build_summary_row(
@@ -113,6 +127,7 @@ class PayrollTables:
             summary.late_count,
             summary.early_departure_count,
             summary.missing_count,
+            *[sum(map(count_minutes, days)) for _, count_minutes in BREAKDOWN_COLUMNS],
         ]
 
 

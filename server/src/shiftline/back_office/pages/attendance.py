@@ -31,6 +31,7 @@ from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
     commit_and_redirect,
+    get_local_path,
     get_referrer_path,
 )
 from shiftline.core.clock import get_current_time
@@ -170,13 +171,16 @@ def show_day(employee_id: UUID, work_date: str) -> PageResult:
             get_audit_log().record_change(
                 AuditSubject.PUNCH, format_name_and_account(employee), None, after
             )
-            return commit_and_redirect(request.path, gettext("The punch is added."))
+            return commit_and_redirect(request.full_path, gettext("The punch is added."))
     return render_template(
         "admin/attendance/day.html",
         employee=employee,
         day=day,
         punches=list_punches(employee, day),
         form=form,
+        return_to=get_local_path(request.args["return_to"])
+        if "return_to" in request.args
+        else None,
         one_day=ONE_DAY,
     )
 

@@ -9,16 +9,18 @@ from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import SchemaForm, build_choices
 from shiftline.back_office.labels import EXPORT_FORMATS, FIELDS
 from shiftline.back_office.language import select_locale
+from shiftline.back_office.pagination import paginate_list
 from shiftline.back_office.parameters import get_today
 from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_and_redirect
 from shiftline.core.clock import get_current_time
-from shiftline.core.dates import ONE_DAY
+from shiftline.core.dates import ONE_DAY, get_local_date
 from shiftline.core.jobs import JobState, start_job
 from shiftline.core.scope import get_record
 from shiftline.payroll import service
 from shiftline.payroll.models import ExportFormat, PayrollExport
 from shiftline.payroll.schemas import ExportInput
 from shiftline.payroll.tasks import run_export
+from shiftline.personnel.directory import load_employees
 
 blueprint = Blueprint("exports", __name__, url_prefix="/exports")
 
@@ -52,8 +54,17 @@ def create_export() -> PageResult:
 @blueprint.get("/<uuid:export_id>")
 def show_export(export_id: UUID) -> str:
     job = get_record(PayrollExport, export_id)
-    pending_count = service.count_pending_requests(job)
-    return render_template("admin/exports/result.html", job=job, pending_count=pending_count)
+    review = service.get_review(job)
+    page = paginate_list(review.days if review else [])
+    return render_template(
+        "admin/exports/result.html",
+        job=job,
+        is_period_open=job.last_date >= get_local_date(job.created_at, get_admin().company.zone),
+        pending_count=service.count_pending_requests(job),
+        review=review,
+        page=page,
+        employees=load_employees(day.employee_id for day in page),
+    )
 
 
 @blueprint.get("/<uuid:export_id>/file")

@@ -18,7 +18,7 @@
   {% for day in page %}
   {% set employee = employees[day.employee_id] %}
   <tr>
-    <td>{{ ui.person(employee, attendance.day_url(employee, day.date)) }}</td>
+    <td>{{ ui.person(employee, attendance.day_url(employee, day.date, return_to=request.full_path)) }}</td>
     <td>{{ employee.department or "–" }}</td>
     <td class="nowrap">{{ day.date | day }}</td>
     <td><div class="row">{{ attendance.anomaly_badges(day.anomalies) }}</div></td>

@@ -1,10 +1,10 @@
 {% extends "admin/layout.html" %}
 {% import "admin/macros/attendance.html" as attendance %}
 {% block title %}{{ employee.display_name }}{% endblock %}
-{% block back %}{{ ui.back_link(url_for(".list_days", date=day.date), _("Attendance")) }}{% endblock %}
+{% block back %}{{ ui.back_link(return_to) if return_to else ui.back_link(url_for(".list_days", date=day.date), _("Attendance")) }}{% endblock %}
 {% block description %}{{ [employee.account, employee.department] | select | join(" · ") }}{% endblock %}
 {% block actions %}
-{{ ui.period_navigation(day.date | day, attendance.day_url(employee, day.date - one_day), attendance.day_url(employee, day.date + one_day)) }}
+{{ ui.period_navigation(day.date | day, attendance.day_url(employee, day.date - one_day, return_to), attendance.day_url(employee, day.date + one_day, return_to)) }}
 {{ ui.link_button(url_for(".show_month", employee_id=employee.id, month=add_months(day.date, 0)), _("Whole month"), "calendar") }}
 {% endblock %}
 {% block content %}

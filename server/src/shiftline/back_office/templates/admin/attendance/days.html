@@ -13,7 +13,7 @@
   {% if page.items %}
   {% call tables.table(date | day, [_("Name"), _("Shift"), _("In"), _("Out"), _("Worked"), _("Status")]) %}
   {% for employee, day in zip(page, days) %}
-  <tr><td>{{ ui.person(employee, attendance.day_url(employee, day.date), employee.department) }}</td>{{ attendance.day_cells(day) }}</tr>
+  <tr><td>{{ ui.person(employee, attendance.day_url(employee, day.date, return_to=request.full_path), employee.department) }}</td>{{ attendance.day_cells(day) }}</tr>
   {% endfor %}
   {% endcall %}
   {{ tables.pagination(page) }}

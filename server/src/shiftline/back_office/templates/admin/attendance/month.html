@@ -17,7 +17,7 @@
 <div class="card">
   {% call tables.table(days[0].date | month, [_("Date"), _("Shift"), _("In"), _("Out"), _("Worked"), _("Status")]) %}
   {% for day in days %}
-  <tr><td class="nowrap"><a class="record-link" href="{{ attendance.day_url(employee, day.date) }}">{{ day.date | day }}</a></td>{{ attendance.day_cells(day) }}</tr>
+  <tr><td class="nowrap"><a class="record-link" href="{{ attendance.day_url(employee, day.date, return_to=request.full_path) }}">{{ day.date | day }}</a></td>{{ attendance.day_cells(day) }}</tr>
   {% endfor %}
   {% endcall %}
 </div>

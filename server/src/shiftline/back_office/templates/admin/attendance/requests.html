@@ -10,7 +10,7 @@
   {% for pending in page %}
   {% set age = now - pending.created_at %}
   <tr>
-    <td>{{ ui.person(pending.employee, attendance.day_url(pending.employee, pending.work_date), pending.employee.department) }}</td>
+    <td>{{ ui.person(pending.employee, attendance.day_url(pending.employee, pending.work_date, return_to=request.full_path), pending.employee.department) }}</td>
     <td>{{ attendance.request_title(pending) }}<p class="secondary nowrap">{{ pending.work_date | day }}{{ " – " ~ pending.last_work_date | day if pending.last_work_date != pending.work_date }}</p></td>
     <td>{{ ui.badge(age | timedeltaformat, "warning" if age > old_age else "neutral") }}</td>
     <td>{{ pending.approver.display_name }}</td>

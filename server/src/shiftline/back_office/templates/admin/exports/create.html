@@ -22,9 +22,9 @@
   <section class="card">
     <div class="card-header"><h2>{{ _("What it holds") }}</h2></div>
     <div class="card-body">
-      <p>{{ _("Scheduled, worked, late and early minutes, leave by kind, approved overtime and anomalies, per day and per employee.") }}</p>
+      <p>{{ _("Scheduled, worked, late, early and absent minutes, leave by kind, and approved overtime by kind of day, per day and per employee.") }}</p>
       <p class="secondary">{{ _("People who left during the period are included. A night shift counts on the day that it starts.") }}</p>
-      <a href="{{ url_for('admin.attendance.list_anomalies') }}">{{ _("Review anomalies first") }} {{ icon("arrow-right") }}</a>
+      <p class="secondary">{{ _("The result lists the absences and missing punches to check first.") }}</p>
     </div>
   </section>
 </div>

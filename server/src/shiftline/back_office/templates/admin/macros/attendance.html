@@ -1,7 +1,8 @@
 {% import "admin/macros/ui.html" as ui %}
 
-{% macro day_url(employee, date) -%}
-{{ url_for("admin.attendance.show_day", employee_id=employee.id, work_date=date) }}
+{#- `return_to` is the list that the day's back link opens. -#}
+{% macro day_url(employee, date, return_to=None) -%}
+{{ url_for("admin.attendance.show_day", employee_id=employee.id, work_date=date, return_to=return_to) }}
 {%- endmacro %}
 
 {% macro anomaly_badges(anomalies, day=None) -%}

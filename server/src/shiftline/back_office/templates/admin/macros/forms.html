@@ -7,8 +7,9 @@
 </form>
 {%- endmacro %}
 
-{% macro action_button(url, label, icon_name=None, variant=None, confirm=None) -%}
+{% macro action_button(url, label, icon_name=None, variant=None, confirm=None, values={}) -%}
 {% call post(url) %}
+{% for name, value in values.items() %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
 <button class="button{{ ' button-' ~ variant if variant }}"{{ {"data-confirm": confirm} | xmlattr }}>{{ icon(icon_name) if icon_name }}{{ label }}</button>
 {% endcall %}
 {%- endmacro %}

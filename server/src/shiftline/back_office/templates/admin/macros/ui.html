@@ -18,9 +18,10 @@
 <a class="back-link" href="{{ url }}">{{ icon("arrow-left") }}{{ label or _("Back") }}</a>
 {%- endmacro %}
 
-{% macro notice(message, tone="active") -%}
+{#- `link` is (url, label). -#}
+{% macro notice(message, tone="active", link=None) -%}
 {% set icon_name = {"success": "check-circle", "danger": "alert-circle", "warning": "alert-triangle"}.get(tone, "info") %}
-<div class="notice tone-{{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">{{ icon(icon_name) }}<span>{{ message }}</span></div>
+<div class="notice tone-{{ tone }}" role="{{ 'alert' if tone == 'danger' else 'status' }}">{{ icon(icon_name) }}<span>{{ message }}{% if link %} <a href="{{ link[0] }}">{{ link[1] }}</a>{% endif %}</span></div>
 {%- endmacro %}
 
 {% macro flashed_messages() -%}

@@ -44,7 +44,7 @@
   {% call list_card(_("Open anomalies"), anomalies_url, trend.anomalous_day_count, _("No late or missing punches.")) %}
   {% for day in anomalous_days %}
   {% set employee = employees[day.employee_id] %}
-  <li>{{ ui.person(employee, attendance.day_url(employee, day.date), day.date | day) }}<div class="row row-actions">{{ attendance.anomaly_badges(day.anomalies) }}</div></li>
+  <li>{{ ui.person(employee, attendance.day_url(employee, day.date, return_to=request.path), day.date | day) }}<div class="row row-actions">{{ attendance.anomaly_badges(day.anomalies) }}</div></li>
   {% endfor %}
   {% endcall %}
   {% endif %}
