@@ -1,11 +1,12 @@
 from collections.abc import Iterator
 
 import pytest
+import socketio
 
 from shiftline.core.database import db
 from shiftline.core.outbox import QueuedTask
 from tests.interop.support.phone import Phone
-from tests.interop.support.processes import suspend_process, wait_until
+from tests.interop.support.processes import WAIT_TIMEOUT_SECONDS, suspend_process, wait_until
 from tests.support.builders import PASSWORD, create_employee
 
 SUPERVISOR_ADDRESS = "supervisor@example.com"
@@ -105,3 +106,32 @@ def test_celery_recovers_from_a_postgresql_restart(
     phone.submit_overtime()
 
     assert wait_until(lambda: list_recipients(smtp)) == [SUPERVISOR_ADDRESS]
+
+
+def test_calls_get_503_while_postgresql_is_down(create_phone, employee, restartable_postgres):
+    phone = create_phone(employee)
+
+    restartable_postgres.stop()
+
+    # More calls than there are pooled connections, so that new connections are refused too.
+    responses = [phone.send_request("GET", "/home/today") for _ in range(10)]
+    results = {(response.status_code, response.json()["code"]) for response in responses}
+    assert results == {(503, "serviceUnavailable")}
+
+
+def test_socket_is_refused_while_postgresql_is_down(create_phone, employee, restartable_postgres):
+    phone = create_phone(employee)
+
+    restartable_postgres.stop()
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        phone.connect_socket()
+
+
+def test_call_gets_503_while_postgresql_is_frozen(create_phone, employee, postgres):
+    phone = create_phone(employee)
+
+    with postgres.suspend_processes():
+        response = phone.send_request("GET", "/home/today", timeout=WAIT_TIMEOUT_SECONDS)
+
+    assert (response.status_code, response.json()["code"]) == (503, "serviceUnavailable")

@@ -1,5 +1,7 @@
 """Mounts the back office at /admin."""
 
+from functools import partial
+
 from apiflask import APIBlueprint
 from flask import Flask, Response, abort
 from flask_babel import Babel
@@ -26,8 +28,11 @@ from shiftline.back_office.pages import (
     templates,
 )
 from shiftline.core.config import Settings
+from shiftline.core.query_timeout import set_query_timeout
 
 URL_PREFIX = "/admin"
+# Rostering a large company runs long statements. nginx waits 60 s for a response by default.
+QUERY_TIMEOUT_SECONDS = 50
 CONTENT_SECURITY_POLICY = (
     "default-src 'self'; object-src 'none'; base-uri 'none'; "
     "form-action 'self'; frame-ancestors 'none'"
@@ -41,6 +46,7 @@ blueprint = APIBlueprint(
     template_folder="templates",
     enable_openapi=False,
 )
+blueprint.before_request(partial(set_query_timeout, QUERY_TIMEOUT_SECONDS))
 blueprint.before_request(authorize_request)
 register_error_pages(blueprint)
 for page in (

@@ -7,11 +7,12 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from shiftline.core.config import Settings
+from shiftline.core.query_timeout import TimeoutConnection
 
 CONNECTION_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
@@ -59,6 +60,10 @@ def find_migrations_directory() -> Path:
     return package_directory.parents[1] / "migrations"
 
 
+def open_connection(cparams: dict[str, Any], **_: object) -> TimeoutConnection:
+    return TimeoutConnection.connect(**cparams)
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
     app.config["SQLALCHEMY_DATABASE_URI"] = url
@@ -78,4 +83,6 @@ def init_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "do_connect", open_connection, named=True)
     Migrate(app, db, directory=str(find_migrations_directory()))

@@ -70,6 +70,15 @@ class PostgresService(Service):
         """SIGQUIT skips the checkpoint, so the next start recovers as it does after a crash."""
         super().stop(signal_number)
 
+    @contextmanager
+    def suspend_processes(self) -> Iterator[None]:
+        """The kernel still acknowledges packets, but PostgreSQL answers nothing."""
+        with suspend_process(self.process), ExitStack() as stack:
+            for child in self.process.children():
+                child.suspend()
+                stack.callback(child.resume)
+            yield
+
     def execute_statement(self, statement: str) -> None:
         with psycopg.connect(self.superuser_url, autocommit=True) as connection:
             connection.execute(statement)
