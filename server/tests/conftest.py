@@ -11,7 +11,8 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event, text
 
 from shiftline.app import create_app
-from shiftline.auth.sessions import create_session, encode_session_token
+from shiftline.auth.sessions import create_session
+from shiftline.auth.tokens import encode_session_token
 from shiftline.core.config import Settings
 from shiftline.core.database import Base, db
 from shiftline.core.rate_limits import RateLimiter
@@ -141,7 +142,7 @@ def client(app: Flask) -> ApiClient:
 
 @pytest.fixture
 def sign_in(app: Flask, clock: FakeClock) -> SignIn:
-    """Return a client for an employee. Its session outlasts any move of the clock."""
+    """Return a client for an employee. Its session is valid at any time that a test sets."""
 
     def create_client(employee: Employee) -> ApiClient:
         session = create_session(employee, clock(), lifetime=timedelta(days=36500))

@@ -3,7 +3,6 @@ from importlib.metadata import version
 
 from apiflask import APIFlask
 from flask import Response
-from flask_jwt_extended import JWTManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shiftline.approvals import attachment_routes
@@ -16,6 +15,7 @@ from shiftline.attendance import team_routes
 from shiftline.auth import routes as auth_routes
 from shiftline.auth.sockets import connect_socket
 from shiftline.auth.tasks import delete_expired_records
+from shiftline.auth.tokens import init_tokens
 from shiftline.back_office.application import init_back_office
 from shiftline.core import health
 from shiftline.core.api_spec import init_api_spec
@@ -91,7 +91,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> APIFlask:
     init_database(app, settings)
     init_api_spec(app)
     init_mail(app, settings)
-    JWTManager(app)
+    init_tokens(app)
     socketio = init_events(app, settings)
     socketio.on_event("connect", connect_socket)
     celery = init_celery(app, settings)

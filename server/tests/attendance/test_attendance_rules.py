@@ -7,7 +7,8 @@ from pathlib import Path
 import pytest
 
 from shiftline.attendance.rules.days import calculate_days
-from shiftline.attendance.service import list_days
+from shiftline.attendance.service import list_days, load_clock_state
+from shiftline.attendance.team import list_team_members
 from tests.attendance.builders import (
     approve_interval,
     assign_shift,
@@ -66,17 +67,34 @@ def test_rules_give_the_expected_days(case):
     assert_days_match(days, case)
 
 
-@each_case
-def test_stored_records_give_the_expected_days_when_loaded_one_at_a_time(app, case):
-    employee = create_employee(create_company(timezone=case["timezone"]))
+def store_employee(case):
+    """Store the case's records for an employee who has a supervisor."""
+    company = create_company(timezone=case["timezone"])
+    employee = create_employee(company, supervisor=create_employee(company))
     for shift in case["shifts"]:
         assign_shift(employee, shift["date"], **get_shift_options(shift))
     for punch in case["punches"]:
         create_punch(employee, punch["kind"], punch["timestamp"])
     for leave in case["leaves"]:
         approve_interval(employee, "leave", leave["start"], leave["end"])
+    return employee
+
+
+@each_case
+def test_stored_records_give_the_expected_days_when_loaded_one_at_a_time(app, case):
+    employee = store_employee(case)
 
     dates = [date.fromisoformat(day["date"]) for day in case["expected"]]
     days = [list_days(employee, day, day, parse_time(case["now"]))[0] for day in dates]
 
     assert_days_match(days, case)
+
+
+@each_case
+def test_supervisor_sees_the_same_current_day_as_the_employee(app, case):
+    employee = store_employee(case)
+    times = [parse_time(case["now"]) + timedelta(hours=hours) for hours in range(-24, 25, 6)]
+
+    team_days = [list_team_members(employee.supervisor, now)[0].day for now in times]
+
+    assert team_days == [load_clock_state(employee, now).day for now in times]

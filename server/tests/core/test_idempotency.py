@@ -27,7 +27,7 @@ def test_key_with_another_body_is_refused(employee_client):
     assert send_punch(employee_client, kind="out").json["code"] == "idempotencyKeyReused"
 
 
-def test_failed_request_does_not_use_up_its_key(employee_client):
+def test_failed_request_does_not_consume_its_key(employee_client):
     send_punch(employee_client, kind="lunch")
 
     assert send_punch(employee_client).status_code == 201

@@ -45,6 +45,18 @@ def test_today_includes_the_app_grid(company, employee_client):
     assert get_today(employee_client)["apps"] == employee_client.get("/apps").json["items"] != []
 
 
+def test_today_omits_the_apps_of_another_company(other_company, employee_client):
+    create_built_in_apps(other_company)
+
+    assert get_today(employee_client)["apps"] == []
+
+
+def test_shift_more_than_14_days_ahead_is_not_the_next_shift(employee, employee_client):
+    assign_shift(employee, "2026-06-16")
+
+    assert get_today(employee_client)["nextShift"] is None
+
+
 def test_employee_has_no_team(employee_client):
     assert get_today(employee_client)["team"] is None
 
@@ -81,10 +93,10 @@ def test_inactive_member_is_not_expected(add_member, supervisor_client):
     assert get_today(supervisor_client)["team"]["expected"] == 0
 
 
-def test_today_uses_at_most_6_statements(add_member, supervisor_client, statements):
+def test_supervisors_today_uses_at_most_3_statements(add_member, supervisor_client, statements):
     for _ in range(20):
         create_punch(add_member(), "in", f"{TODAY}T08:50")
 
     get_today(supervisor_client)
 
-    assert len(statements) <= 6
+    assert len(statements) <= 3

@@ -41,10 +41,15 @@ def link_path(client, employee, mailbox):
     return read_link_path(mailbox)
 
 
-def test_link_replaces_the_password(client, link_path):
+def test_new_password_signs_in(client, link_path):
     submit_password(client, link_path)
 
     assert get_sign_in_status(client, NEW_PASSWORD) == 200
+
+
+def test_reset_invalidates_the_old_password(client, link_path):
+    submit_password(client, link_path)
+
     assert get_sign_in_status(client, PASSWORD) == 401
 
 
@@ -87,13 +92,13 @@ def test_newer_link_replaces_the_previous_one(client, clock, link_path):
     assert client.get(link_path).status_code == 410
 
 
-def test_password_change_ends_the_link(client, employee, link_path):
+def test_password_change_invalidates_the_link(client, employee, link_path):
     replace_password(employee, "another hash", is_temporary=True)
 
     assert client.get(link_path).status_code == 410
 
 
-def test_deactivation_ends_the_link(client, employee, link_path):
+def test_deactivation_invalidates_the_link(client, employee, link_path):
     employee.active = False
 
     assert client.get(link_path).status_code == 410

@@ -11,7 +11,7 @@ def parse_time(text: str) -> datetime:
 
 
 class FakeClock:
-    """Stands still until a test moves it."""
+    """Returns a constant time until a test sets or advances it."""
 
     def __init__(self) -> None:
         self.reset()

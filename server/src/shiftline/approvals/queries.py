@@ -40,7 +40,8 @@ def build_count(*conditions: Any) -> ScalarSelect[int]:
 AWAITS_ACTOR = (EmployeeRequest.approver_id == bindparam("actor_id")) & (
     EmployeeRequest.status == RequestStatus.PENDING
 )
-SELECT_COUNTS = select(
+# The fields of `RequestCounts`, for the employee in the `actor_id` parameter.
+COUNT_COLUMNS = (
     build_count(AWAITS_ACTOR).label("pending_approval_count"),
     build_count(AWAITS_ACTOR, EmployeeRequest.is_unread_by_approver).label("unread_approval_count"),
     build_count(
@@ -50,6 +51,7 @@ SELECT_COUNTS = select(
         "unread_notification_count"
     ),
 )
+SELECT_COUNTS = select(*COUNT_COLUMNS)
 
 
 def count_requests(actor: Employee) -> RequestCounts:

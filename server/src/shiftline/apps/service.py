@@ -1,8 +1,9 @@
-from sqlalchemy import select
+from pydantic import TypeAdapter
+from sqlalchemy import Text, bindparam, cast, func, select
 
 from shiftline.apps import schemas
 from shiftline.apps.models import AppEntry, AppKind, AppRoute
-from shiftline.core.database import db
+from shiftline.core.database import Base, db
 from shiftline.employees.models import Company, Employee, Role
 
 ALL_ROLES = list(Role)
@@ -19,16 +20,15 @@ BUILT_IN_APPS = [
     (AppRoute.ASSISTANT, "Assistant", "message-circle", ALL_ROLES),
 ]
 
-SELECT_APPS = select(
-    AppEntry.id,
-    AppEntry.title,
-    AppEntry.icon,
-    AppEntry.kind,
-    AppEntry.route,
-    AppEntry.url,
-    AppEntry.roles,
-    AppEntry.order,
-).order_by(AppEntry.order, AppEntry.title)
+app_table = Base.metadata.tables[AppEntry.__tablename__]
+# The apps of the `company_id` parameter, as JSON text that another statement can also select.
+COMPANY_APPS = (
+    select(cast(func.json_agg(app_table.table_valued()), Text))
+    .where(app_table.c.company_id == bindparam("company_id"))
+    .scalar_subquery()
+)
+SELECT_APPS = select(COMPANY_APPS)
+parse_apps = TypeAdapter(list[schemas.AppEntry]).validate_json
 
 
 def create_built_in_apps(company: Company) -> None:
@@ -46,11 +46,12 @@ def create_built_in_apps(company: Company) -> None:
     )
 
 
-def list_apps(actor: Employee) -> list[schemas.AppEntry]:
-    """Anyone who supervises also gets the apps of the supervisor role."""
+def filter_apps(actor: Employee, company_apps: str | None) -> list[schemas.AppEntry]:
+    """Take the value of `COMPANY_APPS`. Anyone who supervises also gets a supervisor's apps."""
     roles = {actor.role, Role.SUPERVISOR} if actor.is_supervisor else {actor.role}
-    return [
-        schemas.AppEntry.model_validate(row._asdict())
-        for row in db.session.execute(SELECT_APPS)
-        if not roles.isdisjoint(row.roles)
-    ]
+    apps = [app for app in parse_apps(company_apps or "[]") if not roles.isdisjoint(app.roles)]
+    return sorted(apps, key=lambda app: (app.order, app.title))
+
+
+def list_apps(actor: Employee) -> list[schemas.AppEntry]:
+    return filter_apps(actor, db.session.scalar(SELECT_APPS, {"company_id": actor.company_id}))

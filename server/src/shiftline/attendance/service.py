@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -8,7 +8,7 @@ from shiftline.attendance.rules.clocking import PUNCH_COOLDOWN, ClockState, get_
 from shiftline.attendance.rules.days import DayResult, calculate_days
 from shiftline.attendance.rules.records import IntervalKind, PunchKind, PunchSource
 from shiftline.attendance.schemas import PunchBody
-from shiftline.attendance.timesheets import NEIGHBOR_RANGE, get_current_range, load_timesheet
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE, load_clock_timesheet, load_timesheet
 from shiftline.core.clock import Clock
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_local_date
@@ -17,8 +17,6 @@ from shiftline.core.events import queue_invalidation
 from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee
 from shiftline.employees.service import lock_employee
-
-NEXT_SHIFT_HORIZON = timedelta(days=12)
 
 SELECT_DUPLICATE_TIME = select(func.max(Punch.server_time)).where(
     Punch.employee_id == bindparam("employee_id"),
@@ -148,7 +146,4 @@ def list_days(
 
 
 def load_clock_state(employee: Employee, now: datetime) -> ClockState:
-    """`next_shift` is found up to 14 days ahead: the horizon and the neighboring days."""
-    first_date, last_date = get_current_range(employee.company, now)
-    timesheet = load_timesheet(employee, first_date, last_date + NEXT_SHIFT_HORIZON)
-    return get_clock_state(timesheet, now)
+    return get_clock_state(load_clock_timesheet(employee, now), now)

@@ -7,7 +7,7 @@ from uuid import UUID
 from shiftline.attendance.rules.clocking import ClockState, ClockStatus, get_clock_state
 from shiftline.attendance.rules.days import Anomaly, DayResult
 from shiftline.attendance.rules.records import Timesheet
-from shiftline.attendance.timesheets import get_current_range, load_team_timesheets
+from shiftline.attendance.timesheets import load_team_timesheets
 from shiftline.employees.models import Employee
 
 
@@ -67,7 +67,7 @@ def build_team_member(timesheet: Timesheet, now: datetime) -> TeamMember:
 
 
 def list_team_members(supervisor: Employee, now: datetime) -> list[TeamMember]:
-    timesheets = load_team_timesheets(supervisor, *get_current_range(supervisor.company, now))
+    timesheets = load_team_timesheets(supervisor, now)
     return [build_team_member(timesheet, now) for timesheet in timesheets]
 
 

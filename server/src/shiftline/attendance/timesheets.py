@@ -1,14 +1,17 @@
 """Loads the input of the attendance rules for any number of employees in one statement.
 
 Each result row is an employee, with one JSON array per kind of record. That avoids a round trip
-per table, and an ORM object per punch.
+per table, and an ORM object per punch. msgspec decodes the arrays because it gives every timestamp
+the same `tzinfo` object, which lets Python compare them without computing their offsets.
 """
 
 from datetime import date, datetime, timedelta
 from typing import Any
+from zoneinfo import ZoneInfo
 
-from pydantic import TypeAdapter
+from msgspec.json import Decoder
 from sqlalchemy import (
+    JSON,
     ColumnElement,
     Row,
     ScalarSelect,
@@ -18,6 +21,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
+    literal_column,
     select,
 )
 
@@ -35,17 +39,19 @@ from shiftline.core.dates import ONE_DAY, get_day_start, get_local_date
 from shiftline.employees.models import Company, Employee
 
 NEIGHBOR_RANGE = timedelta(days=2)
+NEXT_SHIFT_HORIZON = timedelta(days=14)
+EMPTY_ARRAY = literal_column("'[]'", JSON)
 
 
 def aggregate_rows(
     columns: list[SQLColumnExpression[Any]], *conditions: ColumnElement[bool]
 ) -> ScalarSelect[str]:
     """Select the matching rows as JSON text: an array of arrays, in the order of `columns`."""
-    rows = cast(func.json_agg(func.json_build_array(*columns)), Text)
+    rows = cast(func.coalesce(func.json_agg(func.json_build_array(*columns)), EMPTY_ARRAY), Text)
     return select(rows).where(*conditions).scalar_subquery()
 
 
-parse_shifts = TypeAdapter(list[ScheduledShift]).validate_json
+parse_shifts = Decoder(list[ScheduledShift]).decode
 SHIFTS = aggregate_rows(
     [
         ShiftAssignment.date,
@@ -62,7 +68,7 @@ SHIFTS = aggregate_rows(
     IS_WITHIN_EMPLOYMENT,
 )
 
-parse_punches = TypeAdapter(list[PunchRecord]).validate_json
+parse_punches = Decoder(list[PunchRecord]).decode
 PUNCHES = aggregate_rows(
     [
         Punch.id,
@@ -77,7 +83,7 @@ PUNCHES = aggregate_rows(
     Punch.voided_at.is_(None),
 )
 
-parse_intervals = TypeAdapter(list[IntervalRecord]).validate_json
+parse_intervals = Decoder(list[IntervalRecord]).decode
 INTERVALS = aggregate_rows(
     [
         ApprovedInterval.kind,
@@ -91,7 +97,7 @@ INTERVALS = aggregate_rows(
     ApprovedInterval.starts_at < bindparam("end"),
 )
 
-parse_holidays = TypeAdapter(list[tuple[date, str]]).validate_json
+parse_holidays = Decoder(list[tuple[date, str]]).decode
 HOLIDAYS = aggregate_rows(
     [Holiday.date, Holiday.name],
     Holiday.company_id == bindparam("company_id"),
@@ -130,19 +136,28 @@ def build_parameters(company: Company, first_date: date, last_date: date) -> dic
     }
 
 
-def build_timesheet(row: Row[*tuple[Any, ...]], company: Company) -> Timesheet:
-    intervals = sorted(parse_intervals(row.intervals or "[]"), key=lambda record: record.start)
+def build_clock_parameters(employee: Employee, now: datetime) -> dict[str, Any]:
+    """Return the parameters of `SELECT_OWN_TIMESHEET` that load the input of `get_clock_state`."""
+    today = get_local_date(now, employee.company.zone)
+    parameters = build_parameters(employee.company, today - ONE_DAY, today)
+    return parameters | {"employee_id": employee.id, "last_date": today + NEXT_SHIFT_HORIZON}
+
+
+def build_timesheet(row: Row[*tuple[Any, ...]], zone: ZoneInfo) -> Timesheet:
+    """`row` starts with the columns of `SELECT_TIMESHEETS`."""
+    employee_id, name, hire_date, end_date, shifts, punches, intervals, holidays, *_ = row
+    records = sorted(parse_intervals(intervals), key=lambda record: record.start)
     return Timesheet(
-        employee_id=row.id,
-        display_name=row.display_name,
-        zone=company.zone,
-        hire_date=row.hire_date,
-        end_date=row.end_date,
-        shifts={shift.date: shift for shift in parse_shifts(row.shifts or "[]")},
-        punches=parse_punches(row.punches or "[]"),
-        leaves=[record for record in intervals if record.kind is IntervalKind.LEAVE],
-        overtimes=[record for record in intervals if record.kind is IntervalKind.OVERTIME],
-        holidays=dict(parse_holidays(row.holidays or "[]")),
+        employee_id=employee_id,
+        display_name=name,
+        zone=zone,
+        hire_date=hire_date,
+        end_date=end_date,
+        shifts={shift.date: shift for shift in parse_shifts(shifts)},
+        punches=parse_punches(punches),
+        leaves=[record for record in records if record.kind is IntervalKind.LEAVE],
+        overtimes=[record for record in records if record.kind is IntervalKind.OVERTIME],
+        holidays=dict(parse_holidays(holidays)),
     )
 
 
@@ -152,25 +167,24 @@ def load_timesheets(
     """Load, in name order, the employees that match `condition`, a clause on `Employee`."""
     parameters = build_parameters(company, first_date, last_date)
     rows = db.session.execute(SELECT_TIMESHEETS.where(condition), parameters)
-    return [build_timesheet(row, company) for row in rows]
+    return [build_timesheet(row, company.zone) for row in rows]
 
 
 def load_timesheet(employee: Employee, first_date: date, last_date: date) -> Timesheet:
     parameters = build_parameters(employee.company, first_date, last_date)
     result = db.session.execute(SELECT_OWN_TIMESHEET, parameters | {"employee_id": employee.id})
-    return build_timesheet(result.one(), employee.company)
+    return build_timesheet(result.one(), employee.company.zone)
 
 
-def load_team_timesheets(
-    supervisor: Employee, first_date: date, last_date: date
-) -> list[Timesheet]:
-    """Load the active direct reports, in name order."""
-    parameters = build_parameters(supervisor.company, first_date, last_date)
+def load_clock_timesheet(employee: Employee, now: datetime) -> Timesheet:
+    result = db.session.execute(SELECT_OWN_TIMESHEET, build_clock_parameters(employee, now))
+    return build_timesheet(result.one(), employee.company.zone)
+
+
+def load_team_timesheets(supervisor: Employee, now: datetime) -> list[Timesheet]:
+    """Load the days around `now` of the active direct reports, in name order."""
+    zone = supervisor.company.zone
+    today = get_local_date(now, zone)
+    parameters = build_parameters(supervisor.company, today, today)
     rows = db.session.execute(SELECT_TEAM_TIMESHEETS, parameters | {"employee_id": supervisor.id})
-    return [build_timesheet(row, supervisor.company) for row in rows]
-
-
-def get_current_range(company: Company, now: datetime) -> tuple[date, date]:
-    """Return the first and last date to load for `get_clock_state`."""
-    today = get_local_date(now, company.zone)
-    return today - ONE_DAY, today
+    return [build_timesheet(row, zone) for row in rows]

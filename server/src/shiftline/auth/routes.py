@@ -5,7 +5,8 @@ from apiflask import APIBlueprint
 from shiftline.auth import service
 from shiftline.auth.routing import get_session_id, route, store_language
 from shiftline.auth.schemas import LoginBody, LoginResponse, PasswordChangeBody
-from shiftline.auth.sessions import create_session, encode_session_token, revoke_session
+from shiftline.auth.sessions import create_session, revoke_session
+from shiftline.auth.tokens import encode_session_token
 from shiftline.core.clock import get_current_time
 from shiftline.core.rate_limits import limit_sign_in_rate
 from shiftline.core.routing import public_route

@@ -8,7 +8,8 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response, request
 
-from shiftline.auth.sessions import authenticate_session, decode_session_token
+from shiftline.auth.sessions import authenticate_session
+from shiftline.auth.tokens import decode_session_token
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
 from shiftline.core.idempotency import respond_once

@@ -1,11 +1,8 @@
-"""Server-side sessions, and the tokens that refer to them."""
+"""Server-side sessions. Every call checks its session's row."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import contains_eager, undefer
 
@@ -39,19 +36,6 @@ def create_session(
     db.session.add(session)
     db.session.flush()
     return session
-
-
-def encode_session_token(session: AuthSession) -> str:
-    # The session row holds the expiry, so that it is compared with the injected clock.
-    token: str = create_access_token(identity=str(session.id), expires_delta=False)
-    return token
-
-
-def decode_session_token(token: str) -> UUID:
-    try:
-        return UUID(decode_token(token)["sub"])
-    except (PyJWTError, JWTExtendedException, ValueError):
-        raise UnauthenticatedError("unauthenticated", "The token is missing or invalid") from None
 
 
 def authenticate_session(session_id: UUID, now: datetime) -> Employee:

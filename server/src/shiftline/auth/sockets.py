@@ -1,7 +1,8 @@
 from flask_socketio import ConnectionRefusedError, join_room
 from sqlalchemy import exc
 
-from shiftline.auth.sessions import authenticate_session, decode_session_token
+from shiftline.auth.sessions import authenticate_session
+from shiftline.auth.tokens import decode_session_token
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import UnauthenticatedError
 from shiftline.core.events import get_manager_room_name, get_room_name
