@@ -3,6 +3,7 @@ import {
   findChromium,
   PREVIEW_PORT,
   PREVIEW_URL,
+  START_TIME,
   WORKER_COUNT,
   WORKER_SERVERS,
 } from './e2e/support/environment';
@@ -30,7 +31,7 @@ export default defineConfig({
   ],
   webServer: [
     ...WORKER_SERVERS.map(({ port, apiUrl, databaseUrl }) => ({
-      command: 'uv run --project server python dev/server/main.py --reset',
+      command: `uv run --project server python dev/server/main.py --reset --now ${START_TIME}`,
       url: `${apiUrl}/health`,
       env: { DATABASE_URL: databaseUrl, API_PORT: String(port) },
       timeout: 180_000,

@@ -11,6 +11,7 @@ import secrets
 import sys
 import threading
 from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 
 import flask_migrate
@@ -67,6 +68,9 @@ def create_dev_app(database_url: str, port: int) -> Flask:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
+    parser.add_argument(
+        "--now", type=datetime.fromisoformat, help="start the clock at this time, with an offset"
+    )
     arguments = parser.parse_args()
     port = int(os.environ.get("API_PORT") or 8000)
 
@@ -80,6 +84,7 @@ def main() -> None:
     # Train while the seed runs, so that the first question does not wait.
     threading.Thread(target=get_intent_model, args=[CACHE_DIRECTORY], daemon=True).start()
     app = create_dev_app(database_url, port)
+    app.extensions["clock"].set(arguments.now)
     with app.app_context():
         flask_migrate.upgrade()
         seed_database(app.extensions["clock"]())

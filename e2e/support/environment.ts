@@ -3,6 +3,9 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { DATABASE_URL, HOST } from '../../dev/settings';
 
+/** The server's time when it is seeded and when each test starts: a Wednesday. */
+export const START_TIME = '2026-06-10T11:15:00+08:00';
+
 export const WORKER_COUNT = Number(
   process.env.E2E_WORKERS ?? Math.min(availableParallelism(), 3),
 );

@@ -1,6 +1,6 @@
 import { pressButton } from './buttons';
 import { openTab, signIn } from './phone';
-import { createCompany } from './server';
+import { createCompany, setServerTime } from './server';
 
 export async function createEmployeeLogin() {
   const company = await createCompany({
@@ -10,6 +10,8 @@ export async function createEmployeeLogin() {
 }
 
 export async function signInWithQuickSignInOn(page, login) {
+  // Offline, the app compares the token's expiry with the phone's clock.
+  await setServerTime(null);
   await signIn(page, login, { biometricResult: 'success' });
   await pressButton(page, 'Turn on');
 }
