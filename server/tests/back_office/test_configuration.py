@@ -68,6 +68,14 @@ def test_every_built_in_app_can_be_hidden(browser, company, supervisor_client):
     assert list_app_titles(supervisor_client) == []
 
 
+def test_built_in_app_is_listed_in_the_users_language(browser, company):
+    create_built_in_apps(company)
+
+    page = browser.post("/language", {"language": "zh-Hant", "next": "/admin/apps"})
+
+    assert page.list_texts("tbody strong")[1] == "申請"
+
+
 def test_built_in_app_cannot_be_deleted(browser, company):
     create_built_in_apps(company)
 

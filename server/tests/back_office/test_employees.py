@@ -80,6 +80,14 @@ def test_invalid_form_keeps_its_input(browser):
     assert page.document.select_one("#display_name")["value"] == "Ana"
 
 
+def test_department_field_suggests_the_existing_ones(browser, company):
+    create_employee(company, department="Paint")
+
+    options = browser.get("/employees/new").document.select("main datalist option")
+
+    assert [option["value"] for option in options] == ["Paint"]
+
+
 def test_search_treats_wildcards_as_text(browser, company):
     create_employee(company, display_name="100% Cotton")
 
@@ -107,6 +115,15 @@ def test_supervisor_cycle_is_refused(browser, employee, supervisor):
     page = browser.submit(f"/employees/{supervisor.id}", supervisor_account=employee.account)
 
     assert page.errors == ["These people would report to each other in a circle."]
+
+
+def test_supervisor_name_that_two_people_share_is_refused(browser, company, employee):
+    for _ in range(2):
+        create_employee(company, display_name="Wei Chen")
+
+    page = browser.submit(f"/employees/{employee.id}", supervisor_account="Wei Chen")
+
+    assert page.errors == ["Nobody has the account “Wei Chen”."]
 
 
 def test_transfer_moves_pending_requests(browser, employee, employee_client, planner):

@@ -101,3 +101,16 @@ def test_deactivated_employee_needs_a_last_day(browser, employee):
     browser.post(f"/employees/{employee.id}/deactivate")
 
     assert browser.submit(f"/employees/{employee.id}", end_date="").errors == ["This is required."]
+
+
+def test_list_marks_an_active_account_past_its_last_day(browser, employee):
+    employee.end_date = date(2026, 5, 31)
+
+    assert browser.get(f"/employees?search={employee.account}").rows[0].endswith("Past last day")
+
+
+def test_leavers_page_links_to_their_last_month_of_the_roster(browser, employee, day_shift):
+    employee.active, employee.end_date = False, date(2026, 4, 15)
+    link = browser.get(f"/employees/{employee.id}").document.select_one("main a[href*=roster]")
+
+    assert browser.get(link["href"]).list_texts("tbody strong") == [employee.display_name]

@@ -10,6 +10,15 @@ def test_holiday_appears_in_the_app(browser, employee_client):
     )
 
 
+def test_save_and_add_another_returns_to_the_form(browser):
+    page = browser.submit("/holidays/new", name="Founding Day", date="2026-06-02", add_another="")
+
+    assert (page.path, page.list_texts(".notice")) == (
+        "/admin/holidays/new",
+        ["“Founding Day” is saved."],
+    )
+
+
 def test_date_has_one_holiday(browser):
     browser.submit("/holidays/new", name="Founding Day", date="2026-06-02")
 

@@ -15,6 +15,7 @@ INVALID_VALUES = ["", "\0", "-1", "1e999", "sNaN", "9" * 30, "0001-01-01", "9999
     [
         ("/apps/new", {"title": "Canteen", "url": "https://canteen.example.com/"}),
         ("/attendance/{employee_id}/2026-06-01", {"reason": "Forgot"}),
+        ("/company", {}),
         ("/employees/{employee_id}", {}),
         ("/holidays/new", {"name": "Founding Day", "date": "2026-06-02"}),
         ("/leave-kinds/new", {"name": "Study leave"}),

@@ -17,3 +17,11 @@ def test_request_cannot_be_reassigned_to_its_requester(browser, employee, employ
     )
 
     assert page.errors == ["Choose an active employee other than the requester."]
+
+
+def test_approver_can_be_given_by_name(browser, employee_client, planner):
+    request = submit_request(employee_client)
+
+    browser.post(f"/requests/{request['id']}/reassign", {"approver_account": planner.display_name})
+
+    assert get_request(employee_client, request)["approver"]["id"] == str(planner.id)

@@ -73,6 +73,17 @@ def test_weekly_pattern_follows_the_weekdays(browser, employee, day_shift):
     assert format_roster(employee) == "DD--DDD"
 
 
+def test_pattern_at_the_end_of_a_month_suggests_the_next_month_too(
+    browser, clock, admin, day_shift
+):
+    clock.set("2026-06-30T09:00")
+    browser.sign_in(admin)
+
+    fields = browser.get("/roster/pattern").document.select("#first_date, #last_date")
+
+    assert [field["value"] for field in fields] == ["2026-06-30", "2026-07-31"]
+
+
 def test_rotation_repeats(browser, employee, day_shift, night_shift):
     apply_pattern(browser, [(day_shift.id, 2), (night_shift.id, 2), ("rest", 4)])
 
@@ -166,3 +177,14 @@ def test_shifts_that_touch_do_not_overlap(browser, employee, night_shift):
     assign_shift(employee, "2026-06-03", "09:00", "18:00")
 
     assert assign_range(browser, [employee], night_shift, "2026-06-02").errors == []
+
+
+def test_grid_marks_approved_leave(browser, company, employee, employee_client, supervisor_client):
+    create_annual_leave(company)
+    assign_shift(employee, "2026-06-02", name="Day")
+    request = submit_request(employee_client, build_shift_leave("2026-06-02", "2026-06-02"))
+    supervisor_client.post(f"/requests/{request['id']}/decision", json={"status": "approved"})
+
+    [cell] = browser.get("/roster").document.select("td.has-leave")
+
+    assert cell["aria-label"] == "Day, Approved leave"

@@ -11,6 +11,7 @@ from shiftline.employees.models import Employee
 
 
 class AuditSubject(StrEnum):
+    COMPANY = "company"
     EMPLOYEE = "employee"
     SHIFT = "shift"
     HOLIDAY = "holiday"

@@ -12,20 +12,11 @@ from shiftline.approvals.leave_kinds import (
 )
 from shiftline.approvals.models import LeaveKind
 from shiftline.back_office.forms import SchemaForm
+from shiftline.back_office.hours import convert_to_hours, convert_to_minutes
 from shiftline.employees.models import Employee
 
 HOURS_PER_YEAR = 366 * 24
 AllowanceHours = Annotated[float, Field(ge=0, le=HOURS_PER_YEAR, allow_inf_nan=False)]
-
-
-def convert_to_hours(minutes: int | None) -> float | None:
-    if minutes is None:
-        return None
-    return round(minutes / 60, 2) if minutes % 60 else minutes // 60
-
-
-def convert_to_minutes(hours: float | None) -> int | None:
-    return None if hours is None else round(hours * 60)
 
 
 def get_field_name(leave_kind: LeaveKind) -> str:

@@ -12,10 +12,10 @@ from shiftline.audit.service import AuditLog
 from shiftline.back_office import labels
 from shiftline.back_office.error_messages import translate_error
 from shiftline.back_office.parameters import parse_values
+from shiftline.companies.schemas import CompanyInput
 from shiftline.companies.service import provision_company
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import DomainError
-from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import set_company_scope
 from shiftline.core.transaction import transaction
 from shiftline.core.uploads import MAX_UPLOAD_BYTES
@@ -29,10 +29,6 @@ from shiftline.employees.service import find_company
 from shiftline.personnel.schemas import EmployeeFields, EmployeeInput, format_name_and_account
 from shiftline.personnel.service import create_employee, describe_employee
 from shiftline.personnel.temporary_passwords import derive_temporary_password, generate_salt
-
-
-class CompanyName(Schema):
-    name: ShortText
 
 
 @contextmanager
@@ -61,7 +57,7 @@ def run_command() -> Iterator[None]:
 )
 @click.option(
     "--standard-day-hours",
-    type=click.FloatRange(1, 24),
+    type=float,
     default=8,
     help="How many hours of leave make one day.",
 )
@@ -77,11 +73,18 @@ def create_company(
 ) -> None:
     """Create a company with its defaults and its first administrator."""
     with run_command():
-        values = {"account": admin_account, "display_name": admin_name, "role": Role.ADMIN}
-        admin_input = parse_values(EmployeeInput, values)
-        company_name = parse_values(CompanyName, {"name": name}).name
-        company = provision_company(code, company_name, timezone, Language(language))
-        company.standard_day_minutes = round(standard_day_hours * 60)
+        admin_input = parse_values(
+            EmployeeInput,
+            {"account": admin_account, "display_name": admin_name, "role": Role.ADMIN},
+        )
+        company_input = parse_values(
+            CompanyInput,
+            {"name": name, "timezone": timezone, "standard_day_hours": standard_day_hours},
+        )
+        company = provision_company(
+            code, company_input.name, company_input.timezone, Language(language)
+        )
+        company.standard_day_minutes = company_input.standard_day_minutes
         admin, password = create_employee(admin_input)
         AuditLog(actor_id=None, now=get_current_time()).record_change(
             AuditSubject.EMPLOYEE, format_name_and_account(admin), None, describe_employee(admin)

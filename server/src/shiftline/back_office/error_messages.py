@@ -50,6 +50,7 @@ MESSAGES = {
     "invalidEmail": _("Enter an address such as name@company.com."),
     "unknownAccount": _("Nobody has the account “%(account)s”."),
     "inactiveSupervisor": _("This supervisor is deactivated."),
+    "sameSupervisor": _("Choose someone other than the current supervisor."),
     "supervisorCycle": _("These people would report to each other in a circle."),
     "lastAdministrator": _("This is the last administrator. Make someone else one first."),
     "hireAfterEnd": _("The hire date must not be after the last day."),
@@ -110,6 +111,10 @@ MESSAGES = {
     "invalidApprover": _("Choose an active employee other than the requester."),
     "requestNotPending": _("This request is no longer pending."),
     # Configuration
+    "invalidTimezone": _("Choose a time zone from the list, such as Asia/Taipei."),
+    "timezoneInUse": _(
+        "The roster and the punches are in the current time zone, so it can no longer be changed."
+    ),
     "tooManyApps": _("A company can have at most %(limit)s apps."),
     "builtInApp": _("A built-in app cannot be deleted. To hide it, untick every role."),
     "duplicateLineName": _("Another line has this name."),

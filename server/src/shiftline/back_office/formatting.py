@@ -16,6 +16,7 @@ from markupsafe import Markup
 from shiftline.back_office import labels
 from shiftline.back_office.error_messages import translate_error
 from shiftline.back_office.language import get_language
+from shiftline.back_office.parameters import get_today
 from shiftline.payroll.tables import ANOMALY_LABELS
 
 ICONS_PATH = Path(__file__).parent / "static" / "icons" / "feather.json"
@@ -99,6 +100,7 @@ def register_template_helpers(app: Flask) -> None:
         anomaly_labels=ANOMALY_LABELS,
         build_page_url=build_page_url,
         get_language=get_language,
+        get_today=get_today,
         icon=render_icon,
         labels=labels,
         translate_error=translate_error,

@@ -34,6 +34,9 @@ def commit_and_redirect(url: str, message: str | None = None) -> Response:
 
 
 def commit_save(url: str, name: str) -> Response:
+    """Redirect to `url`, or to the empty form if "Save and add another" was pressed."""
+    if "add_another" in request.form:
+        url = request.path
     return commit_and_redirect(url, gettext("“%(name)s” is saved.", name=name))
 
 
@@ -41,7 +44,19 @@ def commit_deletion(url: str, name: str) -> Response:
     return commit_and_redirect(url, gettext("“%(name)s” is deleted.", name=name))
 
 
-def render_form_page(form: object, title: str, list_url: str, delete_url: str | None) -> str:
+def render_form_page(
+    form: object,
+    title: str,
+    list_url: str,
+    delete_url: str | None = None,
+    *,
+    can_add_another: bool = False,
+) -> str:
     return render_template(
-        "admin/form.html", form=form, title=title, list_url=list_url, delete_url=delete_url
+        "admin/form.html",
+        form=form,
+        title=title,
+        list_url=list_url,
+        delete_url=delete_url,
+        can_add_another=can_add_another,
     )

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
 
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
@@ -39,8 +39,18 @@ class EmployeeFilter(Schema):
         return and_(true(), *conditions)
 
 
+class HistoryFilter(EmployeeFilter):
+    """For records that outlast an employee's deactivation."""
+
+    status: EmployeeStatus = EmployeeStatus.ALL
+
+
 def select_employees(*conditions: ColumnElement[bool]) -> Select[Employee]:
     return select(Employee).where(*conditions).order_by(Employee.display_name, Employee.id)
+
+
+def select_direct_reports(supervisor: Employee) -> Select[Employee]:
+    return select_employees(Employee.supervisor_id == supervisor.id, Employee.active.is_(True))
 
 
 def load_employees(employee_ids: Iterable[UUID]) -> dict[UUID, Employee]:
@@ -58,11 +68,18 @@ def find_employee(account: str) -> Employee | None:
     return db.session.scalar(statement)
 
 
-def get_employee_by_account(account: str, field: str) -> Employee:
+def find_employee_by_name(name: str) -> Employee | None:
+    """Return None unless exactly one active employee has `name`."""
+    has_name = func.lower(Employee.display_name) == func.lower(name)
+    matches = db.session.scalars(select(Employee).where(has_name, Employee.active).limit(2)).all()
+    return matches[0] if len(matches) == 1 else None
+
+
+def resolve_employee(account_or_name: str, field: str) -> Employee:
     """`field` names the input that an error belongs to."""
-    employee = find_employee(account)
+    employee = find_employee(account_or_name) or find_employee_by_name(account_or_name)
     if employee is None:
-        raise UnknownAccountError(field, account)
+        raise UnknownAccountError(field, account_or_name)
     return employee
 
 

@@ -58,6 +58,8 @@ class EmployeeFields(Schema):
 class EmployeeInput(EmployeeFields):
     display_name: ShortText
     role: Role
+    # An account, or the name of exactly one active employee.
+    supervisor_account: ShortText | None = None
     end_date: CalendarDate | None = None
 
     @field_validator("end_date")

@@ -1,6 +1,6 @@
 """An administrator's changes to employees. Each one locks the company, so its checks hold."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
@@ -20,7 +20,11 @@ from shiftline.core.events import queue_invalidation
 from shiftline.core.schemas import MAX_YEAR, MIN_YEAR
 from shiftline.employees.models import Company, Employee, Role
 from shiftline.employees.service import lock_company
-from shiftline.personnel.directory import find_employee, get_employee_by_account
+from shiftline.personnel.directory import (
+    find_employee,
+    resolve_employee,
+    select_direct_reports,
+)
 from shiftline.personnel.schemas import EmployeeInput, format_name_and_account
 from shiftline.personnel.supervision import find_cycle_members
 from shiftline.personnel.temporary_passwords import generate_temporary_password
@@ -69,21 +73,30 @@ def check_employee_number_is_unique(number: str | None, owner: Employee | None) 
             raise InvalidFieldError("employeeNumber", "employeeNumberTaken", message, params)
 
 
+def check_supervisor_is_active(supervisor: Employee) -> None:
+    if not supervisor.active:
+        message = f"supervisorAccount {supervisor.account!r} is deactivated"
+        raise InvalidFieldError("supervisorAccount", "inactiveSupervisor", message)
+
+
+def check_no_cycle(new_supervisor_ids: Mapping[UUID, UUID | None]) -> None:
+    """`new_supervisor_ids` is keyed by employee ID."""
+    stored_ids = dict(db.session.execute(select(Employee.id, Employee.supervisor_id)).all())
+    if find_cycle_members({**stored_ids, **new_supervisor_ids}, new_supervisor_ids):
+        message = "supervisorAccount would create a reporting cycle"
+        raise InvalidFieldError("supervisorAccount", "supervisorCycle", message)
+
+
 def resolve_supervisor(account: str | None, employee: Employee | None) -> Employee | None:
     """Return the supervisor with `account`, if `employee` may report to them."""
     if account is None:
         return None
-    supervisor = get_employee_by_account(account, "supervisorAccount")
+    supervisor = resolve_employee(account, "supervisorAccount")
     if employee and supervisor.id == employee.supervisor_id:
         return supervisor
-    if not supervisor.active:
-        message = f"supervisorAccount {account!r} is deactivated"
-        raise InvalidFieldError("supervisorAccount", "inactiveSupervisor", message)
+    check_supervisor_is_active(supervisor)
     if employee:
-        supervisors = dict(db.session.execute(select(Employee.id, Employee.supervisor_id)).all())
-        if find_cycle_members(supervisors | {employee.id: supervisor.id}, [employee.id]):
-            message = f"supervisorAccount {account!r} would create a reporting cycle"
-            raise InvalidFieldError("supervisorAccount", "supervisorCycle", message)
+        check_no_cycle({employee.id: supervisor.id})
     return supervisor
 
 
@@ -126,6 +139,31 @@ def update_employee(employee: Employee, employee_input: EmployeeInput, now: date
     if (employee.hire_date, employee.end_date) != previous_dates:
         recalculate_all_leave(employee.company, [employee.id])
     queue_employee_refresh([employee.id, employee.supervisor_id, previous_supervisor_id])
+
+
+def transfer_team(supervisor: Employee, successor: Employee, now: datetime) -> list[Employee]:
+    """Move the active direct reports of `supervisor` to `successor`, and return them.
+
+    A successor from the team itself reports to the supervisor of `supervisor`.
+    """
+    lock_company()
+    db.session.refresh(successor)
+    if successor is supervisor:
+        message = f"supervisorAccount {successor.account!r} already leads this team"
+        raise InvalidFieldError("supervisorAccount", "sameSupervisor", message)
+    check_supervisor_is_active(successor)
+    members = list(db.session.scalars(select_direct_reports(supervisor)))
+    member_ids = [member.id for member in members]
+    new_supervisor_ids: dict[UUID, UUID | None] = dict.fromkeys(member_ids, successor.id)
+    if successor in members:
+        new_supervisor_ids[successor.id] = supervisor.supervisor_id
+    check_no_cycle(new_supervisor_ids)
+    for member in members:
+        member.supervisor_id = new_supervisor_ids[member.id]
+    db.session.flush()
+    move_pending_requests(member_ids, now)
+    queue_employee_refresh([*member_ids, supervisor.id, supervisor.supervisor_id, successor.id])
+    return members
 
 
 def deactivate_employee(employee: Employee, now: datetime) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, true
 
+from shiftline.approvals.models import EmployeeRequest, LeaveCharge, RequestStatus
 from shiftline.attendance.models import Shift, ShiftAssignment
 from shiftline.attendance.roster import IS_WITHIN_EMPLOYMENT
 from shiftline.core.database import db
@@ -15,7 +16,7 @@ from shiftline.employees.models import Company, Employee, normalize_account
 from shiftline.employees.service import build_employment_condition, lock_company
 from shiftline.personnel.directory import (
     UnknownAccountError,
-    get_employee_by_account,
+    resolve_employee,
 )
 from shiftline.rostering.assignments import ShiftsByDate, write_assignments
 from shiftline.rostering.holidays import list_holidays
@@ -95,7 +96,7 @@ def build_audience_condition(pattern: PatternInput) -> ColumnElement[bool]:
             return Employee.department == require_value(pattern.department, "department")
         case Audience.TEAM:
             account = require_value(pattern.supervisor_account, "supervisorAccount")
-            supervisor = get_employee_by_account(account, "supervisorAccount")
+            supervisor = resolve_employee(account, "supervisorAccount")
             return (Employee.supervisor_id == supervisor.id) | (Employee.id == supervisor.id)
         case Audience.ACCOUNTS:
             words = re.findall(r"[^\s,;，、]+", require_value(pattern.accounts, "accounts"))
@@ -153,6 +154,23 @@ def load_roster(
         )
     )
     return {(employee_id, day): shift_id for employee_id, day, shift_id in rows}
+
+
+def load_leave_dates(
+    employee_ids: Collection[UUID], first_date: date, last_date: date
+) -> set[tuple[UUID, date]]:
+    """Return each employee ID and work date that approved leave takes time from."""
+    rows = db.session.execute(
+        select(EmployeeRequest.employee_id, LeaveCharge.work_date)
+        .join(EmployeeRequest.charges)
+        .where(
+            EmployeeRequest.employee_id.in_(employee_ids),
+            EmployeeRequest.status == RequestStatus.APPROVED,
+            LeaveCharge.work_date.between(first_date, last_date),
+            LeaveCharge.minutes > 0,
+        )
+    )
+    return {(employee_id, day) for employee_id, day in rows}
 
 
 def build_unrostered_condition(first_date: date, last_date: date) -> ColumnElement[bool]:

@@ -43,8 +43,7 @@ from shiftline.employees.models import Employee
 from shiftline.employees.service import build_employment_condition
 from shiftline.overview import queries
 from shiftline.personnel.directory import (
-    EmployeeFilter,
-    EmployeeStatus,
+    HistoryFilter,
     list_departments,
     load_employees,
     select_employees,
@@ -54,8 +53,7 @@ from shiftline.personnel.schemas import format_name_and_account
 blueprint = Blueprint("attendance", __name__, url_prefix="/attendance")
 
 
-class DayQuery(EmployeeFilter):
-    status: EmployeeStatus = EmployeeStatus.ALL
+class DayQuery(HistoryFilter):
     date: CalendarDate | None = None
     clocked_in: bool = False
 

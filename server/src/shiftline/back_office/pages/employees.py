@@ -1,12 +1,13 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import date
 from uuid import UUID
 
 from flask import Blueprint, flash, jsonify, render_template, url_for
 from flask_babel import gettext
 from flask_babel import lazy_gettext as _
 from sqlalchemy.orm import selectinload
-from wtforms import DateField, EmailField, SelectField, StringField
+from wtforms import DataList, DateField, EmailField, SelectField, StringField
 
 from shiftline.approvals.balances import list_leave_balances
 from shiftline.audit.models import AuditAction, AuditSubject
@@ -21,7 +22,7 @@ from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import AccountField, SchemaForm, build_choices
 from shiftline.back_office.labels import FIELDS, ROLES
 from shiftline.back_office.pagination import paginate
-from shiftline.back_office.parameters import get_today, parse_query
+from shiftline.back_office.parameters import get_today, parse_posted_values, parse_query
 from shiftline.back_office.responses import (
     GET_AND_POST,
     PageResult,
@@ -31,12 +32,19 @@ from shiftline.back_office.responses import (
 )
 from shiftline.core.clock import get_current_time
 from shiftline.core.database import db
+from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import get_record
 from shiftline.core.transaction import commit_transaction
 from shiftline.employee_import.service import remove_from_password_sheet
 from shiftline.employees.models import Employee
 from shiftline.personnel import service
-from shiftline.personnel.directory import EmployeeFilter, list_departments, select_employees
+from shiftline.personnel.directory import (
+    EmployeeFilter,
+    list_departments,
+    resolve_employee,
+    select_direct_reports,
+    select_employees,
+)
 from shiftline.personnel.schemas import EmployeeInput, format_name_and_account
 from shiftline.personnel.service import describe_employee
 
@@ -52,10 +60,17 @@ class EmployeeForm(SchemaForm[EmployeeInput]):
     role = SelectField(FIELDS["role"], choices=build_choices(ROLES))
     supervisor_account = AccountField(FIELDS["supervisor_account"])
     employee_number = StringField(FIELDS["employee_number"])
-    department = StringField(FIELDS["department"])
+    department = StringField(FIELDS["department"], datalist=DataList(list_departments))
     hire_date = DateField(FIELDS["hire_date"])
-    end_date = DateField(FIELDS["end_date"])
+    end_date = DateField(
+        FIELDS["end_date"],
+        description=_("It ends their roster. To stop sign-in too, deactivate them."),
+    )
     email = EmailField(FIELDS["email"], description=_("For notifications and password resets."))
+
+
+class TeamTransfer(Schema):
+    supervisor_account: ShortText
 
 
 def get_employee_url(employee: Employee) -> str:
@@ -100,6 +115,10 @@ def render_employee(employee: Employee, form: EmployeeForm, allowance_form: obje
         employee=employee,
         form=form,
         allowance_form=allowance_form,
+        team=db.session.scalars(select_direct_reports(employee)).all(),
+        nearest_employed_date=min(
+            max(get_today(), employee.hire_date or date.min), employee.end_date or date.max
+        ),
         balances=list_leave_balances(employee, get_today().year),
         lockout_end=lockout.get_lockout_end(
             employee.company.code, employee.account, get_current_time()
@@ -132,7 +151,7 @@ def create_employee() -> PageResult:
             name, after = format_name_and_account(employee), describe_employee(employee)
             get_audit_log().record_change(AuditSubject.EMPLOYEE, name, None, after)
             return commit_and_show_password(employee, password)
-    return render_form_page(form, gettext("New employee"), url_for(".list_employees"), None)
+    return render_form_page(form, gettext("New employee"), url_for(".list_employees"))
 
 
 @blueprint.route("/<uuid:employee_id>", methods=GET_AND_POST)
@@ -162,6 +181,21 @@ def edit_allowances(employee_id: UUID) -> PageResult:
         return commit_and_redirect(get_employee_url(employee), gettext("The allowances are saved."))
     form = EmployeeForm(formdata=None, data=describe_employee(employee))
     return render_employee(employee, form, allowance_form)
+
+
+@blueprint.post("/<uuid:employee_id>/transfer-team")
+def transfer_team(employee_id: UUID) -> PageResult:
+    supervisor = get_record(Employee, employee_id)
+    account = parse_posted_values(TeamTransfer).supervisor_account
+    successor = resolve_employee(account, "supervisorAccount")
+    for member in service.transfer_team(supervisor, successor, get_current_time()):
+        before = {"supervisor_account": supervisor.account}
+        after = {"supervisor_account": describe_employee(member)["supervisor_account"]}
+        get_audit_log().record_change(
+            AuditSubject.EMPLOYEE, format_name_and_account(member), before, after
+        )
+    message = gettext("The team now reports to %(name)s.", name=successor.display_name)
+    return commit_and_redirect(get_employee_url(supervisor), message)
 
 
 @blueprint.post("/<uuid:employee_id>/deactivate")

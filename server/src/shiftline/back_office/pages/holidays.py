@@ -69,7 +69,8 @@ def edit_holiday(holiday_id: UUID | None = None) -> PageResult:
             return commit_save(url_for(".list_holidays", year=values.date.year), values.name)
     title = holiday.name if holiday else gettext("New holiday")
     delete_url = url_for(".delete_holiday", holiday_id=holiday.id) if holiday else None
-    return render_form_page(form, title, url_for(".list_holidays"), delete_url)
+    list_url = url_for(".list_holidays", year=holiday.date.year if holiday else None)
+    return render_form_page(form, title, list_url, delete_url, can_add_another=holiday is None)
 
 
 @blueprint.post("/<uuid:holiday_id>/delete")

@@ -9,13 +9,10 @@ from wtforms import BooleanField, DecimalField, StringField
 from shiftline.approvals import leave_kinds
 from shiftline.approvals.models import LeaveKind
 from shiftline.audit.models import AuditSubject
-from shiftline.back_office.allowance_form import (
-    AllowanceHours,
-    convert_to_hours,
-    convert_to_minutes,
-)
+from shiftline.back_office.allowance_form import AllowanceHours
 from shiftline.back_office.auditing import get_audit_log
 from shiftline.back_office.forms import SchemaForm
+from shiftline.back_office.hours import convert_to_hours, convert_to_minutes
 from shiftline.back_office.labels import FIELDS
 from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_save, render_form_page
 from shiftline.core.schemas import Schema, ShortText
@@ -68,4 +65,4 @@ def edit_leave_kind(leave_kind_id: UUID | None = None) -> PageResult:
             get_audit_log().record_change(AuditSubject.LEAVE_KIND, values.name, before, after)
             return commit_save(url_for(".list_leave_kinds"), values.name)
     title = kind.name if kind else gettext("New leave kind")
-    return render_form_page(form, title, url_for(".list_leave_kinds"), None)
+    return render_form_page(form, title, url_for(".list_leave_kinds"), can_add_another=kind is None)

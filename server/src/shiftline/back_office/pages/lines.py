@@ -50,7 +50,9 @@ def edit_line(line_id: UUID | None = None) -> PageResult:
             return commit_save(url_for(".list_lines"), values.name)
     title = line.name if line else gettext("New line")
     delete_url = url_for(".delete_line", line_id=line.id) if line else None
-    return render_form_page(form, title, url_for(".list_lines"), delete_url)
+    return render_form_page(
+        form, title, url_for(".list_lines"), delete_url, can_add_another=line is None
+    )
 
 
 @blueprint.post("/<uuid:line_id>/move")

@@ -16,18 +16,13 @@ from shiftline.core.schemas import Schema, ShortText
 from shiftline.core.scope import get_record
 from shiftline.overview.queries import OLD_REQUEST_AGE, select_pending_requests
 from shiftline.personnel.directory import (
-    EmployeeFilter,
-    EmployeeStatus,
-    get_employee_by_account,
+    HistoryFilter,
     list_departments,
+    resolve_employee,
 )
 from shiftline.personnel.schemas import format_name_and_account
 
 blueprint = Blueprint("requests", __name__, url_prefix="/requests")
-
-
-class RequesterFilter(EmployeeFilter):
-    status: EmployeeStatus = EmployeeStatus.ALL
 
 
 class Reassignment(Schema):
@@ -38,7 +33,7 @@ class Reassignment(Schema):
 def list_requests() -> str:
     return render_template(
         "admin/attendance/requests.html",
-        page=paginate(select_pending_requests(parse_query(RequesterFilter).build_condition())),
+        page=paginate(select_pending_requests(parse_query(HistoryFilter).build_condition())),
         departments=list_departments(),
         now=get_current_time(),
         old_age=OLD_REQUEST_AGE,
@@ -49,7 +44,7 @@ def list_requests() -> str:
 def reassign_request(request_id: UUID) -> PageResult:
     employee_request = get_record(EmployeeRequest, request_id)
     account = parse_posted_values(Reassignment).approver_account
-    approver = get_employee_by_account(account, "approverAccount")
+    approver = resolve_employee(account, "approverAccount")
     before = {"approver_account": employee_request.approver.account}
     approvers.reassign_request(get_admin(), request_id, approver.id, get_current_time())
     name, after = (

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Any
 
 from flask import Blueprint, render_template, request, url_for
@@ -30,9 +31,10 @@ from shiftline.back_office.parameters import (
 from shiftline.back_office.responses import GET_AND_POST, PageResult, commit_and_redirect
 from shiftline.back_office.shift_styles import list_shift_styles
 from shiftline.core.date_ranges import DateRange
-from shiftline.core.dates import list_dates
+from shiftline.core.dates import get_month_range, list_dates
+from shiftline.employees.service import build_employment_condition
 from shiftline.overview.queries import get_next_week
-from shiftline.personnel.directory import EmployeeFilter, list_departments, select_employees
+from shiftline.personnel.directory import HistoryFilter, list_departments, select_employees
 from shiftline.rostering import service
 from shiftline.rostering.holidays import list_holidays
 from shiftline.rostering.schemas import (
@@ -105,6 +107,18 @@ class PatternForm(SchemaForm[PatternInput]):
             step.form.shift.choices = build_choices({"": _("Choose a shift")} | shifts)
 
 
+def suggest_pattern_dates() -> tuple[date, date]:
+    """Return the requested month. The current month starts today and includes next week."""
+    first_date, last_date = get_requested_month()
+    today = get_today()
+    if not first_date <= today <= last_date:
+        return first_date, last_date
+    _, next_sunday = get_next_week(today)
+    _, month_end = get_month_range(f"{next_sunday:%Y-%m}")
+    # Rostering past days would mark everyone absent on them.
+    return today, month_end
+
+
 def audit_and_redirect(change: service.RosterChange, dates: DateRange, url: str) -> PageResult:
     get_audit_log().record_action(
         AuditSubject.ROSTER,
@@ -124,10 +138,14 @@ def audit_and_redirect(change: service.RosterChange, dates: DateRange, url: str)
 @blueprint.get("")
 def show_roster() -> str:
     first_date, last_date = get_requested_month()
-    conditions = [parse_query(EmployeeFilter).build_condition()]
+    conditions = [
+        parse_query(HistoryFilter).build_condition(),
+        build_employment_condition(first_date, last_date),
+    ]
     if request.args.get("unrostered"):
         conditions.append(service.build_unrostered_condition(*get_next_week(get_today())))
     page = paginate(select_employees(*conditions))
+    employee_ids = [employee.id for employee in page]
     return render_template(
         "admin/roster/grid.html",
         page=page,
@@ -135,7 +153,8 @@ def show_roster() -> str:
         today=get_today(),
         holidays={holiday.date: holiday.name for holiday in list_holidays(first_date, last_date)},
         styles={style.shift.id: style for style in list_shift_styles()},
-        roster=service.load_roster([employee.id for employee in page], first_date, last_date),
+        roster=service.load_roster(employee_ids, first_date, last_date),
+        leave_dates=service.load_leave_dates(employee_ids, first_date, last_date),
         departments=list_departments(),
     )
 
@@ -149,11 +168,10 @@ def assign_range() -> PageResult:
 
 @blueprint.route("/pattern", methods=GET_AND_POST)
 def apply_pattern() -> PageResult:
-    first_date, last_date = get_requested_month()
+    first_date, last_date = suggest_pattern_dates()
     department = request.args.get("department")
     form = PatternForm(
-        # Rostering past days would mark everyone absent on them, so that is never the default.
-        first_date=get_today() if first_date <= get_today() <= last_date else first_date,
+        first_date=first_date,
         last_date=last_date,
         department=department,
         audience=Audience.DEPARTMENT if department else Audience.EVERYONE,
@@ -162,6 +180,9 @@ def apply_pattern() -> PageResult:
         with form.show_errors():
             pattern = form.parse()
             change = service.apply_pattern(get_admin().company, pattern)
-            url = url_for(".show_roster", month=f"{pattern.first_date:%Y-%m}")
+            department = pattern.department if pattern.audience is Audience.DEPARTMENT else None
+            url = url_for(
+                ".show_roster", month=f"{pattern.first_date:%Y-%m}", department=department
+            )
             return audit_and_redirect(change, pattern, url)
     return render_template("admin/roster/pattern.html", form=form, has_shifts=bool(list_shifts()))

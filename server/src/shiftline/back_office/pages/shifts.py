@@ -29,9 +29,7 @@ blueprint = Blueprint("shifts", __name__, url_prefix="/shifts")
 
 class ShiftForm(SchemaForm[ShiftInput]):
     schema = ShiftInput
-    name = StringField(
-        FIELDS["name"], description=_("An edit applies to shifts that have not started.")
-    )
+    name = StringField(FIELDS["name"])
     grace_minutes = IntegerField(
         FIELDS["grace_minutes"],
         default=5,
@@ -53,6 +51,8 @@ def list_shifts() -> str:
 def edit_shift(shift_id: UUID | None = None) -> PageResult:
     shift = get_record(Shift, shift_id) if shift_id else None
     form = ShiftForm(obj=shift)
+    if shift:
+        form.name.description = gettext("An edit applies to shifts that have not started.")
     if form.is_submitted():
         with form.show_errors():
             before, shift_input = take_snapshot(shift, ShiftInput.model_fields), form.parse()
@@ -63,7 +63,9 @@ def edit_shift(shift_id: UUID | None = None) -> PageResult:
             return commit_save(url_for(".list_shifts"), shift_input.name)
     title = shift.name if shift else gettext("New shift")
     delete_url = url_for(".delete_shift", shift_id=shift.id) if shift else None
-    return render_form_page(form, title, url_for(".list_shifts"), delete_url)
+    return render_form_page(
+        form, title, url_for(".list_shifts"), delete_url, can_add_another=shift is None
+    )
 
 
 @blueprint.post("/<uuid:shift_id>/delete")

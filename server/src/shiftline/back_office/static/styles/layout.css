@@ -27,6 +27,8 @@
   height: 100vh;
   padding: 20px 12px 12px;
   overflow-y: auto;
+  scrollbar-color: #475569 transparent;
+  scrollbar-width: thin;
 }
 .sidebar a:hover {
   text-decoration: none;
@@ -39,7 +41,7 @@
   margin-top: 4px;
 }
 .sidebar h2 {
-  margin: 16px 12px 4px;
+  margin: 14px 12px 4px;
   color: #94a3b8;
   font-size: 12px;
   font-weight: 500;
@@ -82,7 +84,7 @@
   align-items: center;
   gap: 10px;
   width: 100%;
-  padding: 7px 12px;
+  padding: 5px 12px;
   border: 0;
   border-radius: var(--cell-radius);
   background: none;

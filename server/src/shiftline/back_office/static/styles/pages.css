@@ -45,7 +45,7 @@
 /* Roster */
 .roster-scroll {
   max-height: max(420px, 100vh - 310px);
-  scroll-padding: 40px 0 0 190px;
+  scroll-padding: 40px 0 0 160px;
 }
 .roster thead {
   position: sticky;
@@ -55,7 +55,7 @@
 }
 .roster {
   table-layout: fixed;
-  min-width: 1080px;
+  min-width: 950px;
   user-select: none;
 }
 .roster :is(th, td) {
@@ -75,7 +75,7 @@
   position: sticky;
   left: 0;
   z-index: 1;
-  width: 190px;
+  width: 160px;
   padding: 0 8px 0 20px;
   border-right: 1px solid var(--border);
   background: var(--card);
@@ -123,6 +123,20 @@
   white-space: nowrap;
   vertical-align: middle;
 }
+.has-leave {
+  position: relative;
+}
+.has-leave::after {
+  content: '';
+  position: absolute;
+  top: 3px;
+  right: 0;
+  width: 10px;
+  height: 10px;
+  border: 1px solid var(--card);
+  border-radius: 50%;
+  background: #8b5cf6;
+}
 .shift-legend {
   gap: 8px 20px;
   font-size: 13px;
@@ -155,6 +169,13 @@
   display: none;
 }
 
+/* Employees */
+.team-list {
+  max-height: 300px;
+  overflow-y: auto;
+  border-bottom: 1px solid var(--border);
+}
+
 /* Temporary passwords */
 .slips {
   display: grid;
@@ -179,6 +200,7 @@
   display: flex;
   flex-wrap: wrap;
   gap: 2px 16px;
+  min-width: 280px;
   max-width: 480px;
   font-size: 13px;
   overflow-wrap: anywhere;

@@ -18,6 +18,7 @@
     ("audit.list_entries", "shield", _("Audit log")),
   ]),
   (_("Configuration"), [
+    ("company.edit_company", "settings", _("Company")),
     ("apps.list_apps", "grid", _("Apps")),
     ("lines.list_lines", "layers", _("Production lines")),
     ("leave_kinds.list_leave_kinds", "umbrella", _("Leave kinds")),

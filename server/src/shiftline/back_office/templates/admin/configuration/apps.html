@@ -6,15 +6,16 @@
 <div class="card">
   {% call tables.table(_("Apps"), [_("App"), _("Shown to"), None]) %}
   {% for app in apps %}
+  {% set title = app.title if app.url else labels.BUILT_IN_APP_TITLES.get(app.title, app.title) %}
   <tr>
-    <td><div class="identity">{{ ui.icon_tile(app.icon, "teal" if app.url else "active") }}<div><strong>{{ app.title }}</strong><span class="secondary">{{ app.url or _("Built in") }}</span></div></div></td>
+    <td><div class="identity">{{ ui.icon_tile(app.icon, "teal" if app.url else "active") }}<div><strong>{{ title }}</strong><span class="secondary">{{ app.url or _("Built in") }}</span></div></div></td>
     <td>
       <div class="row">
         {% if app.roles | length == labels.ROLES | length %}{{ ui.badge(_("Everyone"), "active") }}
         {% else %}{% for role in app.roles %}{{ ui.badge(labels.ROLES[role]) }}{% else %}{{ ui.badge(_("Hidden"), "warning") }}{% endfor %}{% endif %}
       </div>
     </td>
-    <td><div class="row row-actions">{{ forms.move_buttons(url_for(".move_app", app_id=app.id), app.title, loop) }}{{ tables.edit_link(url_for(".edit_app", app_id=app.id), app.title) }}</div></td>
+    <td><div class="row row-actions">{{ forms.move_buttons(url_for(".move_app", app_id=app.id), title, loop) }}{{ tables.edit_link(url_for(".edit_app", app_id=app.id), title) }}</div></td>
   </tr>
   {% endfor %}
   {% endcall %}

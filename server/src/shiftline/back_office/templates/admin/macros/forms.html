@@ -55,8 +55,9 @@
 </fieldset>
 {%- endmacro %}
 
-{% macro field(field, wide=false) -%}
+{% macro field(field, autofocus=false) -%}
 {% set attributes = {
+  "autofocus": autofocus,
   "aria-invalid": "true" if field.errors else false,
   "aria-describedby": field.id ~ "-help" if field.errors or field.description else false,
 } %}
@@ -68,27 +69,28 @@
   {{ help(field) }}
 </div>
 {% else %}
-<div class="field{{ ' field-wide' if wide or field.type in ['TextAreaField', 'FileField', 'URLField'] }}">
+<div class="field{{ ' field-wide' if field.type in ['TextAreaField', 'FileField', 'URLField'] }}">
   <label for="{{ field.id }}">{{ field.label.text }}{% if field.flags.optional %} <span class="secondary">{{ _("(optional)") }}</span>{% endif %}</label>
-  {{ field(**attributes) }}
+  {{ field(**attributes) }}{{ field.datalist() }}
   {{ help(field) }}
 </div>
 {% endif %}
 {%- endmacro %}
 
 {#- Renders every field, or the caller's content. -#}
-{% macro card(form, submit_label=None, cancel_url=None, heading=None, action=None) -%}
+{% macro card(form, submit_label=None, cancel_url=None, heading=None, action=None, can_add_another=false) -%}
 {% set content = caller() if caller else None %}
 {% call post(action, class="card", enctype="multipart/form-data" if "file" in form else None, **{"data-warn-unsaved": ""}) %}
 {% if heading %}<div class="card-header"><h2>{{ heading }}</h2></div>{% endif %}
 <div class="card-body">
   {{ errors(form) }}
   {% if content %}{{ content }}{% else %}
-  <div class="fields">{% for item in form %}{{ field(item) }}{% endfor %}</div>
+  <div class="fields">{% for item in form %}{{ field(item, autofocus=can_add_another and loop.first) }}{% endfor %}</div>
   {% endif %}
 </div>
 <div class="card-footer">
   <button class="button button-primary">{{ submit_label or _("Save") }}</button>
+  {% if can_add_another %}<button class="button" name="add_another">{{ _("Save and add another") }}</button>{% endif %}
   {% if cancel_url %}{{ ui.link_button(cancel_url, _("Cancel")) }}{% endif %}
 </div>
 {% endcall %}

@@ -95,6 +95,7 @@
 
 {% macro employee_status(employee) -%}
 {% if not employee.active %}{{ badge(_("Deactivated")) }}
+{% elif employee.end_date and employee.end_date < get_today() %}{{ badge(_("Past last day"), "danger") }}
 {% elif employee.must_change_password %}{{ badge(_("Temporary password"), "warning") }}
 {% else %}{{ badge(_("Active"), "success") }}{% endif %}
 {%- endmacro %}

@@ -13,7 +13,7 @@
   {{ tables.select_filter("unrostered", _("Show"), [("", _("Everyone")), ("1", _("No roster next week"))]) }}
   {% endcall %}
   {% if page.items %}
-  {% set rest_label, empty_label = _("Rest day"), _("Not rostered") %}
+  {% set rest_label, empty_label, leave_label = _("Rest day"), _("Not rostered"), _("Approved leave") %}
   <div class="table-scroll roster-scroll">
     <table class="roster" role="grid" aria-multiselectable="true" aria-label="{{ dates[0] | month }}">
       <thead>
@@ -32,7 +32,8 @@
           {% for date in dates -%}
           {% set shift_id = roster.get((employee.id, date), "") -%}
           {% set style = styles.get(shift_id) -%}
-          <td class="{{ column_class(date) }}" aria-label="{{ style.shift.name if style else rest_label if shift_id is none else empty_label }}"{% if is_first_row and loop.first %} tabindex="0"{% endif %}>{{ ui.shift_code(style) if style else "–" if shift_id is none }}</td>
+          {% set has_leave = (employee.id, date) in leave_dates -%}
+          <td class="{{ column_class(date) }}{{ ' has-leave' if has_leave }}" aria-label="{{ style.shift.name if style else rest_label if shift_id is none else empty_label }}{{ ', ' ~ leave_label if has_leave }}"{% if is_first_row and loop.first %} tabindex="0"{% endif %}>{{ ui.shift_code(style) if style else "–" if shift_id is none }}</td>
           {%- endfor %}
         </tr>
         {% endfor %}
@@ -44,6 +45,7 @@
     <li>{{ ui.shift_code(style) }} {{ style.shift.name }} <span class="secondary nowrap">{{ style.shift.start.strftime("%H:%M") }} – {{ style.shift.end.strftime("%H:%M") }}</span></li>
     {% endfor %}
     <li>{{ ui.shift_code({"tone": "neutral", "code": "–"}) }} {{ rest_label }}</li>
+    {% if leave_dates %}<li><span class="shift-code tone-neutral has-leave" aria-hidden="true">&nbsp;</span> {{ leave_label }}</li>{% endif %}
   </ul>
   {{ tables.pagination(page) }}
   {{ ui.script("roster") }}
