@@ -51,6 +51,7 @@ export const keychainTokenStore: SecureTokenStore = {
         accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
         accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
         // Without `storage`, Android may choose a cipher with no biometric gate.
+        // patches/react-native-keychain makes this one need a biometric for every use.
         storage: STORAGE_TYPE.AES_GCM,
         authenticationPrompt,
       });
