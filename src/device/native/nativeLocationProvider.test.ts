@@ -25,18 +25,21 @@ test('resolves to the coordinates of the position', async () => {
     onSuccess({ coords: { latitude: 24.1, longitude: 120.6 } }),
   );
 
-  const coordinates = await createNativeLocationProvider().getCoordinates(3000);
+  const coordinates = await createNativeLocationProvider().getCoordinates();
 
   expect(coordinates).toEqual({ lat: 24.1, lng: 120.6 });
 });
 
-test('requests a low-accuracy position with the timeout', () => {
-  createNativeLocationProvider().getCoordinates(3000);
+test('requests a low-accuracy position', () => {
+  createNativeLocationProvider().getCoordinates();
 
-  expect(getCurrentPosition.mock.lastCall[2]).toMatchObject({
-    timeout: 3000,
-    enableHighAccuracy: false,
-  });
+  expect(getCurrentPosition.mock.lastCall[2].enableHighAccuracy).toBe(false);
+});
+
+test('keeps the request open long enough to answer the permission prompt', () => {
+  createNativeLocationProvider().getCoordinates();
+
+  expect(getCurrentPosition.mock.lastCall[2].timeout).toBe(30_000);
 });
 
 test.each([
@@ -48,7 +51,7 @@ test.each([
     onError({ code }),
   );
 
-  expect(await createNativeLocationProvider().getCoordinates(3000)).toBeNull();
+  expect(await createNativeLocationProvider().getCoordinates()).toBeNull();
 });
 
 describe('on Android', () => {
@@ -72,7 +75,7 @@ describe('on Android', () => {
   test('does not prompt again after the approximate location was allowed', async () => {
     const requestPermissions = mockPermission(true, 'granted');
 
-    await createNativeLocationProvider().getCoordinates(3000);
+    await createNativeLocationProvider().getCoordinates();
 
     expect(requestPermissions).not.toHaveBeenCalled();
   });
@@ -83,7 +86,7 @@ describe('on Android', () => {
   ])('resolves the prompt result %s to %j', async (promptResult, expected) => {
     mockPermission(false, promptResult);
 
-    expect(await createNativeLocationProvider().getCoordinates(3000)).toEqual(
+    expect(await createNativeLocationProvider().getCoordinates()).toEqual(
       expected,
     );
   });

@@ -3,6 +3,8 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import type { Coordinates, LocationProvider } from '../locationProvider';
 
 const MAX_POSITION_AGE_MS = 60_000;
+/** On iOS this includes the time for which the permission prompt is open. */
+const POSITION_TIMEOUT_MS = 30_000;
 
 /** The library's own request would ask for the precise location at each punch of a user who chose the approximate one. */
 async function requestAndroidPermission(): Promise<boolean> {
@@ -18,13 +20,13 @@ async function requestAndroidPermission(): Promise<boolean> {
   return results[ACCESS_COARSE_LOCATION] === PermissionsAndroid.RESULTS.GRANTED;
 }
 
-function getCurrentCoordinates(timeoutMs: number): Promise<Coordinates | null> {
+function getCurrentCoordinates(): Promise<Coordinates | null> {
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       () => resolve(null),
       {
-        timeout: timeoutMs,
+        timeout: POSITION_TIMEOUT_MS,
         maximumAge: MAX_POSITION_AGE_MS,
         enableHighAccuracy: false,
       },
@@ -42,11 +44,11 @@ export function createNativeLocationProvider(): LocationProvider {
   });
 
   return {
-    async getCoordinates(timeoutMs) {
+    async getCoordinates() {
       if (isAndroid && !(await requestAndroidPermission())) {
         return null;
       }
-      return getCurrentCoordinates(timeoutMs);
+      return getCurrentCoordinates();
     },
   };
 }

@@ -15,7 +15,7 @@ export function useLocationLookup() {
 
   function startLookup(): void {
     const position = locationProvider
-      .getCoordinates(LOCATION_TIMEOUT_MS)
+      .getCoordinates()
       .catch(() => null);
     const timeout = new Promise<null>(resolve =>
       setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS),
@@ -32,7 +32,7 @@ export function useLocationLookup() {
     lookupRef.current = lookup;
     setStatus('locating');
     lookup.result.then(applyResult);
-    // A position can follow the timeout, because the permission prompt was open.
+    // A position can follow the timeout, after the permission prompt or a slow fix.
     position.then(applyResult);
   }
 
