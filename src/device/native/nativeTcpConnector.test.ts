@@ -99,6 +99,16 @@ test('an error followed by a close is reported once', async () => {
   expect(onClose.mock.calls).toEqual([[new Error('Connection reset')]]);
 });
 
+test('a socket that the peer ends before it is reported as connected is destroyed', async () => {
+  const connecting = nativeTcpConnector.connect(OPTIONS);
+
+  emitNativeEvent('end');
+  emitNativeEvent('connect', { connection: {} });
+  await connecting.catch(() => undefined);
+
+  expect(nativeModule.destroy).toHaveBeenCalledTimes(1);
+});
+
 test('closing destroys the native socket', async () => {
   (await connectSocket()).close();
   expect(nativeModule.destroy).toHaveBeenCalledTimes(1);

@@ -60,6 +60,11 @@ function connect(options: TcpConnectOptions): Promise<TcpSocket> {
     socket.on('close', () => handleDisconnect());
     // The `interface: 'wifi'` option is not used: it leaks a network callback per socket on Android.
     socket.connect({ host, port, connectTimeout: timeoutMs }, () => {
+      // Android starts reading before it reports the connection, so the peer's close can come first.
+      if (state === 'closed') {
+        socket.destroy();
+        return;
+      }
       state = 'open';
       resolve({ write, close });
     });
