@@ -1,7 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeTokenStore } from './fakes/createFakeTokenStore';
 import { createMemoryKeyValueStore } from './fakes/createMemoryKeyValueStore';
 import { renderApp } from './renderApp';
+
+jest.useFakeTimers({ now: new Date('2026-06-01T09:00:00+08:00') });
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
 
 function createStoreWithPreferences(preferences) {
   return createMemoryKeyValueStore({
@@ -27,9 +32,23 @@ test('names the biometry that the phone has', async () => {
   await renderApp({
     secureTokenStore: createFakeTokenStore({ biometryKind: 'fingerprint' }),
     keyValueStore: createStoreWithPreferences({
-      storedSessionExpiresAt: '2999-01-01T00:00:00Z',
+      storedSessionExpiresAt: '2026-06-02T00:00:00Z',
     }),
   });
+
+  expect(await screen.findByText('Use fingerprint')).toBeVisible();
+});
+
+test('offers a fingerprint that was enrolled while the app was in the background', async () => {
+  const { secureTokenStore } = await renderApp({
+    keyValueStore: createStoreWithPreferences({
+      storedSessionExpiresAt: '2026-06-02T00:00:00Z',
+    }),
+  });
+
+  act(() => focusManager.setFocused(false));
+  secureTokenStore.getBiometryKind = async () => 'fingerprint';
+  act(() => focusManager.setFocused(true));
 
   expect(await screen.findByText('Use fingerprint')).toBeVisible();
 });
@@ -38,7 +57,7 @@ test('asks for the password when the stored session has expired', async () => {
   await renderApp({
     secureTokenStore: createFakeTokenStore({ biometryKind: 'faceId' }),
     keyValueStore: createStoreWithPreferences({
-      storedSessionExpiresAt: '2020-01-01T00:00:00Z',
+      storedSessionExpiresAt: '2026-05-31T00:00:00Z',
     }),
   });
 
@@ -56,8 +75,6 @@ test('starts with the default preferences when the stored ones are unreadable', 
 
 test('hides the screen behind an open sheet from TalkBack', async () => {
   await renderApp();
-  // Skips the frame in which the sheet would attach its native scroll view.
-  jest.spyOn(global, 'requestAnimationFrame').mockReturnValueOnce(0);
 
   fireEvent.press(screen.getByRole('button', { name: /shiftline\.example/ }));
 

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import defaultTemplates from '../server/src/shiftline/print_templates/defaults/index.json';
 import type { FontLoader } from '../src/device/fontLoader';
@@ -40,7 +39,7 @@ export const DEFAULT_TEMPLATE_KEYS = Object.keys(
 
 export const fileFontLoader: FontLoader = {
   loadFont: async name =>
-    new Uint8Array(await readFile(path.join(FONT_DIRECTORY, `${name}.ttf`))),
+    new Uint8Array(readFileSync(path.join(FONT_DIRECTORY, `${name}.ttf`))),
 };
 
 export function createTestFontLibrary() {

@@ -17,7 +17,7 @@ const PASSWORD_CHANGE = {
 const UNAUTHENTICATED = { status: 401, data: { code: 'unauthenticated' } };
 
 /** Calls to `heldUrl` are answered only by `respond`, with a sample or the given failure. */
-async function renderSession(heldUrl: string) {
+async function renderSession(heldUrl?: string) {
   let resolveCall;
   const heldResponse = new Promise(resolve => (resolveCall = resolve));
   const calls = installSampleApi({
@@ -40,7 +40,7 @@ async function renderSession(heldUrl: string) {
       resolveCall(failure);
       await pendingAction.catch(() => undefined);
     });
-  return { result, calls, respond };
+  return { result, calls, respond, dependencies };
 }
 
 test('starts no session from a sign-in that ends after a change of server', async () => {
@@ -88,4 +88,14 @@ test('ends the session when a password change gets 401', async () => {
   );
 
   expect(result.current).toMatchObject({ session: null, hasExpired: true });
+});
+
+test('signs in with a password when the keystore fails', async () => {
+  const { result, dependencies } = await renderSession();
+  dependencies.secureTokenStore.clear = () =>
+    Promise.reject(new Error('Could not access Keystore'));
+
+  await act(() => result.current.signIn(CREDENTIALS));
+
+  expect(result.current.session).not.toBeNull();
 });

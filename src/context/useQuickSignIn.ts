@@ -3,6 +3,7 @@ import type { BiometryKind } from '../device/secureTokenStore';
 import { useDependencies } from './DependenciesContext';
 import { usePreferences } from './PreferencesProvider';
 import { useSession } from './SessionProvider';
+import { useIsInForeground } from './useConnectivity';
 import { useStoredSession } from './useStoredSession';
 
 type QuickSignIn = {
@@ -24,10 +25,14 @@ export function useQuickSignIn(): QuickSignIn {
   const storedSession = useStoredSession();
   const [biometryKind, setBiometryKind] = useState<BiometryKind | null>(null);
   const { quickSignInChoices, storedSessionExpiresAt } = preferences;
+  // Biometrics are enrolled in the phone's settings, while the app is in the background.
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    secureTokenStore.getBiometryKind().then(setBiometryKind);
-  }, [secureTokenStore]);
+    if (isInForeground) {
+      secureTokenStore.getBiometryKind().then(setBiometryKind);
+    }
+  }, [secureTokenStore, isInForeground]);
 
   function recordChoice(isChosen: boolean): void {
     if (session) {

@@ -31,7 +31,8 @@ export function useStoredSession(): StoredSession {
   return useMemo(() => {
     async function clear(): Promise<void> {
       updatePreferences({ storedSessionExpiresAt: null });
-      await secureTokenStore.clear();
+      // A failing keystore must not block a password sign-in. Without an expiry, no entry is read.
+      await secureTokenStore.clear().catch(() => undefined);
     }
 
     return {

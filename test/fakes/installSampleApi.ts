@@ -3,7 +3,7 @@ import openApi from '../../server/openapi.json';
 
 export const SAMPLE_ID = '00000000-0000-4000-8000-000000000001';
 export const SAMPLE_DATE = '2026-06-01';
-const SERVER_TIME = `${SAMPLE_DATE}T09:00:00+08:00`;
+export const SERVER_TIME = `${SAMPLE_DATE}T09:00:00+08:00`;
 
 const STRINGS_BY_FORMAT = {
   uuid: SAMPLE_ID,
