@@ -14,6 +14,7 @@ import { nativeFileViewer } from './src/device/native/nativeFileViewer';
 import { nativeFontLoader } from './src/device/native/nativeFontLoader';
 import { nativeLinkSource } from './src/device/native/nativeLinkSource';
 import { createNativeLocationProvider } from './src/device/native/nativeLocationProvider';
+import { nativeScreenWakeLock } from './src/device/native/nativeScreenWakeLock';
 import { nativeTcpConnector } from './src/device/native/nativeTcpConnector';
 import { nativeUdpSocketFactory } from './src/device/native/nativeUdpSocketFactory';
 import { createNetInfoNetworkMonitor } from './src/device/native/netInfoNetworkMonitor';
@@ -33,6 +34,7 @@ const dependencies = {
   linkSource: nativeLinkSource,
   locationProvider: createNativeLocationProvider(),
   networkMonitor: createNetInfoNetworkMonitor(),
+  screenWakeLock: nativeScreenWakeLock,
   secureTokenStore: keychainTokenStore,
   tcpConnector: nativeTcpConnector,
   udpSocketFactory: nativeUdpSocketFactory,

@@ -37,6 +37,7 @@ const dependencies: Dependencies = {
   linkSource: simulatedLinkSource,
   locationProvider: simulatedLocationProvider,
   networkMonitor: simulatedNetworkMonitor,
+  screenWakeLock: { acquire() {}, release() {} },
   secureTokenStore: simulatedTokenStore,
   tcpConnector: simulatedLan,
   udpSocketFactory: simulatedLan,

@@ -10,6 +10,7 @@ import type { LinkSource } from './linkSource';
 import type { LocationProvider } from './locationProvider';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PageCapturer } from './pageCapturer';
+import type { ScreenWakeLock } from './screenWakeLock';
 import type { SecureTokenStore } from './secureTokenStore';
 import type { TcpConnector } from './tcpConnector';
 import type { UdpSocketFactory } from './udpSocketFactory';
@@ -31,6 +32,7 @@ export type Dependencies = {
   linkSource: LinkSource;
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
+  screenWakeLock: ScreenWakeLock;
   secureTokenStore: SecureTokenStore;
   tcpConnector: TcpConnector;
   udpSocketFactory: UdpSocketFactory;

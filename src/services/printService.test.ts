@@ -127,3 +127,30 @@ test('jobs for one printer never hold two connections', async () => {
 
   expect(events).toEqual(['open', 'close', 'open', 'close']);
 });
+
+function recordWakeLockEvents(): string[] {
+  const events = [];
+  context.screenWakeLock = {
+    acquire: () => events.push('acquire'),
+    release: () => events.push('release'),
+  };
+  return events;
+}
+
+test('the screen stays on until the job has printed', async () => {
+  const events = recordWakeLockEvents();
+  printer.onChange = () => events.push('print');
+
+  await runUntilSettled(printDocument(buildJob(), context));
+
+  expect(events).toEqual(['acquire', 'print', 'release']);
+});
+
+test('a failed job releases the wake lock', async () => {
+  const events = recordWakeLockEvents();
+  printer.update({ isPoweredOn: false });
+
+  await runUntilSettled(printDocument(buildJob(), context).catch(() => {}));
+
+  expect(events).toEqual(['acquire', 'release']);
+});

@@ -12,7 +12,10 @@ import type { PrintOutcome } from '../printing/transports/types';
 import { updatePrinterIp } from './printerService';
 
 export type PrintContext = JobContext &
-  Pick<Dependencies, 'keyValueStore' | 'networkMonitor' | 'udpSocketFactory'>;
+  Pick<
+    Dependencies,
+    'keyValueStore' | 'networkMonitor' | 'screenWakeLock' | 'udpSocketFactory'
+  >;
 
 export type PrintResult = {
   outcome: PrintOutcome;
@@ -29,9 +32,11 @@ export function printDocument(
   context: PrintContext,
 ): Promise<PrintResult> {
   const printerKey = job.printer.macAddresses[0] ?? job.printer.ip;
-  const result = Promise.resolve(lastJobs.get(printerKey)).then(() =>
-    locateAndPrint(job, context),
-  );
+  const result = Promise.resolve(lastJobs.get(printerKey)).then(() => {
+    // A transfer can outlast the phone's auto-lock, after which iOS suspends its socket.
+    context.screenWakeLock.acquire();
+    return locateAndPrint(job, context).finally(context.screenWakeLock.release);
+  });
   lastJobs.set(
     printerKey,
     result.catch(() => undefined),

@@ -13,6 +13,7 @@ export function createFakeDependencies(overrides = {}) {
     fontLoader: fileFontLoader,
     pageCapturer: { captureView: jest.fn(async () => new Uint8Array()) },
     keyValueStore: createMemoryKeyValueStore(),
+    screenWakeLock: { acquire: jest.fn(), release: jest.fn() },
     secureTokenStore: createFakeTokenStore(),
     networkMonitor: {
       subscribe(listener) {

@@ -41,6 +41,7 @@ export function createPrintContext(network, overrides = {}) {
     udpSocketFactory: network,
     networkMonitor: { getLocalNetwork: async () => LOCAL_NETWORK },
     keyValueStore: createMemoryKeyValueStore(),
+    screenWakeLock: { acquire() {}, release() {} },
     fontLibrary,
     capturePage: () =>
       Promise.reject(new Error('This test has no capturePage')),
