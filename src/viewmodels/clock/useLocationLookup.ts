@@ -14,9 +14,7 @@ export function useLocationLookup() {
   const lookupRef = useRef<Lookup | null>(null);
 
   function startLookup(): void {
-    const position = locationProvider
-      .getCoordinates()
-      .catch(() => null);
+    const position = locationProvider.getCoordinates().catch(() => null);
     const timeout = new Promise<null>(resolve =>
       setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS),
     );
