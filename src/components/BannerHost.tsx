@@ -4,10 +4,10 @@ import { NotifierRoot } from 'react-native-notifier';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
-import { toneIcons } from '../ui/Notice';
 import { Typography } from '../ui/Typography';
 import { useTheme } from '../ui/theme';
 import { cornerRadii, elevations, spacingScale, type Tone } from '../ui/tokens';
+import { TONE_ICONS } from '../ui/toneIcons';
 import { getActiveBanner, removeBanner, subscribeToBanner } from './showBanner';
 
 const DISPLAY_DURATION_MS = 4000;
@@ -62,7 +62,7 @@ function BannerCard({ tone, title, description }: Props) {
         },
       ]}
     >
-      <Icon name={toneIcons[tone]} color={tone} />
+      <Icon name={TONE_ICONS[tone]} color={tone} />
       <View style={styles.text}>
         <Typography variant="bodyStrong" color={tone}>
           {title}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n';
@@ -35,6 +35,7 @@ export function ScreenHeader({
 }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_TARGET);
   const align = onBack ? 'center' : undefined;
 
   return (
@@ -49,11 +50,13 @@ export function ScreenHeader({
       />
       <Row style={styles.titleRow}>
         {onBack && (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={onBack}
-          />
+          <View style={[styles.back, { maxWidth: actionsWidth }]}>
+            <IconButton
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          </View>
         )}
         <View style={styles.titles}>
           {overline ? (
@@ -77,7 +80,11 @@ export function ScreenHeader({
             {title}
           </Typography>
         </View>
-        <Row justify="flex-end" style={onBack && styles.backCounterweight}>
+        <Row
+          justify="flex-end"
+          style={onBack && styles.actions}
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        >
           {actions}
         </Row>
       </Row>
@@ -95,6 +102,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   titleRow: { minHeight: MIN_TOUCH_TARGET },
-  titles: { flex: 1 },
-  backCounterweight: { minWidth: MIN_TOUCH_TARGET },
+  // Takes the width that the title leaves, up to that of the actions, which centers the title.
+  back: { flexGrow: 1000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  actions: { minWidth: MIN_TOUCH_TARGET },
 });

@@ -1,29 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
-import type { IconName } from './Icon';
 import { cornerRadii, spacingScale } from './tokens';
 
 type Props = {
   label: string;
-  icon?: IconName;
   onPress: () => void;
   /** Set on a tab screen, where the tab bar already covers the bottom inset. */
   aboveTabBar?: boolean;
 };
 
-export function FloatingButton({
-  label,
-  icon = 'plus',
-  onPress,
-  aboveTabBar = false,
-}: Props) {
+export function FloatingButton({ label, onPress, aboveTabBar = false }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = spacingScale.lg + (aboveTabBar ? 0 : insets.bottom);
   return (
     <Button
       label={label}
-      icon={icon}
+      icon="plus"
       onPress={onPress}
       style={[styles.button, { bottom }]}
     />

@@ -22,19 +22,13 @@ export const GradientViewContext =
 const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
-type Props = Omit<GradientViewProps, 'start' | 'end'> & {
-  start?: Point;
-  end?: Point;
-};
+type Props = Omit<GradientViewProps, 'start' | 'end'>;
 
-export function Gradient({
-  start = TOP_LEFT,
-  end = BOTTOM_RIGHT,
-  ...viewProps
-}: Props) {
+/** A diagonal gradient. */
+export function Gradient(props: Props) {
   const GradientView = useContext(GradientViewContext);
   if (GradientView === null) {
     throw new Error('Gradient requires a GradientViewContext provider');
   }
-  return <GradientView start={start} end={end} {...viewProps} />;
+  return <GradientView start={TOP_LEFT} end={BOTTOM_RIGHT} {...props} />;
 }

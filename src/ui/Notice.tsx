@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { cornerRadii, spacingScale, type Tone } from './tokens';
+import { TONE_ICONS } from './toneIcons';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type Props = {
@@ -15,18 +16,9 @@ type Props = {
   children?: ReactNode;
 };
 
-export const toneIcons: Record<Tone, IconName> = {
-  success: 'check-circle',
-  warning: 'alert-triangle',
-  danger: 'alert-circle',
-  active: 'info',
-  planned: 'calendar',
-  neutral: 'info',
-};
-
 export function Notice({
   tone,
-  icon = toneIcons[tone],
+  icon = TONE_ICONS[tone],
   title,
   text,
   children,

@@ -1,27 +1,21 @@
-import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Typography } from './Typography';
 
 type Props = {
   value: number;
   onChange: (value: number) => void;
   min: number;
   max: number;
-  step?: number;
-  /** Shown between the buttons; omit it when the row already shows the value. */
-  valueText?: string;
   decrementLabel: string;
   incrementLabel: string;
 };
 
+/** Minus and plus buttons, for a row that shows `value` itself. */
 export function Stepper({
   value,
   onChange,
   min,
   max,
-  step = 1,
-  valueText,
   decrementLabel,
   incrementLabel,
 }: Props) {
@@ -32,30 +26,15 @@ export function Stepper({
         icon="minus"
         label={decrementLabel}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(value - step, min))}
+        onPress={() => onChange(value - 1)}
       />
-      {valueText !== undefined && (
-        <Typography
-          aria-live="polite"
-          variant="title"
-          align="center"
-          tabular
-          style={styles.value}
-        >
-          {valueText}
-        </Typography>
-      )}
       <IconButton
         variant="tint"
         icon="plus"
         label={incrementLabel}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(value + step, max))}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { minWidth: 32 },
-});

@@ -7,7 +7,6 @@ import {
 } from './FieldLayout';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
 import { useTheme } from './theme';
 import { MAX_FONT_SCALE, spacingScale } from './tokens';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
@@ -15,8 +14,6 @@ import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 export type TextFieldProps = FieldLayoutProps &
   TextInputProps & {
     icon?: IconName;
-    /** A unit shown after the value, such as "mm". */
-    suffix?: string;
     /** With `secureTextEntry`, the accessible name of the button that reveals the text. */
     revealLabel?: string;
     ref?: Ref<TextInput>;
@@ -28,7 +25,6 @@ export function TextField({
   hint,
   containerStyle,
   icon,
-  suffix,
   revealLabel,
   secureTextEntry = false,
   onFocus,
@@ -86,9 +82,6 @@ export function TextField({
           ]}
           {...inputProps}
         />
-        {suffix ? (
-          <Typography color="textSecondary">{suffix}</Typography>
-        ) : null}
         {canReveal && (
           <IconButton
             variant="plain"

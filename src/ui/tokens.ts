@@ -1,13 +1,11 @@
 export const palette = {
   white: '#ffffff',
-  black: '#000000',
   slate50: '#f8fafc',
   slate100: '#f1f5f9',
   slate200: '#e2e8f0',
   slate300: '#cbd5e1',
   slate400: '#94a3b8',
   slate500: '#64748b',
-  slate600: '#475569',
   slate700: '#334155',
   slate800: '#1e293b',
   slate900: '#0f172a',
@@ -100,7 +98,6 @@ export const elevations = {
 
 /** Each family is both the font's file name and its PostScript name. */
 export const fontFamilies = {
-  regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
