@@ -1,18 +1,10 @@
 import { buildPunch, toTaipeiTime } from '../support/attendance';
 import { pressButton } from '../support/buttons';
-import {
-  abortApiCalls,
-  openApp,
-  openTab,
-  pickDateTime,
-  restoreApiCalls,
-  signIn,
-  stallApiCalls,
-  updatePhoneSettings,
-} from '../support/phone';
+import { openTab, pickDateTime, signIn, stallApiCalls } from '../support/phone';
 import {
   attachFiles,
   buildLeave,
+  confirmAction,
   createTeam,
   expectRequestStatus,
   openFirstRequest,
@@ -20,63 +12,33 @@ import {
   OVERTIME,
   PDF_FILE,
 } from '../support/requests';
-import { captureScreen, writeScreenshot } from '../support/screenshots';
-import { callApi, getSeedLogin } from '../support/server';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  captureScreen,
+  LONG_NAME,
+  writeScreenshot,
+} from '../support/screenshots';
+import { getSeedLogin } from '../support/server';
 import { expect, test } from '../support/test';
 
-const LONG_NAME = 'María Fernanda Villanueva-Santiago';
+test('requests to approve', async ({ page }) => {
+  await signIn(page, getSeedLogin('supervisor'));
+  await captureLoadingAndError(page, 'requests/list', '/requests*', () =>
+    openTab(page, 'Requests'),
+  );
+  await captureScreen(page, 'requests/list-loaded');
+  await captureOffline(page, 'requests/list');
+});
 
-const SCREENS = [
-  { name: 'list', path: '/requests*', open: page => openTab(page, 'Requests') },
-  {
-    name: 'team',
-    path: '/team',
-    open: page => page.getByRole('button', { name: /Team present/ }).click(),
-  },
-  {
-    name: 'notifications',
-    path: '/notifications*',
-    open: page => page.getByRole('button', { name: /^Notifications/ }).click(),
-  },
-];
-
-for (const { name, path, open } of SCREENS) {
-  test(`${name}: loaded and offline`, async ({ page }) => {
-    await signIn(page, getSeedLogin('supervisor'));
-    await expect(page.getByText('Team present')).toBeVisible();
-    await open(page);
-    await captureScreen(page, `requests/${name}-loaded`);
-    await updatePhoneSettings(page, { isOffline: true });
-    await captureScreen(page, `requests/${name}-offline`);
-  });
-
-  test(`${name}: empty`, async ({ page }) => {
-    const team = await createTeam({
-      employees: [{ account: 'mei', name: 'Mei Lin', role: 'supervisor' }],
-      shifts: [],
-    });
-    await signIn(page, team.getLogin('mei'));
-    await open(page);
-    await captureScreen(page, `requests/${name}-empty`);
-  });
-
-  for (const [state, interceptCalls] of Object.entries({
-    loading: stallApiCalls,
-    error: abortApiCalls,
-  })) {
-    test(`${name}: ${state}`, async ({ page }) => {
-      await signIn(page, getSeedLogin('supervisor'));
-      await interceptCalls(page, path);
-      await open(page);
-      await expect(
-        state === 'error'
-          ? page.getByText('Retry')
-          : page.getByRole('progressbar', { name: 'Loading' }),
-      ).toBeVisible();
-      await captureScreen(page, `requests/${name}-${state}`);
-    });
-  }
-}
+test('no requests', async ({ page }) => {
+  await signIn(page, (await createTeam()).getLogin('mei'));
+  await openTab(page, 'Requests');
+  await page.getByRole('tab', { name: 'Mine' }).click();
+  await captureScreen(page, 'requests/list-empty');
+  await page.getByRole('tab', { name: 'To approve' }).click();
+  await captureScreen(page, 'requests/list-empty-to-approve');
+});
 
 test('own requests and search', async ({ page }) => {
   await signIn(page, getSeedLogin('employee'));
@@ -118,6 +80,14 @@ test('the form', async ({ page }) => {
   await stallApiCalls(page, '/requests');
   await pressButton(page, 'Submit request');
   await captureScreen(page, 'requests/form-submitting');
+});
+
+test('the form while its leave kinds load, and offline', async ({ page }) => {
+  await stallApiCalls(page, '/leave-balances*');
+  await signIn(page, (await createTeam()).getLogin('ana'));
+  await openRequestForm(page);
+  await captureScreen(page, 'requests/form-loading');
+  await captureOffline(page, 'requests/form');
 });
 
 test('the detail for an approver', async ({ page }) => {
@@ -170,37 +140,21 @@ test('the detail for a requester', async ({ page }) => {
   const team = await createTeam();
   await team.submitAs('ana', OVERTIME);
   await signIn(page, team.getLogin('ana'));
-  await stallApiCalls(page, '/requests/*');
-  await openFirstRequest(page);
-  await captureScreen(page, 'requests/detail-loading');
-
-  await abortApiCalls(page, '/requests/*');
-  await signIn(page, team.getLogin('ana'));
-  await openFirstRequest(page);
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'requests/detail-error');
-
-  await restoreApiCalls(page);
-  await signIn(page, team.getLogin('ana'));
-  await openFirstRequest(page);
+  await captureLoadingAndError(page, 'requests/detail', '/requests/*', () =>
+    openFirstRequest(page),
+  );
   await captureScreen(page, 'requests/detail-overtime');
-  await updatePhoneSettings(page, { isOffline: true });
-  await captureScreen(page, 'requests/detail-offline');
+  await captureOffline(page, 'requests/detail');
 });
 
-test('forgot password', async ({ page }) => {
-  const { companyCode, account } = getSeedLogin('employee');
-  await openApp(page);
-  await page.getByTestId('companyCode').fill(companyCode);
-  await page.getByTestId('account').fill(account);
-  await pressButton(page, 'Forgot password?');
-  await captureScreen(page, 'requests/forgot-password');
-  await pressButton(page, 'Send link');
-  await captureScreen(page, 'requests/forgot-password-sent');
-
-  const { items } = await callApi('GET', '/dev/mail');
-  await page.goto(items.at(-1).body.match(/http\S+/)[0]);
-  await writeScreenshot(page, 'requests/reset-page.light');
+test('deciding', async ({ page }) => {
+  const team = await createTeam();
+  await team.submitAs('ana', OVERTIME);
+  await signIn(page, team.getLogin('mei'));
+  await openFirstRequest(page);
+  await stallApiCalls(page, '/requests/*/decision');
+  await confirmAction(page, 'Approve');
+  await captureScreen(page, 'requests/detail-submitting');
 });
 
 test.describe('in Chinese', () => {

@@ -1,16 +1,17 @@
+import { listAccessibilityViolations } from '../support/accessibility';
+import { overrideResponseFields } from '../support/attendance';
 import { pressButton } from '../support/buttons';
+import { API_URL } from '../support/environment';
 import {
   openApp,
-  openTab,
   restoreApiCalls,
   signIn,
   stallApiCalls,
   submitSignIn,
 } from '../support/phone';
-import { captureScreen } from '../support/screenshots';
-import { getSeedLogin } from '../support/server';
-import { openChangePassword } from '../support/session';
-import { test } from '../support/test';
+import { captureScreen, writeScreenshot } from '../support/screenshots';
+import { callApi, getSeedLogin } from '../support/server';
+import { expect, test } from '../support/test';
 
 const login = getSeedLogin('supervisor');
 
@@ -40,7 +41,10 @@ test('sign-in', async ({ page }) => {
   await captureScreen(page, 'session/sign-in-submitting');
   await restoreApiCalls(page);
 
-  await openApp(page);
+  await openApp(page, { isOffline: true });
+  await submitSignIn(page, login);
+  await captureScreen(page, 'session/sign-in-offline');
+
   await page.getByRole('button', { name: /^Server:/ }).click();
   await captureScreen(page, 'session/server-address');
 });
@@ -54,12 +58,32 @@ test('quick sign-in', async ({ page }) => {
   await captureScreen(page, 'session/sign-in-loaded');
 });
 
-test('settings', async ({ page }) => {
-  await signIn(page, login);
-  await openTab(page, 'Settings');
-  await captureScreen(page, 'session/settings');
+test('forgot password', async ({ page }) => {
+  const { companyCode, account } = getSeedLogin('employee');
+  await openApp(page);
+  await page.getByTestId('companyCode').fill(companyCode);
+  await page.getByTestId('account').fill(account);
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'session/forgot-password');
+  await pressButton(page, 'Send link');
+  await captureScreen(page, 'session/forgot-password-sent');
 
-  await openChangePassword(page);
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'session/change-password-error');
+  const { items } = await callApi('GET', '/dev/mail');
+  await page.goto(items.at(-1).body.match(/http\S+/)[0]);
+  await writeScreenshot(page, 'session/reset-page.light');
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
+
+test('a temporary password', async ({ page }) => {
+  await page.route(`${API_URL}/auth/login`, async route => {
+    const response = await route.fetch();
+    const session = await response.json();
+    session.profile.mustChangePassword = true;
+    await route.fulfill({ response, json: session });
+  });
+  await overrideResponseFields(page, '/me', { mustChangePassword: true });
+  await openApp(page);
+  await submitSignIn(page, login);
+  await page.getByTestId('newPassword').waitFor();
+  await captureScreen(page, 'session/temporary-password');
 });

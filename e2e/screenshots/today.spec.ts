@@ -102,7 +102,7 @@ test.describe('in Chinese', () => {
     await captureScreen(page, 'attendance/month-chinese');
 
     await openTab(page, 'Settings');
-    await captureScreen(page, 'session/settings-chinese');
+    await captureScreen(page, 'settings/settings-chinese');
 
     await openTab(page, 'Today');
     await page.getByTestId('clockButton').click();

@@ -1,8 +1,18 @@
 import { expect } from '@playwright/test';
 import { listAccessibilityViolations } from './accessibility';
-import { updatePhoneSettings } from './phone';
+import { getButton } from './buttons';
+import {
+  abortApiCalls,
+  restoreApiCalls,
+  stallApiCalls,
+  updatePhoneSettings,
+} from './phone';
+
+export const LONG_NAME = 'María Fernanda Villanueva-Santiago';
 
 const ANIMATION_DURATION_MS = 700;
+/** Longer than the app's API timeout and its retry. */
+const STALLED_CALL_TIMEOUT_MS = 40_000;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_VIEWPORT = { width: 360, height: 740 };
@@ -42,6 +52,36 @@ export async function captureScreen(page, name) {
   await setDisplay(page, SMALL_PHONE_VIEWPORT, 1);
   await writeScreenshot(page, `${name}.320`);
   await setDisplay(page, PHONE_VIEWPORT, 1);
+}
+
+/**
+ * Captures `<name>-loading` and `<name>-error` of the screen that `openScreen` opens,
+ * by failing the calls to `pathPattern`. Then loads the screen with Retry.
+ */
+export async function captureLoadingAndError(
+  page,
+  name,
+  pathPattern,
+  openScreen,
+) {
+  await stallApiCalls(page, pathPattern);
+  await openScreen();
+  await captureScreen(page, `${name}-loading`);
+
+  await abortApiCalls(page, pathPattern);
+  const retryButton = getButton(page, 'Retry');
+  await retryButton.waitFor({ timeout: STALLED_CALL_TIMEOUT_MS });
+  await captureScreen(page, `${name}-error`);
+
+  await restoreApiCalls(page);
+  await retryButton.click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+}
+
+/** Takes the phone offline and captures `<name>-offline`. */
+export async function captureOffline(page, name) {
+  await updatePhoneSettings(page, { isOffline: true });
+  await captureScreen(page, `${name}-offline`);
 }
 
 /** Writes `screenshots/<name>.png` at once, for a state that does not last. */
