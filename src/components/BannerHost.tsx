@@ -6,12 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/Icon';
 import { Typography } from '../ui/Typography';
 import { useTheme } from '../ui/theme';
-import { cornerRadii, elevations, spacingScale, type Tone } from '../ui/tokens';
+import {
+  cornerRadii,
+  elevations,
+  MIN_TOUCH_TARGET,
+  spacingScale,
+  type Tone,
+} from '../ui/tokens';
 import { TONE_ICONS } from '../ui/toneIcons';
 import { getActiveBanner, removeBanner, subscribeToBanner } from './showBanner';
 
 const DISPLAY_DURATION_MS = 4000;
 const SLIDE_DURATION_MS = 300;
+const HEADER_BUTTON_CLEARANCE =
+  spacingScale.lg + MIN_TOUCH_TARGET + spacingScale.sm;
 
 /**
  * Draws the banners of `showBanner`. An idle NotifierRoot stays off-screen,
@@ -29,6 +37,7 @@ export function BannerHost() {
         description: banner.message,
         duration: DISPLAY_DURATION_MS,
         animationDuration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+        containerStyle: banner.message ? styles.wide : styles.narrow,
         Component: BannerCard,
         componentProps: { tone: banner.tone },
         onPress: banner.onPress,
@@ -56,7 +65,7 @@ function BannerCard({ tone, title, description }: Props) {
       style={[
         styles.banner,
         {
-          marginTop: insets.top + spacingScale.sm,
+          marginTop: insets.top + spacingScale.md,
           borderColor: strip,
           backgroundColor: fill,
         },
@@ -78,13 +87,20 @@ function BannerCard({ tone, title, description }: Props) {
 }
 
 const styles = StyleSheet.create({
+  wide: { width: 'auto', left: spacingScale.lg, right: spacingScale.lg },
+  // A title alone fits between the header's buttons, which then stay usable.
+  narrow: {
+    width: 'auto',
+    left: HEADER_BUTTON_CLEARANCE,
+    right: HEADER_BUTTON_CLEARANCE,
+  },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacingScale.md,
-    margin: spacingScale.lg,
-    padding: spacingScale.lg,
-    borderRadius: cornerRadii.card,
+    gap: 10,
+    paddingHorizontal: spacingScale.md,
+    paddingVertical: 11,
+    borderRadius: cornerRadii.button,
     borderWidth: 1,
     ...elevations.raised,
   },

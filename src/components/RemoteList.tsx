@@ -62,7 +62,9 @@ export function RemoteList<Item>({
           <RemoteStatus query={query} skeleton={skeleton} />
         </View>
       }
-      ListEmptyComponent={query.data ? empty : null}
+      ListEmptyComponent={
+        query.data ? <View style={styles.item}>{empty}</View> : null
+      }
       ListFooterComponent={
         paging?.isLoadingMore ? (
           <ActivityIndicator

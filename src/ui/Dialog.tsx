@@ -5,13 +5,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Typography } from './Typography';
 import { createThemedStyles } from './theme';
-import {
-  cornerRadii,
-  elevations,
-  palette,
-  spacingScale,
-  type Tone,
-} from './tokens';
+import { cornerRadii, elevations, spacingScale, type Tone } from './tokens';
 
 type Props = {
   visible: boolean;
@@ -67,7 +61,7 @@ export function Dialog({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: palette.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
   center: {
     flexGrow: 1,
     alignItems: 'center',

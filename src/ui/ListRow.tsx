@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 import { MIN_TOUCH_TARGET, spacingScale, type Tone } from './tokens';
@@ -18,6 +19,9 @@ export type ListRowProps = {
   onPress?: () => void;
 };
 
+/** `trailing` moves under the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 88;
+
 export function ListRow({
   icon,
   iconTone,
@@ -28,24 +32,29 @@ export function ListRow({
   destructive = false,
   onPress,
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon && (
         <IconBadge icon={icon} tone={destructive ? 'danger' : iconTone} />
       )}
-      <View style={styles.text}>
-        {caption ? <Typography variant="caption">{caption}</Typography> : null}
-        <Typography
-          variant="bodyStrong"
-          color={destructive ? 'danger' : 'textPrimary'}
-        >
-          {title}
-        </Typography>
-        {subtitle ? (
-          <Typography variant="footnote">{subtitle}</Typography>
-        ) : null}
-      </View>
-      {trailing}
+      <Row wrap style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {caption ? (
+            <Typography variant="caption">{caption}</Typography>
+          ) : null}
+          <Typography
+            variant="bodyStrong"
+            color={destructive ? 'danger' : 'textPrimary'}
+          >
+            {title}
+          </Typography>
+          {subtitle ? (
+            <Typography variant="footnote">{subtitle}</Typography>
+          ) : null}
+        </View>
+        {trailing}
+      </Row>
     </>
   );
 
@@ -69,5 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacingScale.md,
   },
-  text: { flex: 1 },
+  body: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

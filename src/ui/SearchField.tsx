@@ -3,7 +3,7 @@ import { useFieldStyles } from './FieldLayout';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createThemedStyles, useTheme } from './theme';
-import { elevations, MAX_FONT_SCALE } from './tokens';
+import { elevations, MAX_FONT_SCALE, spacingScale } from './tokens';
 import { useSheetKeyboardTarget } from './useSheetKeyboardTarget';
 
 type Props = Pick<TextInputProps, 'autoFocus' | 'maxLength'> & {
@@ -33,7 +33,7 @@ export function SearchField({ clearLabel, ...inputProps }: Props) {
         placeholderTextColor={colors.textSecondary}
         onFocus={registerTarget}
         onBlur={unregisterTarget}
-        style={fieldStyles.input}
+        style={[fieldStyles.input, styles.input]}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -55,4 +55,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     ...elevations.card,
   },
+  input: { marginRight: spacingScale.xs, fontSize: 14 },
 }));

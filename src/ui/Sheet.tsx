@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Typography } from './Typography';
 import { useSheetStackEntry } from './sheetStack';
 import { createThemedStyles } from './theme';
-import { cornerRadii, palette, spacingScale } from './tokens';
+import { cornerRadii, spacingScale } from './tokens';
 import { useAndroidBack } from './useAndroidBack';
 
 type Props = {
@@ -164,7 +164,7 @@ function SheetHandle() {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: palette.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: cornerRadii.sheet,

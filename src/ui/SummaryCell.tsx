@@ -11,12 +11,16 @@ type Props = {
   onPress?: () => void;
 };
 
+/** Four cells with one line each fill a 360-point header at this scale. */
+const MAX_CELL_FONT_SCALE = 1.15;
+
 /** A translucent figure on a gradient header. Cells in one Row share its width. */
 export function SummaryCell({ value, label, selected, onPress }: Props) {
   const content = (
     <>
       <Typography
         variant="subheading"
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         color="onBrand"
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -26,6 +30,7 @@ export function SummaryCell({ value, label, selected, onPress }: Props) {
       <Typography
         variant="caption"
         color={selected ? 'onBrand' : 'onBrandSecondary'}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

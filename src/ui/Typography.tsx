@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { resolveColor, useTheme, type ColorName } from './theme';
-import { fontFamilies, MAX_FONT_SCALE } from './tokens';
+import { fontFamilies, MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE } from './tokens';
 
 export type TypographyVariant = keyof typeof variantStyles;
 
@@ -19,6 +19,8 @@ const defaultColors: Partial<Record<TypographyVariant, ColorName>> = {
   body: 'textBody',
 };
 
+const HEADING_VARIANTS: TypographyVariant[] = ['heading', 'display', 'clock'];
+
 export function Typography({
   variant = 'body',
   color,
@@ -31,7 +33,11 @@ export function Typography({
   const colorName = color ?? defaultColors[variant] ?? 'textPrimary';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.includes(variant)
+          ? MAX_HEADING_FONT_SCALE
+          : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         variantStyles[variant],

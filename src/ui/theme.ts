@@ -18,6 +18,8 @@ const lightColors = {
   /** The unfilled part of a progress bar, visible on a card and on a field. */
   track: palette.slate200,
   tint: palette.blue50,
+  /** Dims the screen behind a dialog or a sheet. */
+  backdrop: palette.lightBackdrop,
   textPrimary: palette.slate900,
   textBody: palette.slate700,
   textSecondary: palette.slate500,
@@ -53,6 +55,7 @@ export const darkTheme: Theme = {
     border: palette.slate800,
     track: palette.slate700,
     tint: palette.blue950,
+    backdrop: palette.darkBackdrop,
     textPrimary: palette.slate100,
     textBody: palette.slate300,
     textSecondary: palette.slate400,

@@ -23,7 +23,8 @@ export const palette = {
   red700: '#b91c1c',
   headerFill: 'rgba(255, 255, 255, 0.12)',
   headerBorder: 'rgba(255, 255, 255, 0.16)',
-  backdrop: 'rgba(2, 6, 23, 0.55)',
+  lightBackdrop: 'rgba(2, 6, 23, 0.55)',
+  darkBackdrop: 'rgba(0, 0, 0, 0.72)',
 } as const;
 
 export type Tone =
@@ -89,6 +90,9 @@ export const MIN_TOUCH_TARGET = 44;
 
 /** The limit of the phone's text size setting that the layouts follow. */
 export const MAX_FONT_SCALE = 1.6;
+
+/** Replaces `MAX_FONT_SCALE` for text of 22 points and more, which is already large. */
+export const MAX_HEADING_FONT_SCALE = 1.2;
 
 export const elevations = {
   card: { boxShadow: '0 1px 3px rgba(15, 23, 42, 0.06)' },

@@ -7,6 +7,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { RemoteContent } from '../../components/RemoteContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useTranslation } from '../../i18n';
 import type { RouteParams } from '../../navigation/routes';
@@ -68,16 +69,18 @@ export function AppBrowserScreen({ route }: Props) {
         </RemoteContent>
       )}
       {startUrl && hasFailed && (
-        <ErrorState
-          isOffline={app.isOffline}
-          title={t('apps.pageFailedTitle')}
-          message={t(
-            app.isOffline
-              ? 'apps.pageOfflineMessage'
-              : 'apps.pageFailedMessage',
-          )}
-          onRetry={viewModel.reloadPage}
-        />
+        <ScrollContent>
+          <ErrorState
+            isOffline={app.isOffline}
+            title={t('apps.pageFailedTitle')}
+            message={t(
+              app.isOffline
+                ? 'apps.pageOfflineMessage'
+                : 'apps.pageFailedMessage',
+            )}
+            onRetry={viewModel.reloadPage}
+          />
+        </ScrollContent>
       )}
       {startUrl && !hasFailed && (
         <AndroidKeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { AttendanceDay } from '../../models/attendance';
@@ -15,9 +15,13 @@ import {
 
 type Props = { day: AttendanceDay; onPress: () => void };
 
+/** Fits the widest weekday, so that the cards' details align. */
+const DATE_COLUMN_WIDTH = 30;
+
 export function DayCard({ day, onPress }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const statuses = listDayStatuses(day, t, formatter);
   const title = describeDayTitle(day, t, formatter);
 
@@ -28,7 +32,7 @@ export function DayCard({ day, onPress }: Props) {
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.date}>
+      <View style={[styles.date, { minWidth: DATE_COLUMN_WIDTH * fontScale }]}>
         <Typography variant="caption">
           {formatter.formatWeekday(day.date)}
         </Typography>
@@ -62,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: spacingScale.sm,
   },
-  date: { minWidth: 30, alignItems: 'center' },
+  date: { alignItems: 'center' },
   details: { flex: 1 },
   titles: { maxWidth: '100%' },
 });

@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, {
+  LayoutAnimationConfig,
+  ZoomIn,
+} from 'react-native-reanimated';
 import { REQUEST_STATUS_TONES } from '../../components/requestAppearance';
 import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useTranslation } from '../../i18n';
@@ -11,6 +14,7 @@ import { StatusPill } from '../../ui/StatusPill';
 import { Typography } from '../../ui/Typography';
 
 const MAX_SUMMARY_REASON_LENGTH = 60;
+const STATUS_ANIMATION = ZoomIn.delay(200).springify();
 
 /** The header does not scroll, so a longer reason gets its own section. */
 export function fitsInSummary(reason: string): boolean {
@@ -33,13 +37,16 @@ export function RequestSummaryCard({ request }: { request: RequestDetail }) {
             {getName(request)}
           </Typography>
         </View>
-        <Animated.View key={status} entering={FadeIn}>
-          <StatusPill
-            tone={REQUEST_STATUS_TONES[status]}
-            label={t(`requests.statuses.${status}`)}
-            icon={status === 'pending' ? undefined : 'lock'}
-          />
-        </Animated.View>
+        {/* Only a change of status animates. */}
+        <LayoutAnimationConfig skipEntering>
+          <Animated.View key={status} entering={STATUS_ANIMATION}>
+            <StatusPill
+              tone={REQUEST_STATUS_TONES[status]}
+              label={t(`requests.statuses.${status}`)}
+              icon={status === 'pending' ? undefined : 'lock'}
+            />
+          </Animated.View>
+        </LayoutAnimationConfig>
       </Row>
       <Row>
         {listTimeCells(request, false).map(cell => (

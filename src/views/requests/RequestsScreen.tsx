@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SkeletonCards } from '../../ui/SkeletonCards';
+import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import {
   useRequestsViewModel,
   type RequestsViewModel,
@@ -37,6 +38,8 @@ export function RequestsScreen() {
   const hasStateAction = data
     ? data.length === 0 && (isOwnList || list.isFiltered)
     : errorMessage !== undefined;
+  // A compact window has room for either the balances or the empty state.
+  const hasRoomForBalances = !useIsCompactWindow() || data?.length !== 0;
 
   return (
     <Screen>
@@ -55,6 +58,7 @@ export function RequestsScreen() {
         )}
         header={
           isOwnList &&
+          hasRoomForBalances &&
           list.searchText === undefined &&
           list.balances.length > 0 && (
             <BalanceStrip

@@ -18,7 +18,8 @@ const COMPACT_HEIGHT = 700;
 export function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
 
   return (
     <Screen>
