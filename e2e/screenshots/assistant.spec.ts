@@ -6,15 +6,13 @@ import {
   signInWithRoster,
 } from '../support/assistant';
 import { getButton } from '../support/buttons';
+import { openTab, stallApiCalls, updatePhoneSettings } from '../support/phone';
 import {
-  abortApiCalls,
-  openTab,
-  restoreApiCalls,
-  stallApiCalls,
-  updatePhoneSettings,
-} from '../support/phone';
-import { captureScreen } from '../support/screenshots';
-import { expect, test } from '../support/test';
+  captureLoadingAndError,
+  captureScreen,
+  expect,
+  test,
+} from '../support/screenshots';
 
 test('answers and a confirmed draft', async ({ page }) => {
   const { callAsEmployee } = await openAssistant(page);
@@ -81,15 +79,12 @@ test('pending, offline and too long', async ({ page }) => {
 
 test('loading and error', async ({ page }) => {
   await signInWithRoster(page);
-  await abortApiCalls(page, '/assistant/messages');
-  await openTab(page, 'Assistant');
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'assistant/chat-error');
-
-  await restoreApiCalls(page);
-  await stallApiCalls(page, '/assistant/messages');
-  await getButton(page, 'Retry').click();
-  await captureScreen(page, 'assistant/chat-loading');
+  await captureLoadingAndError(
+    page,
+    'assistant/chat',
+    '/assistant/messages',
+    () => openTab(page, 'Assistant'),
+  );
 });
 
 test.describe('in Traditional Chinese', () => {

@@ -4,9 +4,10 @@ import {
   captureLoadingAndError,
   captureOffline,
   captureScreen,
+  expect,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 const UNPAID_BREAK = { breakStart: '12:00', breakEnd: '13:00' };
 

@@ -5,9 +5,9 @@ import {
   captureOffline,
   captureScreen,
   LONG_NAME,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { test } from '../support/test';
 
 const SUPERVISOR = { account: 'mei', name: 'Mei Lin', role: 'supervisor' };
 

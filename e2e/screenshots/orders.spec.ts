@@ -5,9 +5,10 @@ import {
   captureLoadingAndError,
   captureOffline,
   captureScreen,
+  expect,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 test('orders', async ({ page }) => {
   await openTile(page, getSeedLogin('planner'), 'Orders');

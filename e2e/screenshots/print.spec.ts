@@ -1,5 +1,5 @@
 import { pressButton } from '../support/buttons';
-import { signIn, stallApiCalls, updatePhoneSettings } from '../support/phone';
+import { signIn } from '../support/phone';
 import {
   breakFileSharing,
   chooseTemplate,
@@ -10,9 +10,13 @@ import {
   openOrderPrint,
   openRequestPrint,
 } from '../support/print';
-import { captureScreen } from '../support/screenshots';
+import {
+  captureLoadingAndError,
+  captureOffline,
+  captureScreen,
+  test,
+} from '../support/screenshots';
 import { createApiCaller, getSeedLogin } from '../support/server';
-import { test } from '../support/test';
 
 const login = getSeedLogin('planner');
 
@@ -62,18 +66,19 @@ test('attendance month', async ({ page }) => {
   await pressButton(page, 'Close');
 
   await chooseTemplate(page, /report paper/);
-  await updatePhoneSettings(page, { isOffline: true });
-  await captureScreen(page, 'print/print-offline');
+  await captureOffline(page, 'print/print');
 });
 
 test('loading and error', async ({ page }) => {
-  await stallApiCalls(page, '/print-templates*');
-  await signIn(page, login);
-  await openAttendancePrint(page);
-  await captureScreen(page, 'print/print-loading');
-
-  await page.getByRole('alert').waitFor({ timeout: 40_000 });
-  await captureScreen(page, 'print/print-error');
+  await captureLoadingAndError(
+    page,
+    'print/print',
+    '/print-templates*',
+    async () => {
+      await signIn(page, login);
+      await openAttendancePrint(page);
+    },
+  );
 });
 
 test('no template', async ({ page }) => {

@@ -8,9 +8,8 @@ import {
   storePrinters,
   updateSimulatedPrinter,
 } from '../support/printers';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, test } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { test } from '../support/test';
 
 const login = getSeedLogin('employee');
 

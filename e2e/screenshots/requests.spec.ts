@@ -18,9 +18,10 @@ import {
   captureScreen,
   LONG_NAME,
   writeScreenshot,
+  expect,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 test('requests to approve', async ({ page }) => {
   await signIn(page, getSeedLogin('supervisor'));

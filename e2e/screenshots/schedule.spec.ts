@@ -13,9 +13,10 @@ import {
   captureOffline,
   captureScreen,
   writeScreenshot,
+  expect,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 test('schedule', async ({ page }) => {
   await openTile(page, getSeedLogin('planner'), 'Schedule');

@@ -9,9 +9,13 @@ import {
   stallApiCalls,
   submitSignIn,
 } from '../support/phone';
-import { captureScreen, writeScreenshot } from '../support/screenshots';
+import {
+  captureScreen,
+  writeScreenshot,
+  expect,
+  test,
+} from '../support/screenshots';
 import { callApi, getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 const login = getSeedLogin('supervisor');
 

@@ -1,10 +1,9 @@
 import { signInAt } from '../support/attendance';
 import { pressButton } from '../support/buttons';
 import { openTab, signIn, stallApiCalls } from '../support/phone';
-import { captureScreen, LONG_NAME } from '../support/screenshots';
+import { captureScreen, LONG_NAME, test } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
 import { openChangePassword, submitPasswordChange } from '../support/session';
-import { test } from '../support/test';
 
 const login = getSeedLogin('supervisor');
 

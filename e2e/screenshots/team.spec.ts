@@ -5,9 +5,10 @@ import {
   captureOffline,
   captureScreen,
   LONG_NAME,
+  expect,
+  test,
 } from '../support/screenshots';
 import { getSeedLogin } from '../support/server';
-import { expect, test } from '../support/test';
 
 const SUPERVISOR = { account: 'mei', name: 'Mei Lin', role: 'supervisor' };
 

@@ -1,18 +1,14 @@
-import { expect } from '@playwright/test';
 import { listAccessibilityViolations } from './accessibility';
 import { getButton } from './buttons';
-import {
-  abortApiCalls,
-  restoreApiCalls,
-  stallApiCalls,
-  updatePhoneSettings,
-} from './phone';
+import { API_URL } from './environment';
+import { restoreApiCalls, updatePhoneSettings } from './phone';
+import { test as baseTest, expect } from './test';
+
+export { expect };
 
 export const LONG_NAME = 'María Fernanda Villanueva-Santiago';
 
 const ANIMATION_DURATION_MS = 700;
-/** Longer than the app's API timeout and its retry. */
-const STALLED_CALL_TIMEOUT_MS = 40_000;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const LARGE_TEXT_VIEWPORT = { width: 360, height: 740 };
@@ -27,6 +23,18 @@ const WEB_PAGE_RULE_IDS = [
   'region',
   'scrollable-region-focusable',
 ];
+
+/** Disables the app's API timeout, so that a stalled call's state lasts for all of its screenshots. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    await page.addInitScript(() => {
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {
+        set: () => undefined,
+      });
+    });
+    await runTest(page);
+  },
+});
 
 /**
  * Writes `screenshots/<name>.{light,dark,large-text,320}.png` and runs axe in both
@@ -64,13 +72,20 @@ export async function captureLoadingAndError(
   pathPattern,
   openScreen,
 ) {
-  await stallApiCalls(page, pathPattern);
+  let failCalls;
+  const failure = new Promise(resolve => {
+    failCalls = resolve;
+  });
+  await page.route(API_URL + pathPattern, async route => {
+    await failure;
+    await route.abort();
+  });
   await openScreen();
   await captureScreen(page, `${name}-loading`);
 
-  await abortApiCalls(page, pathPattern);
+  failCalls();
   const retryButton = getButton(page, 'Retry');
-  await retryButton.waitFor({ timeout: STALLED_CALL_TIMEOUT_MS });
+  await retryButton.waitFor();
   await captureScreen(page, `${name}-error`);
 
   await restoreApiCalls(page);

@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
+              options.length > 2 && styles.contentSized,
               isSelected && styles.selected,
               isSelected && onHeader && styles.selectedOnHeader,
             ]}
@@ -62,12 +63,16 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   },
   headerTrack: { backgroundColor: palette.headerFill },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadii.cell,
   },
+  // A third of a small phone is too narrow for the longest label.
+  contentSized: { flexBasis: 'auto' },
   selected: {
     backgroundColor: isDark ? colors.track : colors.card,
     ...elevations.card,
