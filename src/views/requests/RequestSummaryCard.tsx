@@ -1,8 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  LayoutAnimationConfig,
-  ZoomIn,
-} from 'react-native-reanimated';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { REQUEST_STATUS_TONES } from '../../components/requestAppearance';
 import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useTranslation } from '../../i18n';
@@ -14,7 +12,7 @@ import { StatusPill } from '../../ui/StatusPill';
 import { Typography } from '../../ui/Typography';
 
 const MAX_SUMMARY_REASON_LENGTH = 60;
-const STATUS_ANIMATION = ZoomIn.delay(200).springify();
+const DECISION_ANIMATION = ZoomIn.delay(200).springify();
 
 /** The header does not scroll, so a longer reason gets its own section. */
 export function fitsInSummary(reason: string): boolean {
@@ -25,6 +23,7 @@ export function RequestSummaryCard({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const { getName, getAmount, listTimeCells } = useRequestFormatter();
   const { status, reason, employee } = request;
+  const [initialStatus] = useState(status);
 
   return (
     <Card testID="requestSummary">
@@ -37,16 +36,16 @@ export function RequestSummaryCard({ request }: { request: RequestDetail }) {
             {getName(request)}
           </Typography>
         </View>
-        {/* Only a change of status animates. */}
-        <LayoutAnimationConfig skipEntering>
-          <Animated.View key={status} entering={STATUS_ANIMATION}>
-            <StatusPill
-              tone={REQUEST_STATUS_TONES[status]}
-              label={t(`requests.statuses.${status}`)}
-              icon={status === 'pending' ? undefined : 'lock'}
-            />
-          </Animated.View>
-        </LayoutAnimationConfig>
+        <Animated.View
+          key={status}
+          entering={status === initialStatus ? undefined : DECISION_ANIMATION}
+        >
+          <StatusPill
+            tone={REQUEST_STATUS_TONES[status]}
+            label={t(`requests.statuses.${status}`)}
+            icon={status === 'pending' ? undefined : 'lock'}
+          />
+        </Animated.View>
       </Row>
       <Row>
         {listTimeCells(request, false).map(cell => (
