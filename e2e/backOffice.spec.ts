@@ -178,6 +178,16 @@ test('a field is inserted at the cursor of the layout editor', async ({
   await expect(page.getByLabel('Layout')).toHaveValue('Due {dueDate}');
 });
 
+test('a narrow window has its pages in a menu', async ({ page }) => {
+  await signInToSmallCompany(page);
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await getButton(page, 'Menu').click();
+  await followLink(page, 'Holidays');
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Holidays');
+});
+
 for (const tour of [tourNewCompany, tourSeededCompany]) {
   test(`${tour.name}: no accessibility violation, CSP violation or cross-origin request`, async ({
     page,

@@ -29,6 +29,7 @@ const LIST_PATHS = {
 };
 
 const FORM_PATHS = {
+  company: '/company',
   apps: '/apps',
   leaveKinds: '/leave-kinds',
   templates: '/templates',
@@ -112,6 +113,9 @@ export async function tourSeededCompany(page, visit) {
   await signInToBackOffice(page, getSeedLogin('admin'));
   await visitPaths(page, visit, { ...LIST_PATHS, ...FORM_PATHS });
 
+  await page.goto(`${ADMIN_URL}/employees`);
+  await followLink(page, 'Mei Lin');
+  await visit('supervisor');
   await page.goto(`${ADMIN_URL}/employees`);
   await followLink(page, 'Wei Chen');
   await visit('employee');

@@ -3,6 +3,7 @@ import pytest
 from shiftline.approvals.leave_kinds import list_leave_kinds
 from shiftline.employees.service import find_company
 from shiftline.personnel.directory import find_employee
+from tests.back_office.app_sign_in import request_token
 from tests.back_office.browser import Browser
 
 COMPANY_OPTIONS = {
@@ -83,8 +84,7 @@ def test_dry_run_stores_nothing(app, admin):
 def test_import_prints_a_password_that_signs_in(app, client, admin):
     password = run_import(app, "Account,Name\nana,Ana").stdout.split()[-1]
 
-    body = {"companyCode": "NORTH", "account": "ana", "password": password}
-    assert client.post("/auth/login", json=body).status_code == 200
+    assert request_token(client, "ana", password).status_code == 200
 
 
 def test_import_reports_an_ambiguous_date(app, admin):

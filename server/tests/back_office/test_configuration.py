@@ -1,11 +1,17 @@
 import pytest
 
-from shiftline.apps.administration import APP_ICONS
+from shiftline.apps.schemas import APP_ICONS
 from shiftline.apps.service import create_built_in_apps
 from shiftline.back_office.formatting import load_icons
 from tests.support.sockets import connect_socket, read_topics
 
 CANTEEN = {"title": "Canteen", "url": "https://canteen.example.com/", "icon": "coffee"}
+RECORDS = [
+    ("/apps", CANTEEN),
+    ("/holidays", {"name": "Founding Day", "date": "2026-06-02"}),
+    ("/lines", {"name": "Line A"}),
+    ("/templates", {"name": "Packing list"}),
+]
 
 
 def list_edit_paths(browser, list_path):
@@ -84,20 +90,20 @@ def test_built_in_app_cannot_be_deleted(browser, company):
     assert page.errors[0].startswith("A built-in app cannot be deleted.")
 
 
-@pytest.mark.parametrize(
-    ("list_path", "values"),
-    [
-        ("/apps", CANTEEN),
-        ("/holidays", {"name": "Founding Day", "date": "2026-06-02"}),
-        ("/lines", {"name": "Line A"}),
-        ("/templates", {"name": "Packing list"}),
-    ],
-)
+@pytest.mark.parametrize(("list_path", "values"), RECORDS)
 def test_record_can_be_deleted(browser, list_path, values):
     browser.submit(f"{list_path}/new", **values)
     [path] = list_edit_paths(browser, list_path)
 
     assert browser.post(f"{path}/delete").rows == []
+
+
+@pytest.mark.parametrize(("list_path", "values"), RECORDS)
+def test_repeated_submission_creates_one_record(browser, list_path, values):
+    for _ in range(2):
+        browser.submit(f"{list_path}/new", **values)
+
+    assert len(browser.get(list_path).rows) == 1
 
 
 def test_line_can_be_renamed(browser):

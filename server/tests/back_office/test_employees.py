@@ -4,15 +4,11 @@ from shiftline.approvals.leave_kinds import get_allowance_overrides
 from shiftline.back_office.allowance_form import get_field_name
 from shiftline.employees.models import Role
 from tests.approvals.builders import create_annual_leave, get_request, submit_request
+from tests.back_office.app_sign_in import request_token
 from tests.support.builders import PASSWORD, create_employee
 from tests.support.sockets import connect_socket, read_topics
 
 LAST_ADMINISTRATOR = "This is the last administrator. Make someone else one first."
-
-
-def request_token(client, account, password):
-    body = {"companyCode": "NORTH", "account": account, "password": password}
-    return client.post("/auth/login", json=body)
 
 
 def test_new_employee_signs_in_with_the_password_that_is_shown(browser, client):

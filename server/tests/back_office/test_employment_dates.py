@@ -109,7 +109,9 @@ def test_list_marks_an_active_account_past_its_last_day(browser, employee):
     assert browser.get(f"/employees?search={employee.account}").rows[0].endswith("Past last day")
 
 
-def test_leavers_page_links_to_their_last_month_of_the_roster(browser, employee, day_shift):
+def test_former_employees_page_links_to_their_last_month_of_the_roster(
+    browser, employee, day_shift
+):
     employee.active, employee.end_date = False, date(2026, 4, 15)
     link = browser.get(f"/employees/{employee.id}").document.select_one("main a[href*=roster]")
 

@@ -108,14 +108,14 @@ def test_day_names_its_anomalies(browser, employee):
 
 
 def test_employees_are_selected_by_their_employment_dates(browser, admin, company, other_company):
-    leaver = create_employee(company, active=False, end_date=date(2026, 1, 15))
+    former_employee = create_employee(company, active=False, end_date=date(2026, 1, 15))
     create_employee(company, active=False, end_date=date(2026, 1, 14))
     create_employee(company, hire_date=date(2026, 2, 21))
     create_employee(other_company)
 
     accounts = {row["Account"] for row in export_csv(browser, "summaryCsv")}
 
-    assert accounts == {admin.account, leaver.account}
+    assert accounts == {admin.account, former_employee.account}
 
 
 def test_shift_after_the_last_day_is_not_scheduled_time(browser, employee):

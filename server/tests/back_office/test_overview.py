@@ -1,6 +1,6 @@
 import pytest
 
-from shiftline.overview import queries
+from shiftline.overview import trend_cache
 from tests.approvals.builders import build_overtime, submit_request
 from tests.attendance.builders import assign_shift, create_punch
 from tests.support.builders import create_employee
@@ -25,8 +25,8 @@ def test_overview_counts_only_those_who_are_still_in(browser, employee, supervis
 
 
 def test_chart_counts_each_rostered_person_once(browser, employee, supervisor, planner):
-    for member in (employee, supervisor, planner):
-        assign_shift(member, "2026-05-29")
+    for person in (employee, supervisor, planner):
+        assign_shift(person, "2026-05-29")
     create_punch(employee, "in", "2026-05-29T09:00")
     create_punch(supervisor, "in", "2026-05-29T09:30")
 
@@ -57,8 +57,8 @@ def test_overview_counts_active_people_with_no_roster_next_week(
 
 
 def test_anomalies_can_be_filtered(browser, employee, supervisor):
-    for member in (employee, supervisor):
-        assign_shift(member, "2026-05-29")
+    for person in (employee, supervisor):
+        assign_shift(person, "2026-05-29")
     create_punch(employee, "in", "2026-05-29T09:30")
 
     page = browser.get("/attendance/anomalies?anomaly=late")
@@ -67,7 +67,7 @@ def test_anomalies_can_be_filtered(browser, employee, supervisor):
 
 
 def test_large_company_gets_its_trend_from_the_background(browser, employee, monkeypatch):
-    monkeypatch.setattr(queries, "MAX_LIVE_EMPLOYEE_COUNT", 1)
+    monkeypatch.setattr(trend_cache, "MAX_LIVE_EMPLOYEE_COUNT", 1)
     assign_shift(employee, "2026-05-29")
 
     page = browser.wait_until_finished(browser.get("/"))

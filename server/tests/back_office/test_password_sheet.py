@@ -2,6 +2,7 @@ from sqlalchemy import text
 
 from shiftline.core.database import Base, db
 from shiftline.personnel.directory import find_employee
+from tests.back_office.app_sign_in import request_token
 
 ONE_ROW = "Account,Name\nana,Ana Reyes"
 TWO_ROWS = f"{ONE_ROW}\nben,Ben Ito"
@@ -10,8 +11,12 @@ TWO_ROWS = f"{ONE_ROW}\nben,Ben Ito"
 def test_password_on_the_sheet_signs_in(browser, client):
     sheet = browser.post(f"{browser.import_file(ONE_ROW).path}/passwords")
 
-    body = {"companyCode": "NORTH", "account": "ana", "password": sheet.list_texts("code")[0]}
-    assert client.post("/auth/login", json=body).json["profile"]["mustChangePassword"] is True
+    assert (
+        request_token(client, "ana", sheet.list_texts("code")[0]).json["profile"][
+            "mustChangePassword"
+        ]
+        is True
+    )
 
 
 def test_sheet_is_shown_once(browser):
@@ -32,8 +37,7 @@ def test_password_on_a_replaced_sheet_signs_in(browser, client):
 
     [password] = replace_password_sheet(browser, result).list_texts("code")
 
-    body = {"companyCode": "NORTH", "account": "ana", "password": password}
-    assert client.post("/auth/login", json=body).status_code == 200
+    assert request_token(client, "ana", password).status_code == 200
 
 
 def test_replaced_sheet_skips_those_who_chose_a_password(browser):
@@ -43,7 +47,7 @@ def test_replaced_sheet_skips_those_who_chose_a_password(browser):
     assert replace_password_sheet(browser, result).list_texts(".slip h2") == ["Ben Ito"]
 
 
-def test_password_is_in_no_table(browser):
+def test_password_is_not_stored(browser):
     path = f"{browser.import_file(ONE_ROW).path}/passwords"
     dump = "".join(
         str(db.session.execute(text(f"SELECT * FROM {name}")).all())

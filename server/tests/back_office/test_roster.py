@@ -57,7 +57,7 @@ def test_change_reaches_the_phone(browser, employee, employee_client, day_shift)
     assert "today" in read_topics(socket)
 
 
-def test_change_charges_leave_again(browser, company, employee, employee_client, day_shift):
+def test_change_recalculates_leave(browser, company, employee, employee_client, day_shift):
     create_annual_leave(company)
     assign_range(browser, [employee], day_shift, "2026-06-02", "2026-06-05")
     request = submit_request(employee_client, build_shift_leave("2026-06-02", "2026-06-04"))

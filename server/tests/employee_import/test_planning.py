@@ -15,7 +15,7 @@ STORED = {
     "lee": build_stored_employee("lee", supervisor_account="hr", employee_number="A1"),
     "kim": build_stored_employee("kim", employee_number="A2"),
     "kim.duplicate": build_stored_employee("kim.duplicate", employee_number="A2"),
-    "leaver": build_stored_employee("leaver", role="admin", active=False),
+    "deactivated": build_stored_employee("deactivated", role="admin", active=False),
 }
 
 
@@ -30,7 +30,7 @@ def plan_rows(*rows):
         (["ana,,,"], [(2, "nameRequired")]),
         (["ana,Ana,,", "ANA,Anna,,"], [(3, "duplicateAccount")]),
         (["ana,Ana,,nobody"], [(2, "unknownSupervisor")]),
-        (["ana,Ana,,leaver"], [(2, "inactiveSupervisor")]),
+        (["ana,Ana,,deactivated"], [(2, "inactiveSupervisor")]),
         (["ana,Ana,,ana"], [(2, "supervisorCycle")]),
         (
             ["ana,Ana,,ben", "ben,Ben,,ana", "cho,Cho,,ana"],

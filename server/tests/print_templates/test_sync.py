@@ -34,8 +34,8 @@ def test_first_sync_returns_every_template(employee_client: ApiClient) -> None:
 
 
 def test_sync_returns_only_later_changes(employee_client: ApiClient) -> None:
-    edited = create_template()
-    create_template()
+    edited = create_template(name="First")
+    create_template(name="Second")
     version = get_changes(employee_client)["version"]
     with transaction():
         service.update_template(edited.id, build_template_input(name="Edited"))
@@ -72,14 +72,20 @@ def test_custom_commands_arrive_as_bytes(employee_client: ApiClient) -> None:
     assert item["commandBytes"]["beforeJob"] == [27, 64]
 
 
-def test_logo_is_sent_only_when_it_changed(employee_client: ApiClient) -> None:
+def test_new_logo_is_sent(employee_client: ApiClient) -> None:
     with transaction():
         service.set_logo(build_logo_upload((40, 20)))
 
-    first = get_changes(employee_client)
-    second = get_changes(employee_client, first["version"])
+    assert get_changes(employee_client)["logo"]["widthPx"] == 40
 
-    assert (first["logo"]["widthPx"], second["isLogoChanged"], second["logo"]) == (40, False, None)
+
+def test_unchanged_logo_is_not_sent_again(employee_client: ApiClient) -> None:
+    with transaction():
+        service.set_logo(build_logo_upload())
+
+    changes = get_changes(employee_client, get_changes(employee_client)["version"])
+
+    assert (changes["isLogoChanged"], changes["logo"]) == (False, None)
 
 
 def test_logo_removal_is_reported(employee_client: ApiClient) -> None:

@@ -126,6 +126,13 @@ class EmployeeRequest(CompanyModel):
             "(status = 'rejected') = (reject_reason IS NOT NULL)", name="rejection_has_reason"
         ),
         UniqueConstraint("employee_id", "assistant_message_id"),
+        # Finds a company's pending requests without reading its decided ones.
+        Index(
+            "ix_employee_requests_pending",
+            "company_id",
+            "created_at",
+            postgresql_where=text("status = 'pending'"),
+        ),
         Index(None, "employee_id", "created_at", "id"),
         Index(None, "employee_id", "status", "created_at", "id"),
         Index(None, "approver_id", "created_at", "id"),

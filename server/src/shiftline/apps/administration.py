@@ -1,52 +1,18 @@
 """An administrator's changes to the app grid. Each one sends a live update."""
 
-from typing import Annotated, Literal
+from typing import Literal
 
-from pydantic import AfterValidator, AnyUrl, StringConstraints, UrlConstraints
-from pydantic_core import PydanticCustomError
 from sqlalchemy import select
 
 from shiftline.apps.models import AppEntry, AppKind
+from shiftline.apps.schemas import AppInput, DistributedAppInput
 from shiftline.core.database import db
-from shiftline.core.errors import ConflictError
+from shiftline.core.errors import ConflictError, InvalidFieldError
 from shiftline.core.events import queue_invalidation
-from shiftline.core.schemas import NoNul, Schema
 from shiftline.core.scope import get_company_scope
-from shiftline.employees.models import Role
 from shiftline.employees.service import lock_company
 
 MAX_APP_COUNT = 60
-
-# Feather icon names.
-APP_ICONS = """
-    activity alert-triangle archive award bar-chart-2 bell book book-open box briefcase calendar
-    camera check-square clipboard clock coffee cpu credit-card database dollar-sign file-text
-    folder gift globe grid heart help-circle home layers life-buoy link mail map map-pin
-    message-circle monitor package phone pie-chart printer settings shield shopping-bag star
-    thermometer tool truck users video zap
-""".split()  # noqa: SIM905
-
-
-def check_icon(icon: str) -> str:
-    if icon not in APP_ICONS:
-        raise PydanticCustomError("enum", "icon must be one of APP_ICONS")
-    return icon
-
-
-class AppInput(Schema):
-    """An app with no roles is hidden from everyone."""
-
-    title: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40), NoNul
-    ]
-    icon: Annotated[str, AfterValidator(check_icon)]
-    roles: list[Role]
-
-
-class DistributedAppInput(AppInput):
-    url: Annotated[
-        AnyUrl, UrlConstraints(allowed_schemes=["https"], host_required=True, max_length=2000)
-    ]
 
 
 def list_all_apps() -> list[AppEntry]:
@@ -64,11 +30,18 @@ def create_app_entry(app_input: DistributedAppInput) -> AppEntry:
         message = f"A company has at most {MAX_APP_COUNT} apps"
         raise ConflictError("tooManyApps", message, {"limit": MAX_APP_COUNT})
     entry = AppEntry(kind=AppKind.DISTRIBUTED, order=entries[-1].order + 1 if entries else 1)
-    db.session.add(entry)
-    return update_app_entry(entry, app_input)
+    db.session.add(update_app_entry(entry, app_input))
+    return entry
 
 
 def update_app_entry(entry: AppEntry, app_input: AppInput) -> AppEntry:
+    lock_company()
+    # An unchanged title passes, because stored data may hold duplicates.
+    if app_input.title != entry.title and app_input.title in {
+        other.title for other in list_all_apps()
+    }:
+        message = f"title {app_input.title!r} belongs to another app"
+        raise InvalidFieldError("title", "appTitleTaken", message)
     for name, value in app_input.model_dump(mode="json", by_alias=False).items():
         setattr(entry, name, value)
     queue_app_refresh()

@@ -15,7 +15,7 @@ from shiftline.core.pagination import Page, PageQuery, paginate
 Snapshot = Mapping[str, Any]
 
 
-def select_changed_fields(snapshot: Snapshot, other: Snapshot) -> dict[str, Any]:
+def get_changed_fields(snapshot: Snapshot, other: Snapshot) -> dict[str, Any]:
     changed = {name: value for name, value in snapshot.items() if value != other.get(name)}
     return dict(to_jsonable_python(changed))
 
@@ -55,8 +55,8 @@ class AuditLog:
             subject=subject,
             subject_name=name,
             action=action,
-            before=select_changed_fields(before or {}, after or {}),
-            after=select_changed_fields(after or {}, before or {}),
+            before=get_changed_fields(before or {}, after or {}),
+            after=get_changed_fields(after or {}, before or {}),
         )
         db.session.add(entry)
 

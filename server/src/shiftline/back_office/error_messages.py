@@ -107,6 +107,7 @@ MESSAGES = {
     # Attendance and requests
     "punchInFuture": _("This time is in the future."),
     "punchOutsideWorkDate": _("This time is too far from the work date."),
+    "duplicatePunch": _("This punch is already recorded."),
     "punchAlreadyVoided": _("This punch is already voided."),
     "invalidApprover": _("Choose an active employee other than the requester."),
     "requestNotPending": _("This request is no longer pending."),
@@ -116,6 +117,7 @@ MESSAGES = {
         "The roster and the punches are in the current time zone, so it can no longer be changed."
     ),
     "tooManyApps": _("A company can have at most %(limit)s apps."),
+    "appTitleTaken": _("Another app has this title."),
     "builtInApp": _("A built-in app cannot be deleted. To hide it, untick every role."),
     "duplicateLineName": _("Another line has this name."),
     "tooManyLines": _("A company can have at most %(limit)s lines."),
@@ -124,6 +126,7 @@ MESSAGES = {
     ),
     "leaveKindNameTaken": _("Another leave kind has this name."),
     "tooManyTemplates": _("A company can have at most %(limit)s templates."),
+    "templateNameTaken": _("Another template has this name."),
     "unknownField": _("This document has no field “%(name)s” here."),
     "elementTooWide": _("This element ends past the printable width of %(limit)s mm."),
     "elementTooLow": _("This element ends below its band’s height of %(limit)s mm."),

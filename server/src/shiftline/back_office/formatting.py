@@ -62,7 +62,7 @@ def get_initials(name: str) -> str:
     return "".join(word[0] for word in name.split()[:2]).upper()
 
 
-def select_tone(text: str) -> str:
+def get_tone(text: str) -> str:
     """The same text always gets the same color."""
     return TONES[zlib.crc32(text.encode()) % len(TONES)]
 
@@ -118,5 +118,5 @@ def register_template_helpers(app: Flask) -> None:
         number=format_decimal,
         short_date=partial(format_with_skeleton, skeleton="MMMd"),
         timestamp=format_timestamp,
-        tone=select_tone,
+        tone=get_tone,
     )

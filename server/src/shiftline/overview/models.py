@@ -1,20 +1,11 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Index, PrimaryKeyConstraint, text
+from sqlalchemy import PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped
 
-from shiftline.approvals.models import EmployeeRequest
 from shiftline.core.database import Base
 from shiftline.core.scope import CompanyScoped
-
-# Finds a company's pending requests without reading its decided ones.
-Index(
-    "ix_employee_requests_pending",
-    EmployeeRequest.company_id,
-    EmployeeRequest.created_at,
-    postgresql_where=text("status = 'pending'"),
-)
 
 
 class StoredTrend(CompanyScoped, Base):

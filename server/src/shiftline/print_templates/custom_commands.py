@@ -9,12 +9,12 @@ from dataclasses import dataclass
 
 HOOKS = ("beforeJob", "beforePage", "afterPage", "afterJob")
 
-_CONTROL_NAMES = (
+CONTROL_NAMES = (
     "NUL SOH STX ETX EOT ENQ ACK BEL BS HT LF VT FF CR SO SI "
     "DLE DC1 DC2 DC3 DC4 NAK SYN ETB CAN EM SUB ESC FS GS RS US SP"
 )
-_CONTROL_CODES = {name: code for code, name in enumerate(_CONTROL_NAMES.split())}
-_TOKEN_PATTERN = re.compile(r'"[^"]*"|#.*|\S+')
+CONTROL_CODES = {name: code for code, name in enumerate(CONTROL_NAMES.split())}
+TOKEN_PATTERN = re.compile(r'"[^"]*"|#.*|\S+')
 
 
 @dataclass
@@ -31,7 +31,7 @@ def parse_custom_commands(source: str | None) -> dict[str, bytes]:
     """Return the bytes of every hook. Lines that name the same hook are concatenated."""
     commands = dict.fromkeys(HOOKS, b"")
     for line_number, line in enumerate((source or "").splitlines(), start=1):
-        tokens = [token for token in _TOKEN_PATTERN.findall(line) if not token.startswith("#")]
+        tokens = [token for token in TOKEN_PATTERN.findall(line) if not token.startswith("#")]
         if not tokens:
             continue
         label, *arguments = tokens
@@ -39,13 +39,13 @@ def parse_custom_commands(source: str | None) -> dict[str, bytes]:
         if hook not in HOOKS or not label.endswith(":"):
             expected = " or ".join(f"'{name}:'" for name in HOOKS)
             raise CommandSyntaxError(line_number, label, expected)
-        commands[hook] += b"".join(_parse_token(token, line_number) for token in arguments)
+        commands[hook] += b"".join(parse_token(token, line_number) for token in arguments)
     return commands
 
 
-def _parse_token(token: str, line_number: int) -> bytes:
-    if token in _CONTROL_CODES:
-        return bytes([_CONTROL_CODES[token]])
+def parse_token(token: str, line_number: int) -> bytes:
+    if token in CONTROL_CODES:
+        return bytes([CONTROL_CODES[token]])
     if re.fullmatch(r'"[ !#-~]*"', token):
         return token[1:-1].encode("ascii")
     if re.fullmatch(r"0x[0-9A-Fa-f]{2}", token):

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.datastructures import FileStorage
 
 from shiftline.core.database import db
-from shiftline.core.errors import ConflictError, NotFoundError
+from shiftline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from shiftline.core.events import queue_invalidation
 from shiftline.core.scope import get_company_scope, get_record
 from shiftline.print_templates.default_templates import load_default_templates
@@ -32,13 +32,17 @@ def get_template(template_id: UUID) -> PrintTemplate:
     return template
 
 
+def check_name_is_unique(name: str) -> None:
+    if name in {template.name for template in list_templates()}:
+        message = f"name {name!r} belongs to another template"
+        raise InvalidFieldError("name", "templateNameTaken", message)
+
+
 def create_template(template_input: PrintTemplateInput) -> PrintTemplate:
     validate_template(template_input)
     version = increment_version()
-    template_count = db.session.scalar(
-        select(func.count(PrintTemplate.id)).where(~PrintTemplate.is_deleted)
-    )
-    if (template_count or 0) >= MAX_TEMPLATE_COUNT:
+    check_name_is_unique(template_input.name)
+    if len(list_templates()) >= MAX_TEMPLATE_COUNT:
         message = f"A company can have at most {MAX_TEMPLATE_COUNT} print templates"
         raise ConflictError("tooManyTemplates", message, {"limit": MAX_TEMPLATE_COUNT})
     template = PrintTemplate(**dict(template_input), version=version, created_version=version)
@@ -56,6 +60,9 @@ def update_template(template_id: UUID, template_input: PrintTemplateInput) -> Pr
     template = get_template(template_id)
     validate_template(template_input)
     template.version = increment_version()
+    # An unchanged name passes, because stored data may hold duplicates.
+    if template_input.name != template.name:
+        check_name_is_unique(template_input.name)
     for name, value in template_input:
         setattr(template, name, value)
     return template

@@ -7,8 +7,8 @@ from flask_babel import lazy_gettext as _
 from wtforms import SelectChoice, StringField, URLField
 
 from shiftline.apps import administration
-from shiftline.apps.administration import APP_ICONS, AppInput, DistributedAppInput
 from shiftline.apps.models import AppEntry, AppKind
+from shiftline.apps.schemas import APP_ICONS, AppInput, DistributedAppInput
 from shiftline.audit.models import AuditSubject
 from shiftline.back_office.auditing import get_audit_log, take_snapshot
 from shiftline.back_office.forms import CheckboxListField, IconField, SchemaForm, build_choices

@@ -40,8 +40,9 @@ from shiftline.core.schemas import CalendarDate, LongText, Schema, check_year
 from shiftline.core.scope import get_record
 from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee
-from shiftline.employees.service import build_employment_condition
+from shiftline.employees.service import build_employment_condition, lock_employee
 from shiftline.overview import queries
+from shiftline.overview.trend_cache import load_trend
 from shiftline.personnel.directory import (
     HistoryFilter,
     list_departments,
@@ -125,7 +126,7 @@ def list_days() -> str:
 @blueprint.get("/anomalies")
 def list_anomalies() -> str:
     anomaly = parse_query(AnomalyQuery).anomaly
-    trend = queries.load_trend(get_admin().company, get_current_time())
+    trend = load_trend(get_admin().company, get_current_time())
     commit_transaction()
     days = trend.anomalous_days if trend else []
     page = paginate_list([day for day in days if anomaly is None or anomaly in day.anomalies])
@@ -154,12 +155,13 @@ def show_day(employee_id: UUID, work_date: str) -> PageResult:
     if form.is_submitted():
         with form.show_errors():
             values = form.parse()
+            time = convert_local_time(values.time.date(), values.time.time(), employee.company.zone)
+            lock_employee(employee.id)
+            service.check_duplicate_punch(employee, values.kind, time)
             punch = service.add_punch(
                 employee,
                 kind=values.kind,
-                time=convert_local_time(
-                    values.time.date(), values.time.time(), employee.company.zone
-                ),
+                time=time,
                 work_date=date,
                 source=PunchSource.ADMIN,
                 reason=values.reason,

@@ -13,6 +13,7 @@ from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee
 from shiftline.overview import queries
 from shiftline.overview.schemas import AttendanceTrend
+from shiftline.overview.trend_cache import load_trend
 from shiftline.personnel.directory import load_employees, select_employees
 from shiftline.rostering.service import build_unrostered_condition
 
@@ -38,7 +39,7 @@ def get_chart_step(trend: AttendanceTrend) -> int:
 @blueprint.get("/")
 def show_overview() -> str:
     now = get_current_time()
-    trend = queries.load_trend(get_admin().company, now)
+    trend = load_trend(get_admin().company, now)
     commit_transaction()
     anomalous_days = trend.anomalous_days[:LIST_LENGTH] if trend else []
     next_week = queries.get_next_week(get_today())

@@ -103,6 +103,9 @@
 .navigation-link[aria-current] .icon {
   color: #93c5fd;
 }
+.menu-button {
+  display: none;
+}
 .sidebar-footer {
   padding-top: 8px;
   border-top: 1px solid rgb(255 255 255 / 14%);
@@ -226,25 +229,26 @@ main {
   }
   .sidebar-content {
     position: relative;
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) auto;
     height: auto;
-    padding: 12px;
-    gap: 8px;
+    padding: 8px;
   }
-  .sidebar nav,
-  .sidebar ul,
-  .sidebar-footer {
+  .menu-button {
     display: flex;
-    white-space: nowrap;
   }
-  .sidebar nav,
-  .sidebar-footer {
-    overflow-x: auto;
+  .menu-button ~ * {
+    grid-column: 1 / -1;
   }
-  .sidebar h2 {
+  .menu-button[aria-expanded='false'] ~ * {
     display: none;
   }
+  .sidebar ul,
+  .sidebar-footer {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(165px, 1fr));
+  }
   .navigation-link {
-    width: auto;
     min-height: 44px;
   }
   main {

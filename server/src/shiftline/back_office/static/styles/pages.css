@@ -55,7 +55,7 @@
 }
 .roster {
   table-layout: fixed;
-  min-width: 950px;
+  min-width: 930px;
   user-select: none;
 }
 .roster :is(th, td) {

@@ -4,7 +4,8 @@
 {% block content %}
 {% macro changes(entry) %}
 <ul class="changes">
-  {% for name in labels.FIELDS if name in entry.before or name in entry.after %}
+  {% set changed_names = dict(entry.before, **entry.after) | list %}
+  {% for name in (labels.FIELDS | list + changed_names) | unique if name in changed_names %}
   {% set before = entry.before[name] | field_value(name) if entry.before.get(name) not in [None, {}] else "" %}
   {% set after = entry.after[name] | field_value(name) if name in entry.after else "" %}
   <li>

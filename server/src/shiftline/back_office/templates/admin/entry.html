@@ -1,4 +1,4 @@
-{#- The frame of the pages that are shown before the administrator is let in. -#}
+{#- The layout without a sidebar, for sign-in, password change and errors. -#}
 {% extends "admin/base.html" %}
 {% block body %}
 <main class="entry">

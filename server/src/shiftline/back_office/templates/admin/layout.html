@@ -33,6 +33,7 @@
         <span class="brand-mark">{{ icon("clock") }}</span>
         <span><strong>Shiftline</strong>{{ g.admin.company.name }}</span>
       </a>
+      <button class="navigation-link menu-button" aria-expanded="false">{{ icon("menu") }}{{ _("Menu") }}</button>
       <nav aria-label="{{ _('Main') }}">
         {% for heading, links in sections %}
         {% if heading %}<h2>{{ heading }}</h2>{% endif %}
@@ -77,5 +78,6 @@
     </div>
   </form>
 </dialog>
+{{ ui.script("menu") }}
 <datalist id="employee-suggestions" data-url="{{ url_for('admin.employees.suggest_employees') }}"></datalist>
 {% endblock %}

@@ -14,18 +14,9 @@
     </span>
   </form>
   {% if page.items %}
-  {% call tables.table(_("Anomalies"), [_("Name"), _("Department"), _("Date"), _("Anomalies")]) %}
-  {% for day in page %}
-  {% set employee = employees[day.employee_id] %}
-  <tr>
-    <td>{{ ui.person(employee, attendance.day_url(employee, day.date, return_to=request.full_path)) }}</td>
-    <td>{{ employee.department or "–" }}</td>
-    <td class="nowrap">{{ day.date | day }}</td>
-    <td><div class="row">{{ attendance.anomaly_badges(day.anomalies) }}</div></td>
-  </tr>
-  {% endfor %}
+  {% call(day) attendance.day_table(_("Anomalies"), _("Anomalies"), page, employees) %}
+  {{ attendance.anomaly_badges(day.anomalies) }}
   {% endcall %}
-  {{ tables.pagination(page) }}
   {% else %}{{ ui.empty_state("check", _("All clear"), _("No late or missing punches."), "success") }}{% endif %}
 </div>
 {% endif %}

@@ -7,13 +7,13 @@
   {% if page.items or request.args %}{{ tables.employee_filters(departments) }}{% endif %}
   {% if page.items %}
   {% call tables.table(_("Pending requests"), [_("Name"), _("Request"), _("Waiting"), _("Approver"), _("Reassign to")]) %}
-  {% for pending in page %}
-  {% set age = now - pending.created_at %}
+  {% for employee_request in page %}
+  {% set age = now - employee_request.created_at %}
   <tr>
-    <td>{{ ui.person(pending.employee, attendance.day_url(pending.employee, pending.work_date, return_to=request.full_path), pending.employee.department) }}</td>
-    <td>{{ attendance.request_title(pending) }}<p class="secondary nowrap">{{ pending.work_date | day }}{{ " – " ~ pending.last_work_date | day if pending.last_work_date != pending.work_date }}</p></td>
+    <td>{{ ui.person(employee_request.employee, attendance.day_url(employee_request.employee, employee_request.work_date, return_to=request.full_path), employee_request.employee.department) }}</td>
+    <td>{{ attendance.request_title(employee_request) }}<p class="secondary nowrap">{{ employee_request.work_date | day }}{{ " – " ~ employee_request.last_work_date | day if employee_request.last_work_date != employee_request.work_date }}</p></td>
     <td>{{ ui.badge(age | timedeltaformat, "warning" if age > old_age else "neutral") }}</td>
-    <td>{{ pending.approver.display_name }}</td>
+    <td>{{ employee_request.approver.display_name }}</td>
     <td>
       {% call forms.post(url_for(".reassign_request", request_id=pending.id), class="inline-form") %}
       <input name="approver_account" required list="employee-suggestions" autocomplete="off" placeholder="{{ _('Name or account') }}" aria-label="{{ _('Reassign to') }}">

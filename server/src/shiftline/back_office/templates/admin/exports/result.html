@@ -31,19 +31,11 @@
       <h2>{{ _("Days to check") }} {{ ui.badge(review.day_count | number, "warning") }}</h2>
       <p class="secondary">{{ _("These days lower someone’s hours or pay overtime that has no punches. Correct any that are wrong, then export again.") }}</p>
     </div>
+    {% if review.day_count > page.total %}<span class="secondary">{{ _("Showing the first %(shown)s of %(total)s.", shown=page.total | number, total=review.day_count | number) }}</span>{% endif %}
   </div>
-  {% call tables.table(_("Days to check"), [_("Name"), _("Department"), _("Date"), _("Problem")]) %}
-  {% for day in page %}
-  {% set employee = employees[day.employee_id] %}
-  <tr>
-    <td>{{ ui.person(employee, attendance.day_url(employee, day.date, return_to=request.full_path)) }}</td>
-    <td>{{ employee.department or "–" }}</td>
-    <td class="nowrap">{{ day.date | day }}</td>
-    <td>{{ ui.badge(labels.DAY_PROBLEMS[day.problem], "warning" if day.problem == "unclockedOvertime" else "danger") }}</td>
-  </tr>
-  {% endfor %}
+  {% call(day) attendance.day_table(_("Days to check"), _("Problem"), page, employees) %}
+  {{ ui.badge(labels.DAY_PROBLEMS[day.problem], "warning" if day.problem == "unclockedOvertime" else "danger") }}
   {% endcall %}
-  {{ tables.pagination(page) }}
 </section>
 {% endif %}
 {% endif %}

@@ -24,7 +24,7 @@
     <div class="card-header"><h2>{{ _("Columns") }}</h2></div>
     <div class="card-body">
       <dl class="definitions">
-        {% for name, sentence in [
+        {% for name, message in [
           ("account", _("Required. Matches existing people.")),
           ("display_name", _("Required for a new person.")),
           ("role", "employee, supervisor, planner, admin"),
@@ -34,7 +34,7 @@
           ("email", "name@company.com"),
           ("hire_date", "2026-04-03"),
         ] %}
-        <dt>{{ labels.FIELDS[name] }}</dt><dd>{{ sentence }}</dd>
+        <dt>{{ labels.FIELDS[name] }}</dt><dd>{{ message }}</dd>
         {% endfor %}
       </dl>
       <p class="secondary">{{ _("Columns can be in any order. For an existing person, a blank cell or a missing column keeps the stored value.") }}</p>

@@ -1,4 +1,5 @@
 {% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/tables.html" as tables %}
 
 {#- `return_to` is the list that the day's back link opens. -#}
 {% macro day_url(employee, date, return_to=None) -%}
@@ -37,6 +38,23 @@
 <td class="nowrap">{{ day.out_at | clock(day.date) if day.out_at else "–" }}</td>
 <td class="nowrap">{{ day.worked_minutes | duration if day.worked_minutes else "–" }}</td>
 <td>{{ status(day) }}</td>
+{%- endmacro %}
+
+{#- `page` holds records with `employee_id` and `date`. The caller renders each one's badges. -#}
+{% macro day_table(label, badge_heading, page, employees) -%}
+{% set render_badges = caller %}
+{% call tables.table(label, [_("Name"), _("Department"), _("Date"), badge_heading]) %}
+{% for day in page %}
+{% set employee = employees[day.employee_id] %}
+<tr>
+  <td>{{ ui.person(employee, day_url(employee, day.date, return_to=request.full_path)) }}</td>
+  <td>{{ employee.department or "–" }}</td>
+  <td class="nowrap">{{ day.date | day }}</td>
+  <td><div class="row">{{ render_badges(day) }}</div></td>
+</tr>
+{% endfor %}
+{% endcall %}
+{{ tables.pagination(page) }}
 {%- endmacro %}
 
 {% macro tabs() -%}

@@ -96,9 +96,10 @@
 {% endcall %}
 {%- endmacro %}
 
-{% macro move_buttons(url, name, position) -%}
+{#- `row_loop` is the `loop` variable of the table's rows. -#}
+{% macro move_buttons(url, name, row_loop) -%}
 {% call post(url, class="row row-actions") %}
-<button class="button button-small button-icon" name="direction" value="up" aria-label="{{ _('Move %(name)s up', name=name) }}" {{ "disabled" if position.first }}>{{ icon("arrow-up") }}</button>
-<button class="button button-small button-icon" name="direction" value="down" aria-label="{{ _('Move %(name)s down', name=name) }}" {{ "disabled" if position.last }}>{{ icon("arrow-down") }}</button>
+<button class="button button-small button-icon" name="direction" value="up" aria-label="{{ _('Move %(name)s up', name=name) }}" {{ "disabled" if row_loop.first }}>{{ icon("arrow-up") }}</button>
+<button class="button button-small button-icon" name="direction" value="down" aria-label="{{ _('Move %(name)s down', name=name) }}" {{ "disabled" if row_loop.last }}>{{ icon("arrow-down") }}</button>
 {% endcall %}
 {%- endmacro %}

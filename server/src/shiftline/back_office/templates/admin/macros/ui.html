@@ -29,21 +29,21 @@
 {%- endmacro %}
 
 {#- The caller's content is the next action. -#}
-{% macro empty_state(icon_name, title, sentence, tone="active") -%}
+{% macro empty_state(icon_name, title, message, tone="active") -%}
 <div class="empty">
   {{ icon_tile(icon_name, tone) }}
   {% if title %}<h2>{{ title }}</h2>{% endif %}
-  <p>{{ sentence }}</p>
+  <p>{{ message }}</p>
   {% if caller %}<div class="row">{{ caller() }}</div>{% endif %}
 </div>
 {%- endmacro %}
 
 {#- Reloads the page when the server stops rendering it. -#}
-{% macro progress(title, sentence, job=None) -%}
+{% macro progress(title, message, job=None) -%}
 <div class="card empty" data-poll>
   {{ icon_tile("loader") }}
   <h2>{{ title }}</h2>
-  <p>{{ sentence }}</p>
+  <p>{{ message }}</p>
   {% if job %}
   <progress value="{{ job.completed_count }}" max="{{ job.total_count or 1 }}" aria-label="{{ title }}"></progress>
   <span class="secondary nowrap">{{ job.completed_count | number }} / {{ job.total_count | number }}</span>

@@ -7,13 +7,13 @@
 {% endblock %}
 
 {% block content %}
-{% macro list_card(title, url, total, empty_sentence) %}
+{% macro list_card(title, url, total, empty_message) %}
 <section class="card">
   <div class="card-header">
     <h2>{{ title }}</h2>
     {% if total %}<a href="{{ url }}">{{ _("View all") }}<span class="visually-hidden">: {{ title }}</span></a>{% endif %}
   </div>
-  {% if total %}<ul class="list">{{ caller() }}</ul>{% else %}{{ ui.empty_state("check", None, empty_sentence, "neutral") }}{% endif %}
+  {% if total %}<ul class="list">{{ caller() }}</ul>{% else %}{{ ui.empty_state("check", None, empty_message, "neutral") }}{% endif %}
 </section>
 {% endmacro %}
 
@@ -50,8 +50,8 @@
   {% endif %}
 
   {% call list_card(_("Waiting requests"), requests_url, old_requests.total, _("No request has waited for over 2 days.")) %}
-  {% for (pending,) in old_requests.rows %}
-  <li>{{ ui.person(pending.employee, url_for("admin.requests.list_requests", search=pending.employee.account), _("%(request)s, with %(approver)s", request=attendance.request_title(pending), approver=pending.approver.display_name)) }}{{ ui.badge((now - pending.created_at) | timedeltaformat, "warning") }}</li>
+  {% for (employee_request,) in old_requests.rows %}
+  <li>{{ ui.person(employee_request.employee, url_for("admin.requests.list_requests", search=employee_request.employee.account), _("%(request)s, with %(approver)s", request=attendance.request_title(employee_request), approver=employee_request.approver.display_name)) }}{{ ui.badge((now - employee_request.created_at) | timedeltaformat, "warning") }}</li>
   {% endfor %}
   {% endcall %}
 

@@ -15,10 +15,10 @@
   </div>
   <ol class="list steps">
     {% for step in steps %}
-    {% set is_done, icon_name, heading, sentence, endpoint, action = step %}
+    {% set is_done, icon_name, heading, message, endpoint, action = step %}
     <li>
       {{ ui.icon_tile("check", "success") if is_done else ui.icon_tile(icon_name) }}
-      <div><h3>{{ heading }}</h3><p class="secondary">{{ sentence }}</p></div>
+      <div><h3>{{ heading }}</h3><p class="secondary">{{ message }}</p></div>
       {{ ui.badge(_("Done"), "success") if is_done else ui.link_button(url_for(endpoint), action, variant="primary" if step == next_step else None) }}
     </li>
     {% endfor %}
