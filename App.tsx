@@ -8,6 +8,7 @@ import { PreferencesProvider } from './src/context/PreferencesProvider';
 import { SessionProvider } from './src/context/SessionProvider';
 import { SignedInProviders } from './src/context/SignedInProviders';
 import { useConnectivityTracking } from './src/context/useConnectivity';
+import { useForegroundTracking } from './src/context/useForeground';
 import type { Dependencies } from './src/device/dependencies';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { GradientViewContext } from './src/ui/Gradient';
@@ -18,6 +19,7 @@ type Props = { dependencies: Dependencies };
 
 export function App({ dependencies }: Props) {
   useConnectivityTracking(dependencies.networkMonitor);
+  useForegroundTracking();
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -7,10 +7,7 @@ export type Printout =
   /** Bytes outside any command that the printer knows, which a real printer prints as text. */
   | { kind: 'text'; text: string };
 
-export type PrinterControls = Pick<
-  SimulatedPrinter,
-  'ip' | 'isPoweredOn' | 'fault'
->;
+type PrinterState = Pick<SimulatedPrinter, 'ip' | 'isPoweredOn' | 'fault'>;
 
 export class SimulatedPrinter implements SimulatedHost {
   readonly name: string;
@@ -30,7 +27,7 @@ export class SimulatedPrinter implements SimulatedHost {
     this.macAddress = Uint8Array.of(0x00, 0x00, 0x5e, 0x00, 0x53, hostNumber);
   }
 
-  update(changes: Partial<PrinterControls>): void {
+  update(changes: Partial<PrinterState>): void {
     Object.assign(this, changes);
     this.onChange?.();
   }

@@ -14,7 +14,7 @@ import {
 } from '../services/preferenceService';
 import { useDependencies } from './DependenciesContext';
 import { createRequiredContext } from './createRequiredContext';
-import { useIsInForeground } from './useConnectivity';
+import { useIsInForeground } from './useForeground';
 
 type PreferencesValue = {
   preferences: Preferences;

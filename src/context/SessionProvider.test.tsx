@@ -16,12 +16,12 @@ const PASSWORD_CHANGE = {
 };
 const UNAUTHENTICATED = { status: 401, data: { code: 'unauthenticated' } };
 
-/** Calls to `heldUrl` are answered only by `respond`, with a sample or the given failure. */
-async function renderSession(heldUrl?: string) {
+/** Calls to `delayedUrl` are answered only by `respond`, with a sample or the given failure. */
+async function renderSession(delayedUrl?: string) {
   let resolveCall;
-  const heldResponse = new Promise(resolve => (resolveCall = resolve));
+  const delayedResponse = new Promise(resolve => (resolveCall = resolve));
   const calls = installSampleApi({
-    intercept: ({ url }) => (url === heldUrl ? heldResponse : null),
+    intercept: ({ url }) => (url === delayedUrl ? delayedResponse : null),
   });
   const dependencies = createFakeDependencies();
   const { result } = renderHook(useSession, {

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import type { Profile } from '../models/session';
 import { subscribeToLiveUpdates } from '../services/liveUpdateService';
 import { useSession } from './SessionProvider';
-import { useIsInForeground, useIsOnline } from './useConnectivity';
+import { useIsOnline } from './useConnectivity';
+import { useIsInForeground } from './useForeground';
 
 /** Refetches what the server invalidates. A null `token` keeps the socket closed. */
 export function useLiveUpdates(token: string | null, profile: Profile): void {

@@ -3,7 +3,7 @@ import type { BiometryKind } from '../device/secureTokenStore';
 import { useDependencies } from './DependenciesContext';
 import { usePreferences } from './PreferencesProvider';
 import { useSession } from './SessionProvider';
-import { useIsInForeground } from './useConnectivity';
+import { useIsInForeground } from './useForeground';
 import { useStoredSession } from './useStoredSession';
 
 type QuickSignIn = {

@@ -47,8 +47,8 @@ function useRemoteState<Data>(
   const [isRefreshing, setIsRefreshing] = useState(false);
   // An error restored from storage describes an earlier run of the app.
   const error = query.isFetchedAfterMount ? query.error : null;
-  const isServerSilent = hasErrorCode(error, 'timeout', 'unreachable');
-  const isOffline = !isOnline || (isServerSilent && data !== undefined);
+  const isServerUnresponsive = hasErrorCode(error, 'timeout', 'unreachable');
+  const isOffline = !isOnline || (isServerUnresponsive && data !== undefined);
 
   async function refresh(): Promise<void> {
     if (isOnline) {

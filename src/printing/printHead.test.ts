@@ -2,7 +2,7 @@ import { buildPrinter, PRINTER_SETTINGS } from '../../test/printers/builders';
 import {
   DEFAULT_TEMPLATE_KEYS,
   readDefaultTemplate,
-} from '../../test/printing';
+} from '../../test/printing/templates';
 import { isContentClipped, isTemplateSuitable } from './printHead';
 
 test.each([

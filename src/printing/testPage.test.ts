@@ -6,12 +6,12 @@ import {
   createPrintContext,
   runUntilSettled,
 } from '../../test/printers/jobs';
+import { buildOrderPrintDocument } from '../../test/printing/documents';
+import { createTestFontLibrary } from '../../test/printing/fonts';
 import {
-  buildOrderPrintDocument,
-  createTestFontLibrary,
   DEFAULT_TEMPLATE_KEYS,
   readDefaultTemplate,
-} from '../../test/printing';
+} from '../../test/printing/templates';
 import { runPrintJob } from './jobs/runPrintJob';
 import { layoutDocument } from './layout/layoutDocument';
 import { getTextRuns } from './layout/page';

@@ -8,7 +8,7 @@ import {
 import type { JobContext, PrintJob } from '../printing/jobs/printJob';
 import { runPrintJob } from '../printing/jobs/runPrintJob';
 import { PrintError, throwIfCancelled } from '../printing/printError';
-import type { PrintOutcome } from '../printing/transports/types';
+import type { PrintOutcome } from '../printing/transports/transfer';
 import { updatePrinterIp } from './printerService';
 
 export type PrintContext = JobContext &

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { InMemoryNetwork } from '../../dev/printerSimulator/inMemoryNetwork';
-import { fileFontLoader } from '../printing';
+import { fileFontLoader } from '../printing/fonts';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { createMemoryKeyValueStore } from './createMemoryKeyValueStore';
 

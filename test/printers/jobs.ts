@@ -1,10 +1,8 @@
 import { InMemoryNetwork } from '../../dev/printerSimulator/inMemoryNetwork';
 import { createMemoryKeyValueStore } from '../fakes/createMemoryKeyValueStore';
-import {
-  buildOrderPrintDocument,
-  createTestFontLibrary,
-  readDefaultTemplate,
-} from '../printing';
+import { buildOrderPrintDocument } from '../printing/documents';
+import { createTestFontLibrary } from '../printing/fonts';
+import { readDefaultTemplate } from '../printing/templates';
 import { buildPrinter } from './builders';
 
 const fontLibrary = createTestFontLibrary();

@@ -7,8 +7,8 @@ import {
 } from '../standIns/simulatedLan';
 import { PrintoutView } from './PrintoutView';
 
-/** "Change IP" moves a printer between its own address and the one this far above it. */
-const IP_CHANGE_DISTANCE = 100;
+/** "Change IP" moves a printer between its own address and the one whose host number is higher by this offset. */
+const HOST_NUMBER_OFFSET = 100;
 
 export function PrinterControls() {
   return (
@@ -46,7 +46,7 @@ function PrinterPanel({ printer }: { printer: SimulatedPrinter }) {
   function changeIp() {
     const ip = printer.ip.replace(/\d+$/, hostNumber =>
       String(
-        (Number(hostNumber) + IP_CHANGE_DISTANCE) % (2 * IP_CHANGE_DISTANCE),
+        (Number(hostNumber) + HOST_NUMBER_OFFSET) % (2 * HOST_NUMBER_OFFSET),
       ),
     );
     printer.update({ ip });

@@ -49,7 +49,7 @@ export class PageBuffer {
     this.y = 0;
   }
 
-  setDot(x: number, y: number): void {
+  private setDot(x: number, y: number): void {
     if (x < this.widthDots) {
       this.rows[y] ??= new Uint8Array(Math.ceil(this.widthDots / 8));
       this.rows[y][x >> 3] |= 0x80 >> (x % 8);

@@ -1,4 +1,8 @@
-import { startsWithBytes, toBytes } from '../../../src/printing/bytes';
+import {
+  encodeUint32BE,
+  startsWithBytes,
+  toBytes,
+} from '../../../src/printing/bytes';
 import {
   BerTag,
   encodeSnmpMessage,
@@ -7,9 +11,11 @@ import {
 } from '../../../src/printing/discovery/snmp';
 import type { UdpService } from '../simulatedHost';
 
-const NO_SUCH_NAME = 2;
+const SNMP_NO_SUCH_NAME = 2;
+const ENPC_MAC_ADDRESS_FUNCTION = toBytes(3, 0, 0, 1);
+const ENPC_MODEL_FUNCTION = toBytes(3, 0, 0, 0);
 
-export type SnmpIdentity = Partial<
+type SnmpIdentity = Partial<
   Record<'sysDescr' | 'hrDeviceDescr' | 'ieee1284Id', string>
 >;
 
@@ -34,7 +40,7 @@ export function createSnmpService(
     const value = values.get(request.oid) ?? null;
     return encodeSnmpMessage({
       pduTag: BerTag.getResponse,
-      errorStatus: value ? 0 : NO_SUCH_NAME,
+      errorStatus: value ? 0 : SNMP_NO_SUCH_NAME,
       oid: request.oid,
       value,
     });
@@ -46,26 +52,27 @@ export function createEnpcService(
   model: string,
 ): UdpService {
   return query => {
-    if (startsWithBytes(query, toBytes('EPSONQ', 3, 0, 0, 1))) {
-      return toBytes('EPSONq', 3, 0, 0, 1, 0, 0, 0, 6, macAddress);
+    if (startsWithBytes(query, toBytes('EPSONQ', ENPC_MAC_ADDRESS_FUNCTION))) {
+      return encodeEnpcReply(ENPC_MAC_ADDRESS_FUNCTION, macAddress);
     }
-    if (startsWithBytes(query, toBytes('EPSONQ', 3, 0, 0, 0))) {
-      return toBytes(
-        'EPSONq',
-        3,
-        0,
-        0,
-        0,
-        0,
-        0,
-        0,
-        133,
-        new Uint8Array(5),
-        model.padEnd(128, '\0'),
-      );
+    if (startsWithBytes(query, toBytes('EPSONQ', ENPC_MODEL_FUNCTION))) {
+      const payload = toBytes(new Uint8Array(5), model.padEnd(128, '\0'));
+      return encodeEnpcReply(ENPC_MODEL_FUNCTION, payload);
     }
     return null;
   };
+}
+
+function encodeEnpcReply(
+  functionCode: Uint8Array,
+  payload: Uint8Array,
+): Uint8Array {
+  return toBytes(
+    'EPSONq',
+    functionCode,
+    encodeUint32BE(payload.length),
+    payload,
+  );
 }
 
 export function createStarSdpService(

@@ -8,8 +8,9 @@ import {
 import type { TcpPeer, TcpService } from '../simulatedHost';
 import type { SimulatedPrinter } from '../simulatedPrinter';
 
-const ACKNOWLEDGE = Uint8Array.of(0);
-const REFUSE = Uint8Array.of(1);
+const ACK = Uint8Array.of(0);
+const NAK = Uint8Array.of(1);
+const RECEIVE_DATA_FILE = 0x03;
 
 /** Port 9100 of a printer that interprets commands as they arrive. */
 export function createRawService(
@@ -48,19 +49,19 @@ function* receiveLpdJob(
   onDataFile: (data: Uint8Array) => void,
 ): Decoder {
   if ((yield* readUntil('\n')) !== '\x02lp') {
-    peer.send(REFUSE);
+    peer.send(NAK);
     return;
   }
-  peer.send(ACKNOWLEDGE);
+  peer.send(ACK);
   for (;;) {
     const [subcommand] = yield 1;
     const byteCount = parseInt(yield* readUntil('\n'), 10);
-    peer.send(ACKNOWLEDGE);
+    peer.send(ACK);
     const file = yield byteCount;
     yield 1;
-    if (subcommand === 0x03) {
+    if (subcommand === RECEIVE_DATA_FILE) {
       onDataFile(file);
     }
-    peer.send(ACKNOWLEDGE);
+    peer.send(ACK);
   }
 }

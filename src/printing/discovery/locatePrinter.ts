@@ -54,7 +54,7 @@ async function findMacAddress(
   { udpSocketFactory, signal }: LocateOptions,
 ): Promise<string | null> {
   let matchingIp: string | null = null;
-  const search = new AbortController();
+  const searchController = new AbortController();
   const querier = new IdentityQuerier(udpSocketFactory, (ip, identity) => {
     if (haveCommonMacAddress(printer, identity)) {
       matchingIp = ip;
@@ -62,7 +62,7 @@ async function findMacAddress(
     }
   });
   function endSearch() {
-    search.abort();
+    searchController.abort();
     querier.close();
   }
 
@@ -70,11 +70,13 @@ async function findMacAddress(
   try {
     for (
       let attempt = 0;
-      attempt < ATTEMPT_COUNT && !search.signal.aborted && !signal.aborted;
+      attempt < ATTEMPT_COUNT &&
+      !searchController.signal.aborted &&
+      !signal.aborted;
       attempt++
     ) {
       await sendQueries(querier);
-      await sleep(timeoutMs, search.signal);
+      await sleep(timeoutMs, searchController.signal);
     }
     return matchingIp;
   } finally {

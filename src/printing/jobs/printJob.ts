@@ -3,7 +3,7 @@ import type { Printer } from '../../models/printer';
 import type { FontLibrary } from '../layout/fontLibrary';
 import type { CapturePage } from '../render/capturePage';
 import type { PrintDocument, Template } from '../template/template';
-import type { TransferOptions } from '../transports/types';
+import type { TransferOptions } from '../transports/transfer';
 
 export type PrintJob = {
   printer: Printer;

@@ -7,7 +7,7 @@ import {
   type IppCapabilities,
   type IppJob,
 } from '../transports/ipp';
-import type { PrintOutcome } from '../transports/types';
+import type { PrintOutcome } from '../transports/transfer';
 import { getTransferOptions, type JobContext, type PrintJob } from './printJob';
 import {
   getPdfKinds,
@@ -50,14 +50,14 @@ export async function runIppJob(
   }
 
   // Only the first IPP job can fall back, because a later fallback would repeat printed copies.
-  const first = await runWithFallback(
+  const firstResult = await runWithFallback(
     listRenderers(job, capabilities, context).map(render => async () => {
       const [firstJob, ...remainingJobs] = await render();
       return { outcome: await printIppJob(firstJob), remainingJobs };
     }),
   );
-  let { outcome } = first;
-  for (const ippJob of first.remainingJobs) {
+  let { outcome } = firstResult;
+  for (const ippJob of firstResult.remainingJobs) {
     outcome = await printIppJob(ippJob);
   }
   return outcome;

@@ -15,7 +15,7 @@ import {
   getPrintoutKinds,
   runUntilSettled,
 } from '../../../test/printers/jobs';
-import { buildOrderPrintDocument } from '../../../test/printing';
+import { buildOrderPrintDocument } from '../../../test/printing/documents';
 import { decodeLatin1, toBytes } from '../bytes';
 import { renderRasterJob } from './renderJob';
 import { runPrintJob } from './runPrintJob';

@@ -9,7 +9,7 @@ import { starGraphic } from '../languages/starGraphic';
 import { starPrnt } from '../languages/starPrnt';
 import { sendLpd } from '../transports/lpd';
 import { sendRaw, type RawJob } from '../transports/raw';
-import type { PrintOutcome } from '../transports/types';
+import type { PrintOutcome } from '../transports/transfer';
 import { getTransferOptions, type JobContext, type PrintJob } from './printJob';
 import { getPdfKinds, renderPdfJob, renderRasterJob } from './renderJob';
 import { runIppJob } from './runIppJob';

@@ -1,7 +1,7 @@
 import { decodeLatin1, toBytes } from '../bytes';
 import { throwIfFault, type PrinterFault } from '../printError';
 import type { PrinterConnection } from '../transports/printerConnection';
-import type { CompletionWaiter, PrintOutcome } from '../transports/types';
+import type { CompletionWaiter, PrintOutcome } from '../transports/transfer';
 import { STATUS_TIMEOUT_MS } from './rasterLanguage';
 
 const ENABLE_IMMEDIATE_REPLIES = toBytes('^XSET,IMMEDIATE,1\r');

@@ -11,12 +11,9 @@ import {
   listBlackDots,
 } from '../../../test/printers/builders';
 import { createTemporaryDirectory } from '../../../test/printers/externalTools';
-import {
-  buildOrderPrintDocument,
-  layoutWithFonts,
-  rasterizeToRgba,
-  readDefaultTemplate,
-} from '../../../test/printing';
+import { buildOrderPrintDocument } from '../../../test/printing/documents';
+import { layoutWithFonts, rasterizeToRgba } from '../../../test/printing/pages';
+import { readDefaultTemplate } from '../../../test/printing/templates';
 import { decodeLatin1, toBytes } from '../bytes';
 import { decodePng } from '../render/decodePng';
 import { thresholdImage } from '../render/thresholdImage';

@@ -1,7 +1,7 @@
 import { ESC, toBytes } from '../bytes';
 import { throwIfFault, type PrinterFault } from '../printError';
 import type { PrinterConnection } from '../transports/printerConnection';
-import type { CompletionWaiter } from '../transports/types';
+import type { CompletionWaiter } from '../transports/transfer';
 import { STATUS_TIMEOUT_MS } from './rasterLanguage';
 
 /** ESC ACK SOH, which is answered at once. */

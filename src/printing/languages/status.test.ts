@@ -111,22 +111,29 @@ describe.each([
     expect(await sendJob(checkStatus, () => null).result).toBe('sent');
   });
 
-  test('random replies end in a result or a PrintError, and the job is sent at most once', async () => {
-    await fc.assert(
+  function checkWithRandomReplies(checkTransfer) {
+    return fc.assert(
       fc.asyncProperty(
         fc.infiniteStream(fc.uint8Array({ maxLength: 12 })),
-        async replies => {
-          const { writes, result } = sendJob(
-            checkStatus,
-            () => replies.next().value,
-          );
-          await result.catch(error => expect(error).toBeInstanceOf(PrintError));
-          expect(
-            writes.filter(write => write === JOB).length,
-          ).toBeLessThanOrEqual(1);
-        },
+        replies =>
+          checkTransfer(sendJob(checkStatus, () => replies.next().value)),
       ),
       { seed: 1, numRuns: 40 },
     );
-  });
+  }
+
+  test('random replies cause no error other than a PrintError', () =>
+    checkWithRandomReplies(({ result }) =>
+      result.then(
+        () => true,
+        error => error instanceof PrintError,
+      ),
+    ));
+
+  test('random replies never cause the job to be sent twice', () =>
+    checkWithRandomReplies(async ({ writes, result }) => {
+      await result.catch(() => undefined);
+
+      expect(writes.indexOf(JOB)).toBe(writes.lastIndexOf(JOB));
+    }));
 });

@@ -9,7 +9,7 @@ const IDEOGRAPHIC_START = '\u2e80';
 const CLOSING_PUNCTUATION = '，。、；：！？）」』】》,.;:!?)';
 const OPENING_PUNCTUATION = '（「『【《(';
 
-export type TextField = {
+export type TextBox = {
   widthMm: number;
   fontSizeMm: number;
   maxLines: number;
@@ -27,7 +27,7 @@ export function measureWidthEm(glyphs: Glyph[]): number {
  * Wraps paragraphs into a field that is `maxLines` tall at its own font size. Text that overflows
  * is shrunk when `shrinkToFit` is set, and what still overflows ends in an ellipsis.
  */
-export function fitText(paragraphs: Glyph[][], field: TextField): FittedText {
+export function fitText(paragraphs: Glyph[][], field: TextBox): FittedText {
   const minFontSizeMm = field.shrinkToFit
     ? Math.min(MIN_FONT_SIZE_MM, field.fontSizeMm)
     : field.fontSizeMm;

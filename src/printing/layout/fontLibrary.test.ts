@@ -1,4 +1,4 @@
-import { fileFontLoader } from '../../../test/printing';
+import { fileFontLoader } from '../../../test/printing/fonts';
 import { createFontLibrary } from './fontLibrary';
 
 function createLibrary() {

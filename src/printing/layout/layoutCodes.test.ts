@@ -1,9 +1,6 @@
-import {
-  buildOrderPrintDocument,
-  buildTemplate,
-  layoutWithFonts,
-  listTexts,
-} from '../../../test/printing';
+import { buildOrderPrintDocument } from '../../../test/printing/documents';
+import { layoutWithFonts, listTexts } from '../../../test/printing/pages';
+import { buildTemplate } from '../../../test/printing/templates';
 import type { BarcodeElement } from '../../models/printTemplate';
 import { MM_PER_INCH } from './units';
 

@@ -1,14 +1,18 @@
 import fc from 'fast-check';
 import {
   buildOrderPrintDocument,
-  buildTemplate,
-  DEFAULT_TEMPLATE_KEYS,
+  TEST_LOGO,
+} from '../../../test/printing/documents';
+import {
   layoutWithFonts,
   listPages,
   listTexts,
+} from '../../../test/printing/pages';
+import {
+  buildTemplate,
+  DEFAULT_TEMPLATE_KEYS,
   readDefaultTemplate,
-  TEST_LOGO,
-} from '../../../test/printing';
+} from '../../../test/printing/templates';
 import { getTextRuns, type Page } from './page';
 import { MAX_PAGE_COUNT, PageLimitError } from './paginate';
 

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import {
   buildOrderPrintDocument,
+  THAI_TEXT,
+} from '../../../test/printing/documents';
+import { layoutWithFonts, listTexts } from '../../../test/printing/pages';
+import {
   buildTemplate,
   buildTextElement,
-  layoutWithFonts,
-  listTexts,
-  THAI_TEXT,
-} from '../../../test/printing';
+} from '../../../test/printing/templates';
 import type { TextElement } from '../../models/printTemplate';
 import { LINE_HEIGHT_RATIO } from './layoutText';
 import { getTextRuns, needsSystemFont } from './page';

@@ -1,4 +1,4 @@
-import { fileFontLoader } from '../../../test/printing';
+import { fileFontLoader } from '../../../test/printing/fonts';
 import { parseFont } from './parseFont';
 
 test('parses a font where TextDecoder is missing, as on Hermes', async () => {

@@ -1,11 +1,13 @@
 import {
   buildOrderPrintDocument,
-  buildTemplate,
-  buildTextElement,
-  layoutWithFonts,
   TEST_LOGO,
   THAI_TEXT,
-} from '../../../test/printing';
+} from '../../../test/printing/documents';
+import { layoutWithFonts } from '../../../test/printing/pages';
+import {
+  buildTemplate,
+  buildTextElement,
+} from '../../../test/printing/templates';
 import type { TemplateElement } from '../../models/printTemplate';
 import type { MonochromeBitmap } from './bitmap';
 import { renderBitmap } from './renderBitmap';

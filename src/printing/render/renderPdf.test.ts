@@ -2,10 +2,10 @@ import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import {
   buildOrderPrintDocument,
   CHINESE_ORDER,
-  layoutWithFonts,
-  readDefaultTemplate,
   THAI_TEXT,
-} from '../../../test/printing';
+} from '../../../test/printing/documents';
+import { layoutWithFonts } from '../../../test/printing/pages';
+import { readDefaultTemplate } from '../../../test/printing/templates';
 import type { PrintDocument } from '../template/template';
 import { renderImagePdf, renderPdf } from './renderPdf';
 

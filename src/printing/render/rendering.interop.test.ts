@@ -6,13 +6,14 @@ import path from 'node:path';
 import {
   buildOrderPrintDocument,
   CHINESE_ORDER,
-  DEFAULT_TEMPLATE_KEYS,
-  layoutWithFonts,
-  rasterizeToRgba,
-  readDefaultTemplate,
   TEST_LOGO,
+} from '../../../test/printing/documents';
+import { layoutWithFonts, rasterizeToRgba } from '../../../test/printing/pages';
+import {
+  DEFAULT_TEMPLATE_KEYS,
+  readDefaultTemplate,
   type DefaultTemplateKey,
-} from '../../../test/printing';
+} from '../../../test/printing/templates';
 import type { DocumentLayout } from '../layout/page';
 import type { RgbaImage } from './bitmap';
 import type { CapturePage } from './capturePage';

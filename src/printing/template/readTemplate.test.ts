@@ -1,4 +1,4 @@
-import { readDefaultTemplateRecord } from '../../../test/printing';
+import { readDefaultTemplateRecord } from '../../../test/printing/templates';
 import { readTemplate } from './readTemplate';
 
 const record = readDefaultTemplateRecord('orderLabel');

@@ -12,7 +12,7 @@ import {
   type IppMessage,
 } from './ippMessage';
 import { sendIppRequest, type IppOptions } from './ippRequest';
-import type { PrintOutcome } from './types';
+import type { PrintOutcome } from './transfer';
 
 export const IppOperation = {
   printJob: 0x02,

@@ -10,7 +10,7 @@ import {
   type IppMessage,
 } from './ippMessage';
 import { withConnection } from './printerConnection';
-import type { TransferOptions } from './types';
+import type { TransferOptions } from './transfer';
 
 const QUERY_TIMEOUT_MS = 15_000;
 

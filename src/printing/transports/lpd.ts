@@ -1,7 +1,7 @@
 import { countBytes, LF, NUL, toBytes } from '../bytes';
 import { PrintError } from '../printError';
 import { withConnection, type PrinterConnection } from './printerConnection';
-import type { PrintOutcome, TransferOptions } from './types';
+import type { PrintOutcome, TransferOptions } from './transfer';
 
 const RECEIVE_JOB = 0x02;
 const RECEIVE_CONTROL_FILE = 0x02;

@@ -5,7 +5,7 @@ import {
   PrintError,
   throwIfCancelled,
 } from '../printError';
-import type { TransferOptions } from './types';
+import type { TransferOptions } from './transfer';
 
 export const SEND_TIMEOUT_MS = 10 * 60 * 1000;
 const CONNECT_TIMEOUT_MS = 4000;

@@ -1,6 +1,6 @@
 import { countBytes } from '../bytes';
 import { SEND_TIMEOUT_MS, withConnection } from './printerConnection';
-import type { PrintOutcome, StatusCheck, TransferOptions } from './types';
+import type { PrintOutcome, StatusCheck, TransferOptions } from './transfer';
 
 const MIN_DRAIN_MS = 500;
 

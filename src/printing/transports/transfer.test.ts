@@ -16,6 +16,15 @@ const CHUNKS = [new Uint8Array(64 * 1024)];
 
 const createStalledService = () => ({ receive: () => new Promise(() => {}) });
 
+/** Returns the options of a transfer that stalls, and is cancelled after 5 seconds. */
+function createCancelledTransferOptions() {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 5000);
+  return createTransferOptions(createStalledService, {
+    signal: controller.signal,
+  });
+}
+
 jest.useFakeTimers({ now: 42 });
 
 describe.each([
@@ -41,16 +50,17 @@ describe.each([
     expect(Date.now() - startTime).toBe(TEN_MINUTES_MS);
   });
 
-  test('cancelling ends a blocked transfer and closes its socket', async () => {
-    const controller = new AbortController();
-    const options = createTransferOptions(createStalledService, {
-      signal: controller.signal,
-    });
-    setTimeout(() => controller.abort(), 5000);
+  test('cancelling ends a blocked transfer', async () => {
+    await expect(
+      runUntilSettled(sendJob(createCancelledTransferOptions())),
+    ).rejects.toMatchObject({ reason: 'cancelled' });
+  });
 
-    await expect(runUntilSettled(sendJob(options))).rejects.toMatchObject({
-      reason: 'cancelled',
-    });
+  test('cancelling closes the socket', async () => {
+    const options = createCancelledTransferOptions();
+
+    await runUntilSettled(sendJob(options).catch(() => undefined));
+
     expect(options.tcpConnector.openSocketCount).toBe(0);
   });
 

@@ -1,7 +1,7 @@
 import {
   DEFAULT_TEMPLATE_KEYS,
   readDefaultTemplateRecord,
-} from '../../../../test/printing';
+} from '../../../../test/printing/templates';
 import { i18next } from '../../../i18n';
 import { createFormatter } from '../../../i18n/format';
 import { buildAttendanceDocument } from './buildAttendanceDocument';
