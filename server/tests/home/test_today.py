@@ -93,10 +93,10 @@ def test_inactive_member_is_not_expected(add_member, supervisor_client):
     assert get_today(supervisor_client)["team"]["expected"] == 0
 
 
-def test_supervisors_today_uses_at_most_3_statements(add_member, supervisor_client, statements):
+def test_supervisors_today_uses_2_statements(add_member, supervisor_client, statements):
     for _ in range(20):
         create_punch(add_member(), "in", f"{TODAY}T08:50")
 
     get_today(supervisor_client)
 
-    assert len(statements) <= 3
+    assert len(statements) == 2

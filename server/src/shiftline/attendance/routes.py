@@ -25,6 +25,5 @@ def get_month(actor: Employee, query: AttendanceQuery) -> AttendanceMonth:
     employee = get_visible_employee(actor, query.employee_id)
     month = query.month or f"{get_local_date(now, actor.company.zone):%Y-%m}"
     days = service.list_days(employee, *get_month_range(month), now)
-    fields = {"month": month, "employee": employee, "summary": summarize_days(days), "days": days}
-    # Trying each camelCase alias first would cost a failed attribute lookup per field.
-    return AttendanceMonth.model_validate(fields, by_alias=False, by_name=True)
+    summary = summarize_days(days)
+    return AttendanceMonth.from_fields(month=month, employee=employee, summary=summary, days=days)

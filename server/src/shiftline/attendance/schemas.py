@@ -7,6 +7,7 @@ from pydantic_core import PydanticCustomError
 
 from shiftline.attendance.rules.days import Anomaly
 from shiftline.attendance.rules.records import PunchKind, PunchSource
+from shiftline.attendance.team import MemberStatus
 from shiftline.core.schemas import Month, Schema, convert_to_utc
 from shiftline.employees.schemas import EmployeeSummary
 
@@ -122,3 +123,15 @@ class AttendanceMonth(Schema):
     employee: EmployeeSummary
     summary: MonthSummary
     days: list[AttendanceDay]
+
+
+class TeamMemberItem(Schema):
+    id: UUID
+    display_name: str
+    status: MemberStatus
+    day: AttendanceDay
+
+
+class Team(Schema):
+    summary: TeamSummary
+    members: list[TeamMemberItem]

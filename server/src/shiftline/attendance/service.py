@@ -8,7 +8,7 @@ from shiftline.attendance.rules.clocking import PUNCH_COOLDOWN, ClockState, get_
 from shiftline.attendance.rules.days import DayResult, calculate_days
 from shiftline.attendance.rules.records import IntervalKind, PunchKind, PunchSource
 from shiftline.attendance.schemas import PunchBody
-from shiftline.attendance.timesheets import NEIGHBOR_RANGE, load_clock_timesheet, load_timesheet
+from shiftline.attendance.timesheets import NEIGHBOR_RANGE, load_current_timesheet, load_timesheet
 from shiftline.core.clock import Clock
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_local_date
@@ -146,4 +146,4 @@ def list_days(
 
 
 def load_clock_state(employee: Employee, now: datetime) -> ClockState:
-    return get_clock_state(load_clock_timesheet(employee, now), now)
+    return get_clock_state(load_current_timesheet(employee, now), now)

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
+from typing import NamedTuple
 from uuid import UUID
 
 from shiftline.attendance.rules.clocking import ClockState, ClockStatus, get_clock_state
@@ -20,8 +21,7 @@ class MemberStatus(StrEnum):
     NO_SHIFT = "noShift"
 
 
-@dataclass(frozen=True)
-class TeamMember:
+class TeamMember(NamedTuple):
     """An employee on their own current work date."""
 
     id: UUID

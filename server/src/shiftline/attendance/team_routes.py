@@ -1,28 +1,13 @@
-from uuid import UUID
-
 from apiflask import APIBlueprint
 
-from shiftline.attendance.schemas import AttendanceDay, TeamSummary
-from shiftline.attendance.team import MemberStatus, count_team, list_team_members
+from shiftline.attendance.schemas import Team
+from shiftline.attendance.team import count_team, list_team_members
 from shiftline.auth.routing import route
 from shiftline.core.clock import get_current_time
 from shiftline.core.errors import ForbiddenError
-from shiftline.core.schemas import Schema
 from shiftline.employees.models import Employee
 
 blueprint = APIBlueprint("team", __name__)
-
-
-class TeamMemberItem(Schema):
-    id: UUID
-    display_name: str
-    status: MemberStatus
-    day: AttendanceDay
-
-
-class Team(Schema):
-    summary: TeamSummary
-    members: list[TeamMemberItem]
 
 
 @route(blueprint, "GET", "/team")
@@ -31,4 +16,4 @@ def get_team(actor: Employee) -> Team:
     if not actor.is_supervisor:
         raise ForbiddenError(f"Employee {actor.id} is not a supervisor")
     members = list_team_members(actor, get_current_time())
-    return Team(summary=count_team(members), members=members)
+    return Team.from_fields(summary=count_team(members), members=members)

@@ -1,7 +1,7 @@
 """The base of every request and response schema, and the bounded types for input fields."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -22,6 +22,11 @@ class Schema(BaseModel):
         allow_inf_nan=False,
         hide_input_in_errors=True,
     )
+
+    @classmethod
+    def from_fields(cls, **fields: object) -> Self:
+        """Faster than the constructor, which first tries the alias of each nested attribute."""
+        return cls.model_validate(fields, by_alias=False, by_name=True)
 
 
 def reject_nul_character(text: str) -> str:

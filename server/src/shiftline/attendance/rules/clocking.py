@@ -1,8 +1,8 @@
 """An employee's state at one instant: the current work date and the next punch."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import NamedTuple
 
 from shiftline.attendance.rules.days import DayResult, build_days
 from shiftline.attendance.rules.records import PunchKind, PunchRecord, ScheduledShift, Timesheet
@@ -12,7 +12,6 @@ from shiftline.attendance.rules.work_dates import (
     assign_work_dates,
     find_work_date,
     is_open_in,
-    list_nearby_shifts,
 )
 
 PUNCH_COOLDOWN = timedelta(minutes=1)
@@ -25,8 +24,7 @@ class ClockStatus(StrEnum):
     OUT = "out"
 
 
-@dataclass(frozen=True)
-class ClockState:
+class ClockState(NamedTuple):
     day: DayResult
     status: ClockStatus
     suggested_kind: PunchKind
@@ -41,10 +39,8 @@ def is_out_forgotten(timesheet: Timesheet, open_in: DatedPunch, now: datetime) -
     shift = timesheet.shifts.get(open_in.work_date)
     if shift is None or now - shift.end <= FORGOTTEN_OUT_DELAY:
         return False
-    return any(
-        later.date > shift.date and later.start - now <= BOUNDARY_MARGIN
-        for later in list_nearby_shifts(timesheet, now)
-    )
+    next_shift = timesheet.find_next_shift(shift.date)
+    return next_shift is not None and next_shift.start - now <= BOUNDARY_MARGIN
 
 
 def suggest_kind(timesheet: Timesheet, last: DatedPunch | None, now: datetime) -> PunchKind:
@@ -75,16 +71,14 @@ def get_clock_state(timesheet: Timesheet, now: datetime) -> ClockState:
     [day] = build_days(timesheet, dated_punches, [work_date], now)
 
     cooldown_ends_at = last.punch.server_time + PUNCH_COOLDOWN if last else now
-    later_dates = [
-        shift.date
-        for shift in timesheet.shifts.values()
-        if shift.date > work_date and shift.end > now
-    ]
+    later_shifts = (
+        shift for shift in timesheet.ordered_shifts if shift.date > work_date and shift.end > now
+    )
     return ClockState(
         day=day,
         status=get_clock_status(day),
         suggested_kind=suggested_kind,
         last_punch=last.punch if last else None,
         cooldown_ends_at=cooldown_ends_at if cooldown_ends_at > now else None,
-        next_shift=timesheet.shifts[min(later_dates)] if later_dates else None,
+        next_shift=next(later_shifts, None),
     )

@@ -33,6 +33,8 @@ from shiftline.core.dates import (
     list_dates,
 )
 
+EARLIEST_INSTANT = datetime.min.replace(tzinfo=UTC)
+
 
 class Anomaly(StrEnum):
     LATE = "late"
@@ -158,7 +160,7 @@ def group_leaves(timesheet: Timesheet, dates: list[date]) -> dict[date, list[Day
     Where two leaves overlap, the shared time counts for the one that starts first.
     """
     leaves_by_date = defaultdict(list)
-    counted_until = datetime.min.replace(tzinfo=UTC)
+    counted_until = EARLIEST_INSTANT
     for leave in sorted(timesheet.leaves, key=lambda leave: leave.start):
         start = max(leave.start, counted_until)
         counted_until = max(leave.end, counted_until)

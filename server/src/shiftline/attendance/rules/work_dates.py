@@ -12,9 +12,8 @@ MAX_OVERTIME = timedelta(hours=12)
 BOUNDARY_MARGIN = timedelta(minutes=60)
 CONTINUATION_GAP = timedelta(hours=2)
 NEAREST_SHIFT_DISTANCE = timedelta(hours=6)
-
-# A shift can end as late as the second midnight after its date.
-NEIGHBOR_OFFSETS = [timedelta(days=day_count) for day_count in (-2, -1, 0, 1)]
+# A 24-hour shift is an hour longer when DST ends.
+MAX_SHIFT_DURATION = timedelta(hours=25)
 
 
 class DatedPunch(NamedTuple):
@@ -23,10 +22,11 @@ class DatedPunch(NamedTuple):
 
 
 def list_nearby_shifts(timesheet: Timesheet, instant: datetime) -> list[ScheduledShift]:
-    """Return, in date order, every shift that a punch at `instant` could belong to."""
-    local_date = get_local_date(instant, timesheet.zone)
-    shifts = [timesheet.shifts.get(local_date + offset) for offset in NEIGHBOR_OFFSETS]
-    return [shift for shift in shifts if shift is not None]
+    """Return, in time order, every shift that a punch at `instant` could belong to."""
+    earliest_end = instant - NEAREST_SHIFT_DISTANCE
+    return timesheet.list_shifts(
+        earliest_end - MAX_SHIFT_DURATION, instant + NEAREST_SHIFT_DISTANCE
+    )
 
 
 def is_open_in(timesheet: Timesheet, previous: DatedPunch, instant: datetime) -> bool:
@@ -36,10 +36,9 @@ def is_open_in(timesheet: Timesheet, previous: DatedPunch, instant: datetime) ->
     deadline = previous.punch.server_time + MAX_OPEN_DURATION
     if shift := timesheet.shifts.get(previous.work_date):
         deadline = max(deadline, shift.end + MAX_OVERTIME)
-    return instant <= deadline and not any(
-        later.date > previous.work_date and instant - later.start > BOUNDARY_MARGIN
-        for later in list_nearby_shifts(timesheet, instant)
-    )
+    if next_shift := timesheet.find_next_shift(previous.work_date):
+        deadline = min(deadline, next_shift.start + BOUNDARY_MARGIN)
+    return instant <= deadline
 
 
 def is_at_boundary(shift: ScheduledShift, kind: PunchKind, instant: datetime) -> bool:
