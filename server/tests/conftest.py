@@ -1,4 +1,5 @@
 import os
+import threading
 from collections.abc import Callable, Iterator
 from datetime import timedelta
 
@@ -21,7 +22,7 @@ from tests.support.builders import create_company, create_employee
 from tests.support.client import ApiClient
 from tests.support.clock import FakeClock
 from tests.support.database import create_empty_database, get_database_url
-from tests.support.mail import LOOPBACK_ADDRESS, Mailbox, find_free_port
+from tests.support.mail import Mailbox, find_free_port, start_smtp_server
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
@@ -33,8 +34,7 @@ SignIn = Callable[[Employee], ApiClient]
 
 @pytest.fixture(scope="session")
 def smtp_server() -> Iterator[Controller]:
-    server = Controller(Mailbox(), hostname=LOOPBACK_ADDRESS, port=find_free_port())
-    server.start()
+    server = start_smtp_server(Mailbox(), find_free_port())
     yield server
     server.stop()
 
@@ -73,6 +73,13 @@ def migrated_app(settings: Settings) -> Flask:
     return app
 
 
+def wait_for_long_tasks(app: Flask) -> None:
+    """A task that `queue_long_task` started must not write to the next test's tables."""
+    for thread in threading.enumerate():
+        if thread.name in app.extensions["celery"].tasks:
+            thread.join()
+
+
 @pytest.fixture
 def app(migrated_app: Flask) -> Iterator[Flask]:
     """The application with empty tables and an active context, so that `db.session` works."""
@@ -83,6 +90,7 @@ def app(migrated_app: Flask) -> Iterator[Flask]:
         db.session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in tables)))
         db.session.commit()
         yield migrated_app
+    wait_for_long_tasks(migrated_app)
 
 
 @pytest.fixture

@@ -2,10 +2,12 @@ import socket
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 
+from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import Envelope
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 UNKNOWN_ADDRESS = "unknown@example.com"
+STARTUP_TIMEOUT_SECONDS = 60
 
 
 def find_free_port() -> int:
@@ -38,3 +40,16 @@ class Mailbox:
             return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
+
+
+def start_smtp_server(mailbox: Mailbox, port: int) -> Controller:
+    server = Controller(
+        mailbox,
+        hostname=LOOPBACK_ADDRESS,
+        port=port,
+        # Avoids a DNS lookup of this machine's name.
+        server_hostname="localhost",
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
+    )
+    server.start()
+    return server

@@ -11,7 +11,6 @@ from pathlib import Path
 import psutil
 import psycopg
 import requests
-from aiosmtpd.controller import Controller
 from redis import Redis
 
 from tests.interop.support.processes import (
@@ -20,7 +19,7 @@ from tests.interop.support.processes import (
     suspend_process,
     wait_until,
 )
-from tests.support.mail import LOOPBACK_ADDRESS, Mailbox, find_free_port
+from tests.support.mail import LOOPBACK_ADDRESS, Mailbox, find_free_port, start_smtp_server
 
 WORKER_COUNT = 2
 
@@ -112,8 +111,7 @@ class SmtpService:
         self.running_servers = ExitStack()
 
     def start(self) -> None:
-        server = Controller(self.mailbox, hostname=LOOPBACK_ADDRESS, port=self.port)
-        server.start()
+        server = start_smtp_server(self.mailbox, self.port)
         self.running_servers.callback(server.stop)
 
     def stop(self) -> None:
