@@ -33,7 +33,7 @@ class Installation:
         self.certificate_path = directory / "tls" / "certificate.pem"
         self.replacements = {
             "/opt/shiftline": str(directory),
-            "postgresql://shiftline@localhost/shiftline": database_url,
+            "postgresql://shiftline:PASSWORD@localhost/shiftline": database_url,
             "redis://localhost:6379/0": redis_url,
             "127.0.0.1:8000": f"{LOOPBACK_ADDRESS}:{self.gunicorn_port}",
             "listen 443": f"listen {LOOPBACK_ADDRESS}:{self.tls_port}",
