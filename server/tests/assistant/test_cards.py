@@ -116,6 +116,8 @@ def test_leave_on_a_rest_day_is_explained(ask_question: AskQuestion) -> None:
     [
         ("take Friday off", "Annual leave"),
         ("I have a fever, need today off", "Sick leave"),
+        ("terrible headache, need today off", "Sick leave"),
+        ("拉肚子，今天請假", "Sick leave"),
         ("明天請事假", "Personal leave"),
     ],
 )

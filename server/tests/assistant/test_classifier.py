@@ -69,6 +69,16 @@ def test_app_title_does_not_hide_an_intent(model: IntentModel, text: str, expect
     assert classify_text(model, text, ["Overtime"]).intent is expected
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("did my manager say yes", Intent.REQUEST_STATUS), ("did my aunt say yes", Intent.SHOW_HELP)],
+)
+def test_sentence_without_a_workplace_keyword_is_classified_by_its_words(
+    model: IntentModel, text: str, expected: Intent
+) -> None:
+    assert classify_text(model, text).intent is expected
+
+
 def test_application_does_not_import_scikit_learn() -> None:
     script = "import sys, shiftline.app; sys.exit('sklearn' in sys.modules)"
 

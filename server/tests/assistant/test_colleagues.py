@@ -15,6 +15,7 @@ from tests.support.client import ApiClient
         "how many vacation days does she have",
         "is my coworker on leave",
         "clock Grace in",
+        "how long has Grace been here today",
         "王小明明天上什麼班",
         "幫我查小明的特休",
     ],

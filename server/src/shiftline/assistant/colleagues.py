@@ -63,7 +63,8 @@ def find_colleague_names(question: Question, vocabulary: Set[str]) -> list[str]:
 
 
 def is_about_colleague(question: Question, intent: Intent, vocabulary: Set[str]) -> bool:
-    if intent in EXEMPT_INTENTS or not has_workplace_keyword(prepare_text(question.text)):
+    has_keyword = has_workplace_keyword(prepare_text(question.text))
+    if intent in EXEMPT_INTENTS or (intent is Intent.SHOW_HELP and not has_keyword):
         return False
     names = [re.escape(name) for name in find_colleague_names(question, vocabulary)]
     owners = "|".join([*names, ROLES, "[他她]"])

@@ -11,6 +11,8 @@ from shiftline.assistant.text import compile_title, normalize_text
 
 # Chosen by cross-validation on the training sentences.
 _MINIMUM_CONFIDENCE = 0.4
+# A sentence with no workplace keyword is more often unrelated, so it needs more evidence.
+_MINIMUM_CONFIDENCE_WITHOUT_KEYWORD = 0.7
 _MINIMUM_THIRD_CHOICE_PROBABILITY = 0.1
 # Scales the odds of `showHelp` for a sentence with a term such as "PTO".
 _UNAMBIGUOUS_HELP_FACTOR = 0.2
@@ -44,11 +46,14 @@ def _predict_probabilities(model: IntentModel, prepared_text: str) -> dict[Inten
 def classify_text(model: IntentModel, text: str, app_titles: Iterable[str] = ()) -> Classification:
     """Classify `text`. `app_titles` are the distributed apps, which training cannot know."""
     prepared = prepare_text(_mask_app_titles(text, app_titles))
-    if not has_workplace_keyword(prepared):
-        return Classification(Intent.SHOW_HELP)
+    minimum_confidence = (
+        _MINIMUM_CONFIDENCE
+        if has_workplace_keyword(prepared)
+        else _MINIMUM_CONFIDENCE_WITHOUT_KEYWORD
+    )
     probabilities = _predict_probabilities(model, prepared)
     ranking = sorted(probabilities, key=probabilities.__getitem__, reverse=True)
-    if ranking[0] is Intent.SHOW_HELP or probabilities[ranking[0]] >= _MINIMUM_CONFIDENCE:
+    if ranking[0] is Intent.SHOW_HELP or probabilities[ranking[0]] >= minimum_confidence:
         return Classification(ranking[0])
     first, second, third, *_ = (intent for intent in ranking if intent is not Intent.SHOW_HELP)
     has_third = probabilities[third] >= _MINIMUM_THIRD_CHOICE_PROBABILITY

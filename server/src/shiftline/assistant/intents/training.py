@@ -21,6 +21,8 @@ from shiftline.assistant.intents.model import IntentModel, write_model
 
 # Chosen by cross-validation on the training sentences.
 _INVERSE_REGULARIZATION = 60
+# At full scale the few keyword terms outweigh the words, and a sentence with none gets `showHelp`.
+_TERM_TYPE_SCALES = {"word": 1.0, "character": 1.0, "keyword": 0.5}
 
 
 def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) -> Pipeline:
@@ -31,7 +33,8 @@ def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) 
     classifier = LogisticRegression(
         C=_INVERSE_REGULARIZATION, class_weight="balanced", max_iter=300
     )
-    return make_pipeline(FeatureUnion(vectorizers), classifier).fit(
+    union = FeatureUnion(vectorizers, transformer_weights=_TERM_TYPE_SCALES)
+    return make_pipeline(union, classifier).fit(
         [extract_terms(prepare_text(sentence.text), vocabulary) for sentence in sentences],
         [sentence.intent.value for sentence in sentences],
     )
@@ -40,12 +43,14 @@ def fit_pipeline(sentences: list[LabelledSentence], vocabulary: frozenset[str]) 
 def export_model(pipeline: Pipeline, vocabulary: frozenset[str]) -> IntentModel:
     union, classifier = pipeline[0], pipeline[1]
     idf = np.concatenate([vectorizer.idf_ for _, vectorizer in union.transformer_list])
+    terms = union.get_feature_names_out()
+    scales = [_TERM_TYPE_SCALES[term.partition("__")[0]] for term in terms]
     return IntentModel(
         intents=[Intent(value) for value in classifier.classes_],
         vocabulary=vocabulary,
-        term_indexes={term: index for index, term in enumerate(union.get_feature_names_out())},
+        term_indexes={term: index for index, term in enumerate(terms)},
         idf=idf.astype(np.float32),
-        weights=classifier.coef_.T.astype(np.float32),
+        weights=(classifier.coef_ * scales).T.astype(np.float32),
         intercepts=classifier.intercept_.astype(np.float32),
     )
 

@@ -17,7 +17,9 @@ ANNUAL_LEAVE_PATTERN = compile_words(
     r"annual|vacations?|pto|holidays?|paid (?:time off|leave)|特休|年假|特別休假"
 )
 SICK_LEAVE_PATTERN = compile_words(
-    r"sick|ill|unwell|not feeling|fever|flu|medical|doctor'?s?|dentist|病|不舒服|發燒|感冒|醫|痛"
+    r"sick|ill|unwell|not feeling|fever|flu|medical|doctor'?s?|dentist|migraine|covid"
+    r"|\w*ache|a (?:bad )?cold|stomach bug|food poisoning|thr[eo]w(?:ing)? up|vomit\w*"
+    r"|hurt|injur\w+|病|不舒服|發燒|感冒|醫|痛|拉肚子|受傷|確診"
 )
 # Each pattern matches both what people say and what a company calls that kind.
 LEAVE_KIND_PATTERNS = [
