@@ -120,8 +120,9 @@ def test_next_holiday_warns_when_it_is_rostered(
     assert ask_question("next holiday")["text"].endswith("You are rostered to work that day.")
 
 
-def test_next_day_off_is_the_next_rest_day(ask_question: AskQuestion) -> None:
-    assert "without a shift is Sat 6 Jun" in ask_question("when is my next day off")["text"]
+@pytest.mark.parametrize("text", ["when is my next day off", "when is my next rest day"])
+def test_next_day_off_is_the_next_rest_day(ask_question: AskQuestion, text: str) -> None:
+    assert "without a shift is Sat 6 Jun" in ask_question(text)["text"]
 
 
 def test_shift_lookup_gives_the_times_in_the_company_time_zone(ask_question: AskQuestion) -> None:

@@ -87,6 +87,31 @@ def test_draft_for_a_night_shift_ends_on_the_next_date(
 
 
 @pytest.mark.parametrize(
+    ("now", "text", "expected_work_date"),
+    [
+        ("2026-06-07T07:00", "I need tonight off", "2026-06-07"),
+        ("2026-06-07T07:00", "今晚請假", "2026-06-07"),
+        ("2026-06-07T07:00", "I'm sick", "2026-06-07"),
+        ("2026-06-07T07:00", "forgot to clock in last night", "2026-06-06"),
+        ("2026-06-07T02:00", "overtime tonight for 2 hours", "2026-06-06"),
+    ],
+)
+def test_night_changes_when_the_night_shift_has_ended(
+    ask_question: AskQuestion,
+    employee: Employee,
+    clock: FakeClock,
+    now: str,
+    text: str,
+    expected_work_date: str,
+) -> None:
+    assign_shift(employee, "2026-06-06", "22:00", "06:00")
+    assign_shift(employee, "2026-06-07", "22:00", "06:00")
+    clock.set(now)
+
+    assert ask_question(text)["action"]["draft"]["workDate"] == expected_work_date
+
+
+@pytest.mark.parametrize(
     ("text", "expected_fields"),
     [
         ("I need a day off", ["date"]),

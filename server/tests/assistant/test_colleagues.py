@@ -37,6 +37,15 @@ def test_own_question_may_mention_someone_else(ask_question: AskQuestion, text: 
     assert ask_question(text)["intent"] != "showHelp"
 
 
+@pytest.mark.parametrize("text", ["who isn't here yet", "誰還沒到"])
+def test_supervisor_who_asks_about_the_team_is_offered_its_app(
+    ask_question: AskQuestion, supervisor_client: ApiClient, text: str
+) -> None:
+    [choice] = ask_question(text, supervisor_client)["choices"]
+
+    assert ask_question(choice["text"], supervisor_client)["action"]["app"]["route"] == "team"
+
+
 def test_supervisor_does_not_get_the_request_status_of_a_team_member(
     ask_question: AskQuestion, employee_client: ApiClient, supervisor_client: ApiClient
 ) -> None:

@@ -25,16 +25,19 @@ DRAFT_INTENTS = (Intent.DRAFT_LEAVE, Intent.DRAFT_OVERTIME, Intent.DRAFT_MISSED_
 
 AMBIGUOUS_NAMES = {"april", "may", "june", "august", "sun"}
 ROLES = r"(?:co-?worker|colleague|teammate|team|boss|supervisor|manager)s?|同事|主管|組員"
-PRONOUNS = (
-    r"he|she|his|her|their|every(?:one|body)|co-?workers?|colleagues?|(?<!其)[他她]|同事|大家"
-    r"|who(?: is|'s| was| else is) (?:working|on|off|late|absent)|誰.{0,3}(?:遲到|上班|請假|休假)"
-)
 RECORDS = (
     r"(?:shift|schedule|roster|leave|vacation|pto|balance|attendance|punch|request|overtime|hour)"
     r"(?:e?s)?|班|假|特休|出勤|打卡|申請"
 )
 SELF_PATTERN = compile_words(rf"i|mine|my(?! (?:{ROLES})\b)|(?<![幫訴給])我(?!的?(?:{ROLES}))")
-PRONOUN_PATTERN = compile_words(PRONOUNS)
+PRONOUN_PATTERN = compile_words(
+    r"he|she|his|her|their|every(?:one|body)|co-?workers?|colleagues?|(?<!其)[他她]|同事|大家"
+)
+ASKS_WHO_IS_PRESENT = compile_words(
+    r"who(?: is|'s| was| else is)(?:n't| not)? (?:working|off|late|absent|here"
+    r"|(?:in|on)(?= (?:today|tonight|tomorrow|yet|now|leave|shift|duty|nights|days)|\W*$))"
+    r"|誰.{0,3}(?:遲到|上班|請假|休假|沒到|沒來)"
+)
 
 
 def find_colleague_names(question: Question, vocabulary: Set[str]) -> list[str]:
@@ -62,14 +65,23 @@ def find_colleague_names(question: Question, vocabulary: Set[str]) -> list[str]:
     ]
 
 
+def refers_to_unnamed_person(question: Question, intent: Intent) -> bool:
+    if intent in DRAFT_INTENTS:
+        return False
+    is_about_work = intent is not Intent.SHOW_HELP or has_workplace_keyword(
+        prepare_text(question.text)
+    )
+    has_pronoun = question.matches_pattern(PRONOUN_PATTERN)
+    return question.matches_pattern(ASKS_WHO_IS_PRESENT) or (is_about_work and has_pronoun)
+
+
 def is_about_colleague(question: Question, intent: Intent, vocabulary: Set[str]) -> bool:
-    has_keyword = has_workplace_keyword(prepare_text(question.text))
-    if intent in EXEMPT_INTENTS or (intent is Intent.SHOW_HELP and not has_keyword):
+    if intent in EXEMPT_INTENTS:
         return False
     names = [re.escape(name) for name in find_colleague_names(question, vocabulary)]
     owners = "|".join([*names, ROLES, "[他她]"])
     possessive = rf"(?:{owners})(?:'s? |的)|\b(?:his|her|their) "
     if re.search(rf"(?:{possessive})(?:[a-z]+ )?(?:{RECORDS})", question.normalized_text):
         return True
-    has_pronoun = intent not in DRAFT_INTENTS and question.matches_pattern(PRONOUN_PATTERN)
-    return (bool(names) or has_pronoun) and not question.matches_pattern(SELF_PATTERN)
+    refers_to_other = bool(names) or refers_to_unnamed_person(question, intent)
+    return refers_to_other and not question.matches_pattern(SELF_PATTERN)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from shiftline.apps.models import AppRoute
 from shiftline.assistant.intents.labels import Intent
 from shiftline.assistant.replies.question import Question, Reply
 from shiftline.assistant.replies.wording import Text
@@ -28,6 +29,7 @@ EXAMPLES = [
     Text("Take tomorrow afternoon off", "明天下午請假"),
     Text("I forgot to clock out yesterday", "昨天忘記打下班卡"),
 ]
+OPEN_TEAM = Text("Open Team", "開啟團隊")
 INTENT_LABELS = {
     Intent.REQUEST_STATUS: Text("Check my request", "查詢申請進度"),
     Intent.LEAVE_BALANCE: Text("See my leave balance", "查詢假期餘額"),
@@ -54,7 +56,9 @@ def show_help(question: Question) -> Reply:
 
 
 def refuse_colleague_question(question: Question) -> Reply:
-    return Reply(question.wording.render(OWN_RECORDS_ONLY), choices=list_examples(question))
+    has_team_app = any(app.route is AppRoute.TEAM for app in question.apps)
+    choices = [question.create_example(OPEN_TEAM)] if has_team_app else list_examples(question)
+    return Reply(question.wording.render(OWN_RECORDS_ONLY), choices=choices)
 
 
 def ask_for_dates(question: Question) -> Reply:

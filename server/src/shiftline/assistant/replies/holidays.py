@@ -30,7 +30,7 @@ NO_HOLIDAY_ON_DATES = Text("There is no company holiday for {dates}.", "{dates}�
 ROSTERED_ON_HOLIDAY = Text("You are rostered to work that day.", "您當天有排班。")
 NEXT_REST_DAY = Text("Your next day without a shift is {date}.", "您下一個沒有排班的日子是{date}。")
 
-ASKS_FOR_REST_DAY = compile_words(r"off|break|休")
+ASKS_FOR_REST_DAY = compile_words(r"off|break|rest|free|休")
 ASKS_FOR_LIST = compile_words(r"(?:list|what|upcoming) holidays|calendar|schedule|哪些|行事曆")
 # The distinctive part of a name: a long Latin word, or the first two Han characters.
 NAME_PART_PATTERN = re.compile(r"\b(?!holiday|national|company)[a-z]{4,}|^[\u4e00-\u9fff]{2}")

@@ -62,7 +62,9 @@ def choose_dates(question: Question, phrase: DatePhrase) -> DateRange | None:
         return dates if dates.day_count <= MAX_LEAVE_DAYS else None
     states_time = phrase.start_time or phrase.end_time or phrase.start_part or phrase.duration
     is_now = question.matches_pattern(SICK_LEAVE_PATTERN) or question.matches_pattern(REST_OF_DAY)
-    return DateRange(today, today) if states_time or (is_now and not phrase.day_count) else None
+    if states_time or (is_now and not phrase.day_count):
+        return DateRange(question.tonight, question.tonight)
+    return None
 
 
 def get_search_end(dates: DateRange) -> date:

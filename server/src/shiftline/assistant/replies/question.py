@@ -9,6 +9,7 @@ from uuid import UUID
 from shiftline.apps.schemas import AppEntry
 from shiftline.assistant.dates.days import DateRange, Direction
 from shiftline.assistant.dates.resolver import DatePhrase, list_date_readings, resolve_date_phrase
+from shiftline.assistant.dates.tokens import DayPart
 from shiftline.assistant.replies.wording import Text, Wording
 from shiftline.assistant.schemas import Action, AssistantChoice, AssistantLink, LinkTarget
 from shiftline.assistant.spelling import correct_spelling
@@ -18,6 +19,8 @@ from shiftline.attendance.rules.days import DayResult
 from shiftline.attendance.service import list_days, load_clock_state
 from shiftline.core.dates import get_local_date
 from shiftline.employees.models import Employee, Language
+
+NIGHT_END_HOUR = 5
 
 LINK_LABELS: dict[LinkTarget, Text] = {
     "request": Text("View request", "查看申請"),
@@ -71,14 +74,28 @@ class Question:
     def calendar_date(self) -> date:
         return get_local_date(self.now, self.actor.company.zone)
 
+    @property
+    def tonight(self) -> date:
+        """The work date, or the calendar date in the morning after its shift has ended."""
+        shift = self.clock_state.day.shift
+        is_night = self.now.astimezone(self.actor.company.zone).hour < NIGHT_END_HOUR
+        is_after_shift = shift is not None and shift.end <= self.now and not is_night
+        return self.calendar_date if is_after_shift else self.today
+
     def matches_pattern(self, pattern: re.Pattern[str]) -> bool:
         return pattern.search(self.normalized_text) is not None
 
     def resolve_phrase(self, direction: Direction) -> DatePhrase:
         """Resolve the main clause, or the reason clause too if the main one says nothing."""
-        phrase = resolve_date_phrase(split_reason(self.normalized_text)[0], self.today, direction)
+        phrase = self._resolve_text(split_reason(self.normalized_text)[0], direction)
         if phrase == DatePhrase() and self.reason:
-            return resolve_date_phrase(self.normalized_text, self.today, direction)
+            return self._resolve_text(self.normalized_text, direction)
+        return phrase
+
+    def _resolve_text(self, text: str, direction: Direction) -> DatePhrase:
+        phrase = resolve_date_phrase(text, self.today, direction)
+        if phrase.start_part is DayPart.EVENING:
+            return resolve_date_phrase(text, self.tonight, direction)
         return phrase
 
     def list_date_readings(self) -> list[DateRange]:
