@@ -17,7 +17,7 @@ import { getButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import { openApp, submitSignIn } from './support/phone';
 import { createCompany, setServerTime } from './support/server';
-import { submitPasswordChange } from './support/session';
+import { submitNewPassword } from './support/session';
 import { expect, test } from './support/test';
 
 const TOUR_TIMEOUT_MS = 300_000;
@@ -76,7 +76,7 @@ test('a new company goes from a spreadsheet to a punch in the payroll export', a
   await phone.setViewportSize({ width: 390, height: 844 });
   await openApp(phone);
   await submitSignIn(phone, { ...adminLogin, account: 'ana', password });
-  await submitPasswordChange(phone, password, 'my own password');
+  await submitNewPassword(phone, 'my own password');
   await setServerTime('2026-06-10T09:07:00+08:00');
   await submitPunch(phone);
   await expect(phone.getByText('In 09:07, late').first()).toBeVisible();

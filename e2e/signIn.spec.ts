@@ -6,11 +6,17 @@ import {
   submitSignIn,
   updatePhoneSettings,
 } from './support/phone';
-import { createApiCaller, setServerTime } from './support/server';
+import {
+  createApiCaller,
+  createCompany,
+  setServerTime,
+} from './support/server';
 import {
   createEmployeeLogin,
+  openChangePassword,
   readPhoneStorage,
   signInWithQuickSignInOn,
+  submitNewPassword,
 } from './support/session';
 import { expect, test } from './support/test';
 
@@ -98,6 +104,41 @@ test('a revoked session returns to sign-in at once', async ({ page }) => {
   });
 
   await expect(page.getByText(SESSION_ENDED)).toBeVisible();
+});
+
+test.describe('with a temporary password', () => {
+  test.beforeEach(async ({ page }) => {
+    const company = await createCompany({
+      employees: [
+        { account: 'ana', name: 'Ana Reyes', mustChangePassword: true },
+      ],
+    });
+    login = company.getLogin('ana');
+    await openApp(page);
+    await submitSignIn(page, login);
+  });
+
+  test('only the new password is asked for', async ({ page }) => {
+    await submitNewPassword(page, 'my own password');
+
+    await expect(page.getByText('No shift today')).toBeVisible();
+  });
+
+  test('it reaches no storage', async ({ page }) => {
+    await expect(page.getByTestId('newPassword')).toBeVisible();
+
+    expect(JSON.stringify(await readPhoneStorage(page))).not.toContain(
+      login.password,
+    );
+  });
+
+  test('a later password change is not prefilled with it', async ({ page }) => {
+    await submitNewPassword(page, 'my own password');
+
+    await openChangePassword(page);
+
+    await expect(page.getByTestId('currentPassword')).toHaveValue('');
+  });
 });
 
 test.describe('with quick sign-in on', () => {

@@ -28,11 +28,15 @@ export async function openChangePassword(page) {
   await pressButton(page, 'Change password');
 }
 
-export async function submitPasswordChange(page, currentPassword, newPassword) {
-  await page.getByTestId('currentPassword').fill(currentPassword);
+export async function submitNewPassword(page, newPassword) {
   await page.getByTestId('newPassword').fill(newPassword);
   await page.getByTestId('repeatedPassword').fill(newPassword);
   await pressButton(page, 'Save');
+}
+
+export async function submitPasswordChange(page, currentPassword, newPassword) {
+  await page.getByTestId('currentPassword').fill(currentPassword);
+  await submitNewPassword(page, newPassword);
 }
 
 /** Returns everything in the stand-ins for AsyncStorage and the keystore. */

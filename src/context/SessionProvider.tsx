@@ -24,6 +24,8 @@ type SessionValue = {
   cache: SessionCache | null;
   /** True when the last session ended by expiry or revocation. */
   hasExpired: boolean;
+  /** The password of a sign-in that must replace it. Held in memory only, until then. */
+  temporaryPassword: string | null;
   serverUrl: string;
   serverClock: ServerClock;
   api: ApiClient;
@@ -50,6 +52,9 @@ export function SessionProvider({ children }: Props) {
   const [session, setSession] = useState<Session | null>(null);
   const [cache, setCache] = useState<SessionCache | null>(null);
   const [hasExpired, setHasExpired] = useState(false);
+  const [temporaryPassword, setTemporaryPassword] = useState<string | null>(
+    null,
+  );
   // A 401 ends the session only if it answers this token. A late response to
   // a token that sign-out or a password change revoked is expected.
   const currentToken = useRef<string | null>(null);
@@ -67,6 +72,7 @@ export function SessionProvider({ children }: Props) {
       cache?.close();
       setSession(null);
       setCache(null);
+      setTemporaryPassword(null);
       setHasExpired(reason === 'expired');
       await Promise.all([
         storedSession.clear(),
@@ -141,10 +147,11 @@ export function SessionProvider({ children }: Props) {
 
   async function signIn(credentials: Credentials): Promise<void> {
     const isSuperseded = watchGeneration();
-    await storeAndStartSession(
-      await createSession(api, credentials),
-      isSuperseded,
-    );
+    const newSession = await createSession(api, credentials);
+    if (newSession.profile.mustChangePassword && !isSuperseded()) {
+      setTemporaryPassword(credentials.password);
+    }
+    await storeAndStartSession(newSession, isSuperseded);
   }
 
   async function signInWithBiometrics(): Promise<UnlockFailure | null> {
@@ -179,6 +186,7 @@ export function SessionProvider({ children }: Props) {
         await updatePassword(api, change),
         isSuperseded,
       );
+      setTemporaryPassword(null);
     } catch (error) {
       if (!isSuperseded()) {
         currentToken.current = previousToken;
@@ -201,6 +209,7 @@ export function SessionProvider({ children }: Props) {
     session,
     cache,
     hasExpired,
+    temporaryPassword,
     serverUrl,
     serverClock,
     api,

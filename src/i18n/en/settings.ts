@@ -9,7 +9,6 @@ export const settings = {
     planner: 'Planner',
     admin: 'Administrator',
   },
-  company: 'Company',
   quickSignIn: 'Quick sign-in',
   quickSignInHint: 'Sign in with {{biometry}}',
   quickSignInUnavailable:
@@ -37,7 +36,6 @@ export const settings = {
     temporaryNotice:
       'You signed in with a temporary password. Choose your own to continue.',
     current: 'Current password',
-    temporary: 'Temporary password',
     new: 'New password',
     repeat: 'Repeat new password',
     lengthHint: 'At least {{length}} characters',

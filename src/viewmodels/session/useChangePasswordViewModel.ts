@@ -15,11 +15,11 @@ type FormValues = PasswordChange & { repeatedPassword: string };
 export function useChangePasswordViewModel() {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { changePassword, signOut } = useSession();
+  const { changePassword, signOut, temporaryPassword } = useSession();
   const isTemporary = useProfile().mustChangePassword;
   const form = useForm<FormValues>({
     defaultValues: {
-      currentPassword: '',
+      currentPassword: temporaryPassword ?? '',
       newPassword: '',
       repeatedPassword: '',
     },
@@ -38,7 +38,9 @@ export function useChangePasswordViewModel() {
       showBanner({
         tone: 'success',
         title: t('settings.password.changed'),
-        message: t('settings.password.changedMessage'),
+        message: isTemporary
+          ? undefined
+          : t('settings.password.changedMessage'),
       });
     } catch (error) {
       showFormErrors(form, error);

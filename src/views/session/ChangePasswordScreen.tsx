@@ -22,20 +22,18 @@ export function ChangePasswordScreen() {
         <Notice tone="active" text={t('settings.password.temporaryNotice')} />
       )}
       <Card>
-        <PasswordField
-          control={control}
-          name="currentPassword"
-          rules={rules.currentPassword}
-          label={t(
-            isTemporary
-              ? 'settings.password.temporary'
-              : 'settings.password.current',
-          )}
-          autoComplete="current-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.focusField('newPassword')}
-        />
+        {!isTemporary && (
+          <PasswordField
+            control={control}
+            name="currentPassword"
+            rules={rules.currentPassword}
+            label={t('settings.password.current')}
+            autoComplete="current-password"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.focusField('newPassword')}
+          />
+        )}
         <PasswordField
           control={control}
           name="newPassword"
