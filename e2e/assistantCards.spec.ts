@@ -4,8 +4,9 @@ import {
   openAssistant,
   reopenAssistant,
 } from './support/assistant';
+import { buildPunch, buildShift, signInAt } from './support/attendance';
 import { getButton } from './support/buttons';
-import { pickDateTime } from './support/phone';
+import { openTab, pickDateTime } from './support/phone';
 import { createApiCaller } from './support/server';
 import { expect, test } from './support/test';
 
@@ -16,7 +17,7 @@ test.describe('a leave draft', () => {
     await askQuestion(page, 'take tomorrow afternoon off');
 
     await expect(page.getByTestId('card')).toContainText(
-      /Annual leave.*not sent yet.*Thu 11 Jun.*14:00 – 18:00.*4 h/,
+      /Annual leave.*not sent yet.*Thu 11 Jun, 14:00.*18:00.*4 h/,
     );
     expect(await listRequests()).toEqual([]);
   });
@@ -111,6 +112,20 @@ test('a missed-punch draft is confirmed with the end of the shift', async ({
   expect(await listRequests()).toMatchObject([
     { punchKind: 'out', start: '2026-06-09T10:00:00Z' },
   ]);
+});
+
+test('overtime after a night shift shows the date on which it starts', async ({
+  page,
+}) => {
+  await signInAt(page, '02:00', {
+    shifts: [buildShift('2026-06-09', { start: '22:00', end: '06:00' })],
+    punches: [buildPunch('in', '21:55', '2026-06-09')],
+  });
+  await openTab(page, 'Assistant');
+
+  await askQuestion(page, 'overtime today until 8');
+
+  await expect(page.getByTestId('card')).toContainText('Wed 10 Jun, 06:00');
 });
 
 test('a withdrawal card withdraws its request', async ({ page }) => {

@@ -6,6 +6,12 @@ const MINUTES_PER_DAY = 24 * 60;
 
 type Period = Pick<RequestSummary, 'start' | 'end'>;
 
+type Timing = Period &
+  Pick<
+    RequestSummary,
+    'type' | 'leaveSpan' | 'workDate' | 'lastWorkDate' | 'isProvisional'
+  >;
+
 type Cell = { label: string; value: string };
 
 export type RequestFormatter = ReturnType<typeof createRequestFormatter>;
@@ -122,7 +128,7 @@ export function createRequestFormatter(
   }
 
   /** Returns the two cells that say when. `isBrief` leaves out the times of several whole shifts. */
-  function listTimeCells(request: RequestSummary, isBrief: boolean): Cell[] {
+  function listTimeCells(request: Timing, isBrief: boolean): Cell[] {
     const { leaveSpan, workDate, lastWorkDate, isProvisional, start, end } =
       request;
     if (request.type === 'missedPunch') {

@@ -6,53 +6,24 @@ import { InfoCell } from '../../ui/InfoCell';
 import { Row } from '../../ui/Row';
 
 /** A null value is shown as not chosen. */
-type Cell = [label: string, value: string | null];
+type Cell = { label: string; value: string | null };
 
 function useTimeCells(values: CardValues): Cell[] {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatTime, formatTimeRange, toIsoDate } =
-    useFormatter();
-  const { leaveSpan, workDate, lastWorkDate, start, end, isProvisional } =
-    values;
+  const { formatDateRange, listTimeCells } = useRequestFormatter();
+  const { workDate, start, end } = values;
+  const lastWorkDate = values.lastWorkDate ?? workDate;
+  const dates = workDate && lastWorkDate ? { workDate, lastWorkDate } : null;
 
-  function describeTime(): string | null {
-    if (!start || !end) {
-      return null;
-    }
-    if (start === end) {
-      return toIsoDate(start) === workDate
-        ? formatTime(start)
-        : formatDateTime(start);
-    }
-    // Provisional leave has no shift to take its times from.
-    if (isProvisional && leaveSpan === 'wholeShifts') {
-      return t('requests.form.lengths.wholeShifts');
-    }
-    if (
-      isProvisional &&
-      (leaveSpan === 'firstHalf' || leaveSpan === 'secondHalf')
-    ) {
-      return t(`requests.form.halves.${leaveSpan}`);
-    }
-    return formatTimeRange(start, end);
-  }
-
-  if (workDate && lastWorkDate && lastWorkDate !== workDate) {
-    const hasTimes = leaveSpan === 'exactTimes' && start && end;
-    return [
-      [
-        t('requests.from'),
-        hasTimes ? formatDateTime(start) : formatDate(workDate),
-      ],
-      [
-        t('requests.to'),
-        hasTimes ? formatDateTime(end) : formatDate(lastWorkDate),
-      ],
-    ];
+  if (dates && start && end) {
+    return listTimeCells({ ...values, ...dates, start, end }, true);
   }
   return [
-    [t('requests.day'), workDate && formatDate(workDate)],
-    [t('requests.time'), describeTime()],
+    {
+      label: t('requests.day'),
+      value: dates && formatDateRange(dates.workDate, dates.lastWorkDate),
+    },
+    { label: t('requests.time'), value: null },
   ];
 }
 
@@ -64,23 +35,26 @@ function useDetailCells(values: CardValues): Cell[] {
   const cells: Cell[] = [];
 
   if (type === 'missedPunch') {
-    cells.push([
-      t('requests.form.punchKind'),
-      punchKind && t(`requests.punchKinds.${punchKind}`),
-    ]);
+    cells.push({
+      label: t('requests.form.punchKind'),
+      value: punchKind && t(`requests.punchKinds.${punchKind}`),
+    });
   }
   if (type === 'overtime' && durationMinutes) {
-    cells.push([t('requests.form.duration'), formatDuration(durationMinutes)]);
+    cells.push({
+      label: t('requests.form.duration'),
+      value: formatDuration(durationMinutes),
+    });
   }
   if (type === 'leave' && !leaveKind) {
-    cells.push([t('requests.form.leaveKind'), null]);
+    cells.push({ label: t('requests.form.leaveKind'), value: null });
   }
   if (type === 'leave' && durationMinutes) {
     const amount = formatLeave(durationMinutes);
-    cells.push([
-      t('requests.form.timeCharged'),
-      isProvisional ? t('assistant.card.estimate', { amount }) : amount,
-    ]);
+    cells.push({
+      label: t('requests.form.timeCharged'),
+      value: isProvisional ? t('assistant.card.estimate', { amount }) : amount,
+    });
   }
   return cells;
 }
@@ -88,15 +62,15 @@ function useDetailCells(values: CardValues): Cell[] {
 export function RequestCells({ values }: { values: CardValues }) {
   const { t } = useTranslation();
   const reasonCells: Cell[] = values.reason
-    ? [[t('requests.reason'), values.reason]]
+    ? [{ label: t('requests.reason'), value: values.reason }]
     : [];
   const rows = [useTimeCells(values), useDetailCells(values), reasonCells];
 
   return rows
     .filter(cells => cells.length > 0)
     .map(cells => (
-      <Row key={cells[0][0]}>
-        {cells.map(([label, value]) => (
+      <Row key={cells[0].label}>
+        {cells.map(({ label, value }) => (
           <InfoCell
             key={label}
             label={label}
