@@ -117,6 +117,18 @@ test.describe('with history', () => {
     ).toBeVisible();
   });
 
+  test('an upcoming shift opens a leave request for its date', async ({
+    page,
+  }) => {
+    await page.getByRole('button', { name: /^Fri 12 Jun/ }).click();
+
+    await page.getByRole('button', { name: 'Request leave' }).click();
+
+    await expect(
+      page.getByRole('button', { name: 'First day, Fri 12 Jun' }),
+    ).toBeVisible();
+  });
+
   test('Previous month shows that month', async ({ page }) => {
     await page.getByRole('button', { name: 'Previous month' }).click();
 

@@ -1,4 +1,4 @@
-import { buildShift, toTaipeiTime } from './support/attendance';
+import { buildPunch, buildShift, toTaipeiTime } from './support/attendance';
 import { pressButton } from './support/buttons';
 import { pickDateTime, signIn, updatePhoneSettings } from './support/phone';
 import {
@@ -46,6 +46,17 @@ test.describe('the form', () => {
     await expect(page.getByTestId('requestSummary')).toContainText(
       /4 h.*Sick leave.*14:00.*18:00/,
     );
+  });
+
+  test('starts exact times on the chosen day', async ({ page }) => {
+    await openRequestForm(page);
+    await pickDateTime(page, 'First day', '2026-06-12');
+
+    await page.getByRole('radio', { name: 'Exact times' }).click();
+
+    await expect(
+      page.getByRole('button', { name: 'Start date, Fri 12 Jun' }),
+    ).toBeVisible();
   });
 
   test('keeps its content when overtime is too long', async ({ page }) => {
@@ -165,6 +176,20 @@ test.describe('the form', () => {
     );
     expect(viewedText).toBe(PDF_FILE.buffer.toString());
   });
+});
+
+test('a missed punch defaults to the kind that its day lacks', async ({
+  page,
+}) => {
+  const team = await createTeam({
+    punches: [buildPunch('in', '08:55', '2026-06-09')],
+  });
+  await signIn(page, team.getLogin('ana'));
+  await openRequestForm(page, 'Missed punch');
+
+  await pickDateTime(page, 'Work day', '2026-06-09');
+
+  await expect(page.getByRole('radio', { name: 'Clock out' })).toBeChecked();
 });
 
 test('a missed out after a night shift is filed for the next morning', async ({

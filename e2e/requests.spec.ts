@@ -117,6 +117,35 @@ test('rejecting needs a reason, which the detail then shows', async ({
   ).toBeVisible();
 });
 
+test('a decided request leads to the next one to approve', async ({ page }) => {
+  const team = await createTeam();
+  await team.submitAs('ben', OVERTIME);
+  await team.submitAs('ana', OVERTIME);
+  await signIn(page, team.getLogin('mei'));
+  await openFirstRequest(page);
+  await confirmAction(page, 'Approve');
+
+  await pressButton(page, 'Next to approve');
+
+  await expect(page.getByTestId('requestSummary')).toContainText(
+    /Ben Wu.*Pending/,
+  );
+});
+
+test('a day in the attendance history opens its pending request', async ({
+  page,
+}) => {
+  const team = await createTeam();
+  await team.submitAs('ana', OVERTIME);
+  await signIn(page, team.getLogin('ana'));
+  await openTab(page, 'Attendance');
+  await page.getByTestId('day-2026-06-10').click();
+
+  await pressButton(page, 'Overtime Pending · 3 h');
+
+  await expectRequestStatus(page, 'Pending');
+});
+
 test('a withdrawn request shows as withdrawn in the list', async ({ page }) => {
   const team = await createTeam();
   await team.submitAs('ana', OVERTIME);

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { useTheme } from '../ui/theme';
 import { fontFamilies, palette } from '../ui/tokens';
 import { useNotificationBanners } from '../viewmodels/notifications/useNotificationBanners';
-import { useRequestBadgeCount } from '../viewmodels/requests/useRequestsViewModel';
+import { useRequestBadgeCount } from '../viewmodels/requests/useRequestBadgeCount';
 import { AssistantScreen } from '../views/assistant/AssistantScreen';
 import { AttendanceScreen } from '../views/attendance/AttendanceScreen';
 import { RequestsScreen } from '../views/requests/RequestsScreen';

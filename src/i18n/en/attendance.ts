@@ -34,5 +34,6 @@ export const attendance = {
     request: 'Approved request',
     admin: 'Added by an administrator',
   },
+  requestLeave: 'Request leave',
   fileMissedPunch: 'File missed-punch request',
 };

@@ -136,11 +136,13 @@ export const requests = {
     reject: 'Reject',
     rejectTitle: 'Reject this request',
     rejectMessage: '{{name}} will see your reason.',
+    rejectReasonLabel: 'Reason',
     rejectConfirm: 'Reject request',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this request?',
     withdrawMessage: '{{name}} will no longer need to decide it.',
     keep: 'Keep it',
+    next: 'Next to approve',
     notChanged: 'The request was not changed',
   },
   errorDetails: {

@@ -31,5 +31,6 @@ export const attendance: typeof english = {
   approvedTime: '已核准 · {{duration}}',
   punch: { in: '上班', out: '下班' },
   source: { app: 'App 打卡', request: '補打卡已核准', admin: '管理員補登' },
+  requestLeave: '申請請假',
   fileMissedPunch: '申請補打卡',
 };

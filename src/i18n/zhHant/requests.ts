@@ -134,11 +134,13 @@ export const requests: typeof english = {
     reject: '駁回',
     rejectTitle: '駁回這份申請',
     rejectMessage: '{{name}} 會看到您填寫的原因。',
+    rejectReasonLabel: '駁回原因',
     rejectConfirm: '駁回申請',
     withdraw: '撤回',
     withdrawTitle: '要撤回這份申請嗎？',
     withdrawMessage: '撤回後，{{name}} 就不需要簽核了。',
     keep: '保留',
+    next: '下一份待簽核',
     notChanged: '申請未變更',
   },
   errorDetails: {

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/format';
 import type { AttendanceDay, PunchKind } from '../../models/attendance';
+import type { RequestSummary } from '../../models/employeeRequest';
 import type { Tone } from '../../ui/tokens';
 
 export type Status = { label: string; tone: Tone };
@@ -57,6 +58,16 @@ export function listMissingKinds({ anomalies }: AttendanceDay): PunchKind[] {
     kinds.push('out');
   }
   return kinds;
+}
+
+/** Returns the day's missing punches that none of its `pendingRequests` claims. */
+export function listUnclaimedKinds(
+  day: AttendanceDay,
+  pendingRequests: RequestSummary[],
+): PunchKind[] {
+  return listMissingKinds(day).filter(
+    kind => !pendingRequests.some(({ punchKind }) => punchKind === kind),
+  );
 }
 
 /** Returns the first in and last out, or else the reason that the day has no punch. */

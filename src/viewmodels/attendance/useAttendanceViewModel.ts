@@ -5,11 +5,13 @@ import { useRemoteQuery } from '../../context/useRemoteQuery';
 import { useServerTime } from '../../context/useServerTime';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { AttendanceDay } from '../../models/attendance';
+import type { RequestSummary } from '../../models/employeeRequest';
 import type { RootNavigation } from '../../navigation/routes';
 import { getAttendanceMonth } from '../../services/attendanceService';
+import { useRequestList } from '../requests/useRequestList';
 import { useToday } from '../today/useToday';
 import { getAttendanceMonthKey } from './attendanceKeys';
-import { listMissingKinds } from './describeDay';
+import { listUnclaimedKinds } from './describeDay';
 
 export type AttendanceViewModel = ReturnType<typeof useAttendanceViewModel>;
 
@@ -28,6 +30,18 @@ export function useAttendanceViewModel(employeeId?: string) {
     load: api => getAttendanceMonth(api, month, employeeId),
   });
   const days = attendance.data?.days ?? [];
+  const isOwn = employeeId === undefined;
+  const ownRequests = useRequestList(
+    { scope: 'mine', status: 'pending' },
+    isOwn,
+  );
+
+  function listPendingRequests({ date }: AttendanceDay): RequestSummary[] {
+    const requests = isOwn ? (ownRequests.data ?? []) : [];
+    return requests.filter(
+      request => request.workDate <= date && date <= request.lastWorkDate,
+    );
+  }
 
   // A punch shortly before midnight can belong to tomorrow's shift.
   const hasStarted = (day: AttendanceDay) =>
@@ -44,8 +58,13 @@ export function useAttendanceViewModel(employeeId?: string) {
     navigation.navigate('RequestForm', {
       type: 'missedPunch',
       workDate: day.date,
-      punchKind: listMissingKinds(day)[0],
+      punchKind: listUnclaimedKinds(day, listPendingRequests(day))[0],
     });
+  }
+
+  function requestLeave(day: AttendanceDay): void {
+    setSelectedDate(undefined);
+    navigation.navigate('RequestForm', { type: 'leave', workDate: day.date });
   }
 
   function openRequest(requestId: string): void {
@@ -55,7 +74,7 @@ export function useAttendanceViewModel(employeeId?: string) {
 
   return {
     attendance,
-    isOwn: employeeId === undefined,
+    isOwn,
     today,
     month,
     hasRecords: days.some(
@@ -65,6 +84,7 @@ export function useAttendanceViewModel(employeeId?: string) {
     upcomingDays: days.filter(day => !hasStarted(day) && day.shift),
     selectedDay: days.find(day => day.date === selectedDate),
     hasStarted,
+    listPendingRequests,
     selectDate: (date: string) => setSelectedDate(date),
     closeDay: () => setSelectedDate(undefined),
     showPreviousMonth: () => moveMonth(-1),
@@ -76,6 +96,7 @@ export function useAttendanceViewModel(employeeId?: string) {
       }),
     goBack: () => navigation.goBack(),
     fileMissedPunch,
+    requestLeave,
     openRequest,
   };
 }

@@ -16,7 +16,7 @@ import { getOrder } from '../../services/orderService';
 import { getRequest } from '../../services/requestService';
 import { getAttendanceMonthKey } from '../attendance/attendanceKeys';
 import { getOrderKey } from '../orders/orderQueries';
-import { getRequestKey } from '../requests/useRequestDetailViewModel';
+import { getRequestKey } from '../requests/requestKeys';
 import { buildAttendanceDocument } from './documents/buildAttendanceDocument';
 import { buildOrderDocument } from './documents/buildOrderDocument';
 import { buildRequestDocument } from './documents/buildRequestDocument';

@@ -120,3 +120,22 @@ test.each([
 
   expect(getFormDefaults(type, restDay).workDate).toBe(expectedDate);
 });
+
+test.each([
+  ['notIn', '2026-06-08'],
+  ['in', '2026-06-09'],
+  ['out', '2026-06-09'],
+])(
+  'with clock status %s, leave defaults to %s',
+  (clockStatus, expectedDate) => {
+    const nextShift = { ...NIGHT_SHIFT, date: '2026-06-09' };
+    const today = {
+      workDate: '2026-06-08',
+      shift: NIGHT_SHIFT,
+      nextShift,
+      clockStatus,
+    };
+
+    expect(getFormDefaults('leave', today).workDate).toBe(expectedDate);
+  },
+);

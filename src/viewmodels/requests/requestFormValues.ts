@@ -12,6 +12,7 @@ import {
   type RequestInput,
   type RequestType,
 } from '../../models/employeeRequest';
+import type { Today } from '../../models/today';
 
 /** `YYYY-MM-DD` and `HH:mm` in the company's time zone. An empty string is not chosen yet. */
 export type LocalTime = { date: string; time: string };
@@ -23,7 +24,7 @@ export type RequestFormValues = {
   leaveSpan: LeaveSpan;
   workDate: string;
   lastWorkDate: string;
-  punchKind: PunchKind;
+  punchKind: PunchKind | '';
   start: LocalTime;
   end: LocalTime;
   reason: string;
@@ -58,16 +59,18 @@ function toTimestamp(
   return date && time ? formatter.toTimestamp(date, time) : undefined;
 }
 
-/** Returns the current work date and shift, or for leave on a rest day the next shift. */
+/** Returns the current work date and shift, or for leave the next shift unless today's is still unworked. */
 export function getFormDefaults(
   type: RequestType,
   {
     workDate,
     shift,
     nextShift,
-  }: FormDefaults & { nextShift?: DayShift | null },
+    clockStatus,
+  }: FormDefaults & Partial<Pick<Today, 'nextShift' | 'clockStatus'>>,
 ): FormDefaults {
-  return type === 'leave' && !shift && nextShift
+  const hasUnworkedShift = shift && clockStatus === 'notIn';
+  return type === 'leave' && !hasUnworkedShift && nextShift
     ? { workDate: nextShift.date, shift: nextShift }
     : { workDate, shift };
 }
@@ -123,7 +126,7 @@ export function createFormValues(
     leaveSpan: draft.leaveSpan ?? 'wholeShifts',
     workDate,
     lastWorkDate: draft.lastWorkDate ?? workDate,
-    punchKind: draft.punchKind ?? 'in',
+    punchKind: draft.punchKind ?? '',
     start: getTime('start'),
     end: getTime('end'),
     reason: draft.reason ?? '',
@@ -246,7 +249,7 @@ export function toRequestInput(
     case 'missedPunch':
       return {
         ...common,
-        punchKind,
+        punchKind: punchKind || undefined,
         workDate: values.workDate || undefined,
         start,
       };

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
+import { useProfile } from '../../context/ProfileProvider';
 import { useSession } from '../../context/SessionProvider';
 import { useRemoteMutation } from '../../context/useRemoteMutation';
 import { useRemoteQuery } from '../../context/useRemoteQuery';
@@ -22,6 +23,8 @@ import {
   markRequestRead,
   withdrawRequest,
 } from '../../services/requestService';
+import { getRequestKey } from './requestKeys';
+import { useRequestList } from './useRequestList';
 
 export type RequestDetailViewModel = ReturnType<
   typeof useRequestDetailViewModel
@@ -32,10 +35,6 @@ type Transition = RequestDecision | { status: 'withdrawn' };
 type Prompt = 'approve' | 'reject' | 'withdraw';
 
 type Failure = { title: string; message: string };
-
-export function getRequestKey(requestId: string) {
-  return ['requests', 'detail', requestId] as const;
-}
 
 /** Marks the request read while it is on screen, and again when its status changes there. */
 function useReadReceipt(
@@ -54,6 +53,19 @@ function useReadReceipt(
   }, [api, requestId, status, isFocused, isOffline]);
 }
 
+/** Returns another request to approve. Undefined unless the user is the approver of `request`. */
+function useNextRequestId(
+  request: RequestDetail | undefined,
+): string | undefined {
+  const profile = useProfile();
+  const isApprover = request?.approverId === profile.id;
+  const { data } = useRequestList(
+    { scope: 'toApprove', status: 'pending' },
+    isApprover,
+  );
+  return isApprover ? data?.find(({ id }) => id !== request.id)?.id : undefined;
+}
+
 export function useRequestDetailViewModel(requestId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
@@ -67,6 +79,7 @@ export function useRequestDetailViewModel(requestId: string) {
     load: api => getRequest(api, requestId),
   });
   useReadReceipt(requestId, request.data?.status, request.isOffline);
+  const nextRequestId = useNextRequestId(request.data);
 
   const transition = useRemoteMutation<Transition, RequestDetail>({
     send: (api, change) =>
@@ -113,6 +126,7 @@ export function useRequestDetailViewModel(requestId: string) {
 
   return {
     request,
+    nextRequestId,
     prompt,
     failure,
     transitionErrorMessage: transition.errorMessage,
@@ -132,6 +146,8 @@ export function useRequestDetailViewModel(requestId: string) {
         documentType: 'request',
         documentId: requestId,
       }),
+    showRequest: (otherRequestId: string) =>
+      navigation.replace('RequestDetail', { requestId: otherRequestId }),
     goBack: () => navigation.goBack(),
   };
 }

@@ -8,9 +8,14 @@ import { useRemoteMutation } from '../../context/useRemoteMutation';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import { ApiError, hasErrorCode } from '../../models/apiError';
-import type { RequestDetail, RequestType } from '../../models/employeeRequest';
+import type {
+  LeaveSpan,
+  RequestDetail,
+  RequestType,
+} from '../../models/employeeRequest';
 import type { RootNavigation } from '../../navigation/routes';
 import { submitRequest } from '../../services/requestService';
+import { listMissingKinds } from '../attendance/describeDay';
 import { showFormErrors } from '../showFormErrors';
 import { useToday } from '../today/useToday';
 import {
@@ -26,9 +31,9 @@ import {
   type RequestDraft,
   type RequestFormValues,
 } from './requestFormValues';
+import { getRequestKey } from './requestKeys';
 import { useAttachmentUploads } from './useAttachmentUploads';
 import { useLeaveBalances } from './useLeaveBalances';
-import { getRequestKey } from './useRequestDetailViewModel';
 import { useRequestErrorMessage } from './useRequestErrorMessage';
 import { useLeavePreview, useMissedPunchDay } from './useRequestFormQueries';
 
@@ -58,12 +63,15 @@ export function useRequestFormViewModel(draft: RequestDraft) {
 
   const entered = form.watch();
   const { day, isDayLoading } = useMissedPunchDay(entered);
+  const punchKind =
+    entered.punchKind || ((day && listMissingKinds(day)[0]) ?? 'in');
   const values: RequestFormValues = {
     ...entered,
+    punchKind,
     leaveKind: entered.leaveKind || (balances.data?.[0]?.leaveKind ?? ''),
     start:
       entered.type === 'missedPunch'
-        ? resolvePunchTime(entered, day, formatter)
+        ? resolvePunchTime({ ...entered, punchKind }, day, formatter)
         : entered.start,
     attachmentIds: uploads.attachments.map(({ id }) => id),
   };
@@ -151,6 +159,18 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     });
   }
 
+  function changeLeaveSpan(leaveSpan: LeaveSpan): void {
+    // Exact times start on the day that the other spans show.
+    if (
+      leaveSpan === 'exactTimes' &&
+      leaveSpan !== values.leaveSpan &&
+      values.workDate
+    ) {
+      changeDate('start', values.workDate);
+    }
+    changeValues({ leaveSpan });
+  }
+
   function changeTime(name: 'start' | 'end', time: string): void {
     const changes = { [name]: { ...values[name], time } };
     if (values.type === 'overtime') {
@@ -199,6 +219,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     changeType,
     changeWorkDate,
     changeDate,
+    changeLeaveSpan,
     changeTime,
     submit,
     goBack: () => navigation.goBack(),

@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useProfile } from '../../context/ProfileProvider';
-import { usePagedQuery } from '../../context/useRemoteQuery';
-import type {
-  RequestFilter,
-  RequestScope,
-  RequestStatus,
-} from '../../models/employeeRequest';
+import type { RequestScope, RequestStatus } from '../../models/employeeRequest';
 import type { RootNavigation } from '../../navigation/routes';
-import { listRequests } from '../../services/requestService';
 import { useToday } from '../today/useToday';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useLeaveBalances } from './useLeaveBalances';
+import { useRequestList } from './useRequestList';
 
 export type RequestsViewModel = ReturnType<typeof useRequestsViewModel>;
 
@@ -40,15 +35,10 @@ export function useRequestsViewModel(routeScope?: RequestScope) {
 
   const scope = isSupervisor ? (routeScope ?? initialScope ?? 'mine') : 'mine';
   const status = statuses[scope];
-  const filter: RequestFilter = {
+  const requests = useRequestList({
     scope,
     status: status === 'all' ? undefined : status,
     search,
-  };
-  const requests = usePagedQuery({
-    queryKey: ['requests', 'list', filter],
-    loadPage: (api, cursor) => listRequests(api, filter, cursor),
-    isTransient: search !== undefined,
   });
   const balances = useLeaveBalances();
 
@@ -90,13 +80,4 @@ export function useRequestsViewModel(routeScope?: RequestScope) {
     createRequest: (leaveKind?: string) =>
       navigation.navigate('RequestForm', { leaveKind }),
   };
-}
-
-/** Returns the count on the Requests tab, or undefined for none. */
-export function useRequestBadgeCount(): number | undefined {
-  const counts = useToday().data?.counts;
-  return (
-    (counts && counts.pendingApprovalCount + counts.unreadDecisionCount) ||
-    undefined
-  );
 }

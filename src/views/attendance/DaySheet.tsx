@@ -1,3 +1,5 @@
+import { REQUEST_TYPE_ICONS } from '../../components/requestAppearance';
+import { useRequestFormatter } from '../../context/useRequestFormatter';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { AttendanceDay } from '../../models/attendance';
@@ -11,7 +13,7 @@ import { Typography } from '../../ui/Typography';
 import {
   describeDayShift,
   listDayStatuses,
-  listMissingKinds,
+  listUnclaimedKinds,
 } from '../../viewmodels/attendance/describeDay';
 import type { AttendanceViewModel } from '../../viewmodels/attendance/useAttendanceViewModel';
 import { PunchRow } from './PunchRow';
@@ -22,6 +24,7 @@ export function DaySheet({ day, viewModel }: Props) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatDuration, formatLongDate, formatTimeRange } = formatter;
+  const { getName, getAmount } = useRequestFormatter();
   const { shift } = day;
   const statuses = listDayStatuses(day, t, formatter);
   const hasStarted = viewModel.hasStarted(day);
@@ -82,6 +85,16 @@ export function DaySheet({ day, viewModel }: Props) {
           />
         ),
       )}
+      {viewModel.listPendingRequests(day).map(request => (
+        <ListRow
+          key={request.id}
+          icon={REQUEST_TYPE_ICONS[request.type]}
+          iconTone="warning"
+          title={getName(request)}
+          subtitle={`${t('requests.statuses.pending')} · ${getAmount(request)}`}
+          onPress={() => viewModel.openRequest(request.id)}
+        />
+      ))}
       {day.punches.map(punch => (
         <PunchRow key={punch.id} punch={punch} workDate={day.date} />
       ))}
@@ -90,20 +103,41 @@ export function DaySheet({ day, viewModel }: Props) {
           {t('attendance.noPunchesOnDay')}
         </Typography>
       )}
-      {viewModel.isOwn && hasStarted ? (
-        <Button
-          label={t('attendance.fileMissedPunch')}
-          icon="rotate-ccw"
-          variant={listMissingKinds(day).length > 0 ? 'primary' : 'secondary'}
-          onPress={() => viewModel.fileMissedPunch(day)}
-        />
-      ) : (
-        <Button
-          label={t('common.close')}
-          variant="secondary"
-          onPress={viewModel.closeDay}
-        />
-      )}
+      <DayAction day={day} viewModel={viewModel} />
     </Sheet>
+  );
+}
+
+function DayAction({ day, viewModel }: Props) {
+  const { t } = useTranslation();
+  const pendingRequests = viewModel.listPendingRequests(day);
+
+  if (viewModel.isOwn && viewModel.hasStarted(day)) {
+    const isNeeded = listUnclaimedKinds(day, pendingRequests).length > 0;
+    return (
+      <Button
+        label={t('attendance.fileMissedPunch')}
+        icon={REQUEST_TYPE_ICONS.missedPunch}
+        variant={isNeeded ? 'primary' : 'secondary'}
+        onPress={() => viewModel.fileMissedPunch(day)}
+      />
+    );
+  }
+  if (viewModel.isOwn && day.expectedStart) {
+    return (
+      <Button
+        label={t('attendance.requestLeave')}
+        icon={REQUEST_TYPE_ICONS.leave}
+        variant="secondary"
+        onPress={() => viewModel.requestLeave(day)}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t('common.close')}
+      variant="secondary"
+      onPress={viewModel.closeDay}
+    />
   );
 }

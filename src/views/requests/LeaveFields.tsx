@@ -59,7 +59,7 @@ export function LeaveFields({ form }: Props) {
             },
           ]}
           selectedValue={leaveSpan}
-          onSelect={span => form.changeValues({ leaveSpan: span })}
+          onSelect={form.changeLeaveSpan}
         />
       </FieldLayout>
       {leaveSpan === 'wholeShifts' && <WholeShiftFields form={form} />}
@@ -113,7 +113,7 @@ function HalfShiftFields({ form }: Props) {
           label: t(`requests.form.halves.${value}`),
         }))}
         selectedValue={form.values.leaveSpan}
-        onSelect={leaveSpan => form.changeValues({ leaveSpan })}
+        onSelect={form.changeLeaveSpan}
       />
     </>
   );

@@ -17,8 +17,25 @@ export function RequestActions({ request, detail }: Props) {
   if (request.canDecide) {
     return <DecisionActions request={request} detail={detail} />;
   }
+  if (request.canWithdraw) {
+    return <WithdrawAction request={request} detail={detail} />;
+  }
+  return <NextRequestAction detail={detail} />;
+}
+
+function NextRequestAction({ detail }: Pick<Props, 'detail'>) {
+  const { t } = useTranslation();
+  const { nextRequestId } = detail;
   return (
-    request.canWithdraw && <WithdrawAction request={request} detail={detail} />
+    nextRequestId !== undefined && (
+      <ActionBar>
+        <Button
+          trailingIcon="arrow-right"
+          label={t('requests.detail.next')}
+          onPress={() => detail.showRequest(nextRequestId)}
+        />
+      </ActionBar>
+    )
   );
 }
 
@@ -63,7 +80,7 @@ function DecisionActions({ request, detail }: Props) {
       >
         <TextField
           testID="rejectReason"
-          label={t('requests.reason')}
+          label={t('requests.detail.rejectReasonLabel')}
           icon="edit-3"
           multiline
           maxLength={MAX_REASON_LENGTH}

@@ -1,0 +1,3 @@
+export function getRequestKey(requestId: string) {
+  return ['requests', 'detail', requestId] as const;
+}
