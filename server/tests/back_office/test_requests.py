@@ -1,6 +1,14 @@
 from tests.approvals.builders import get_request, submit_request
 
 
+def test_list_has_a_reassignment_form_for_a_pending_request(browser, employee_client):
+    request = submit_request(employee_client)
+
+    [form] = browser.get("/requests").document.select("tbody form")
+
+    assert form["action"] == f"/admin/requests/{request['id']}/reassign"
+
+
 def test_pending_request_can_be_reassigned(browser, employee_client, planner):
     request = submit_request(employee_client)
 

@@ -30,6 +30,7 @@ def plan_rows(*rows):
         (["ana,,,"], [(2, "nameRequired")]),
         (["ana,Ana,,", "ANA,Anna,,"], [(3, "duplicateAccount")]),
         (["ana,Ana,,nobody"], [(2, "unknownSupervisor")]),
+        (["ana,Ana,,Chih-hao Lee"], [(2, "unknownSupervisor")]),
         (["ana,Ana,,deactivated"], [(2, "inactiveSupervisor")]),
         (["ana,Ana,,ana"], [(2, "supervisorCycle")]),
         (

@@ -39,6 +39,9 @@ ROLE_ALIASES = {
     "管理員": Role.ADMIN,
 }
 
+# Whatever is invalid about these fields, one message says what to write instead.
+FIELD_ERROR_CODES = {"role": "invalidRole", "supervisorAccount": "unknownSupervisor"}
+
 # A failed formula, or a long number that a spreadsheet rounded to 1.23E+11.
 DAMAGED_CELL = re.compile(r"#(N/A|NAME\?|(REF|VALUE|NUM|NULL|DIV/0)!)|\d\.\d+E\+\d+")
 
@@ -97,7 +100,7 @@ def convert_validation_errors(
         RowError(
             row_number=number,
             field=to_snake(field_error.field),
-            code="invalidRole" if field_error.field == "role" else field_error.code,
+            code=FIELD_ERROR_CODES.get(field_error.field, field_error.code),
             value=cells.get(to_snake(field_error.field), ""),
             params=field_error.params,
         )

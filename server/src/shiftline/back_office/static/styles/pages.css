@@ -196,6 +196,10 @@
 }
 
 /* Audit log */
+.audit-subject {
+  min-width: 180px;
+  overflow-wrap: anywhere;
+}
 .changes {
   display: flex;
   flex-wrap: wrap;

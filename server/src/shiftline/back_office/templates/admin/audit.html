@@ -36,7 +36,7 @@
   <tr>
     <td class="nowrap">{{ entry.created_at | timestamp }}</td>
     <td>{{ entry.actor.display_name if entry.actor else _("Command line") }}</td>
-    <td><div class="identity"><div><strong>{{ entry.subject_name }}</strong><span class="secondary">{{ labels.AUDIT_SUBJECTS[entry.subject] }}</span></div></div></td>
+    <td class="audit-subject"><strong>{{ entry.subject_name }}</strong><p class="secondary">{{ labels.AUDIT_SUBJECTS[entry.subject] }}</p></td>
     <td>{{ ui.badge(labels.AUDIT_ACTIONS[entry.action], {"create": "success", "update": "active", "delete": "danger"}.get(entry.action, "warning")) }}</td>
     <td>{{ changes(entry) }}</td>
   </tr>

@@ -15,7 +15,7 @@
     <td>{{ ui.badge(age | timedeltaformat, "warning" if age > old_age else "neutral") }}</td>
     <td>{{ employee_request.approver.display_name }}</td>
     <td>
-      {% call forms.post(url_for(".reassign_request", request_id=pending.id), class="inline-form") %}
+      {% call forms.post(url_for(".reassign_request", request_id=employee_request.id), class="inline-form") %}
       <input name="approver_account" required list="employee-suggestions" autocomplete="off" placeholder="{{ _('Name or account') }}" aria-label="{{ _('Reassign to') }}">
       <button class="button">{{ _("Reassign") }}</button>
       {% endcall %}

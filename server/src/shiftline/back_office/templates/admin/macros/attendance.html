@@ -18,7 +18,7 @@
   {{ anomaly_badges(day.anomalies, day) }}
   {% if day.is_clocked_in and "missingOut" not in day.anomalies %}{{ ui.badge(_("In now"), "active") }}
   {% elif day.shift and day.punches and not day.anomalies %}{{ ui.badge(_("On time"), "success") }}{% endif %}
-  {% for leave in day.leaves %}{{ ui.badge(leave.leave_kind_name, "planned") }}{% endfor %}
+  {% for leave in day.leaves %}{{ ui.badge(leave.leave_kind_name ~ (" " ~ leave.minutes | duration if leave.minutes else ""), "planned") }}{% endfor %}
   {% if day.overtimes %}{{ ui.badge(_("Overtime") ~ " " ~ day.overtime_minutes | duration, "teal") }}{% endif %}
   {% if day.holiday %}{{ ui.badge(day.holiday) }}{% endif %}
 </div>
