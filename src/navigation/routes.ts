@@ -48,7 +48,8 @@ export type RouteParams = {
     /** The record's ID, or `YYYY-MM` for an attendance month. */
     documentId: string;
   };
-  Printers: undefined;
+  /** With `isAddingPrinter`, it scans at once and closes when a printer is saved. */
+  Printers: { isAddingPrinter?: boolean } | undefined;
 };
 
 /** The type argument of `useNavigation`. */

@@ -70,7 +70,8 @@ export const printers = {
     nothingMessage:
       'Check that the printer is switched on and on this Wi-Fi, or add it by IP address.',
     noWifiTitle: 'No Wi-Fi',
-    noWifiMessage: 'Join the Wi-Fi that your printers are on, then scan again.',
+    noWifiMessage:
+      'Join the Wi-Fi that your printers are on, then scan again. If you are already on it, turn off mobile data.',
     permissionDeniedTitle: 'Local network access is off',
     permissionDeniedMessage:
       'Allow Shiftline to use the local network in your phone’s settings, then scan again.',
@@ -92,6 +93,7 @@ export const printers = {
     noAnswer: '{{ip}} didn’t answer on a print port. You can still save it.',
     unsupported:
       'This model uses a printer language that Shiftline doesn’t support. It may print stray characters.',
+    alreadySaved: 'This printer is already saved as {{name}}.',
     type: 'Type',
     name: 'Name',
     defaultName: 'Printer {{ip}}',
@@ -184,7 +186,8 @@ export const printers = {
       coverOpen: 'Close the cover of {{name}}, then retry.',
       paperJam: 'Clear the paper from {{name}}, then retry.',
       printerError: 'Check the lights or display on {{name}}, then retry.',
-      noWifi: 'Join the Wi-Fi that {{name}} is on, then retry.',
+      noWifi:
+        'Join the Wi-Fi that {{name}} is on, then retry. If you are already on it, turn off mobile data.',
       notReachable:
         'Check that {{name}} is switched on and on this Wi-Fi, and that Shiftline may use the local network.',
       timedOut:

@@ -64,7 +64,8 @@ export const printers: typeof english = {
     nothingTitle: '找不到印表機',
     nothingMessage: '請確認印表機已開機並連上此 Wi-Fi，或以 IP 位址新增。',
     noWifiTitle: '沒有 Wi-Fi',
-    noWifiMessage: '請連上印表機所在的 Wi-Fi 後再掃描。',
+    noWifiMessage:
+      '請連上印表機所在的 Wi-Fi 後再掃描。若已連上，請關閉行動數據。',
     permissionDeniedTitle: '區域網路權限已關閉',
     permissionDeniedMessage:
       '請在手機設定中允許 Shiftline 使用區域網路後再掃描。',
@@ -85,6 +86,7 @@ export const printers: typeof english = {
     answered: '{{ip}} 的連接埠 {{ports}} 有回應。',
     noAnswer: '{{ip}} 的列印連接埠沒有回應，仍可儲存。',
     unsupported: '此機型使用 Shiftline 不支援的印表機語言，可能會印出亂碼。',
+    alreadySaved: '這台印表機已儲存為「{{name}}」。',
     type: '類型',
     name: '名稱',
     defaultName: '印表機 {{ip}}',
@@ -176,7 +178,8 @@ export const printers: typeof english = {
       coverOpen: '請關上「{{name}}」的上蓋後重試。',
       paperJam: '請排除「{{name}}」的卡紙後重試。',
       printerError: '請查看「{{name}}」的燈號或面板後重試。',
-      noWifi: '請連上「{{name}}」所在的 Wi-Fi 後重試。',
+      noWifi:
+        '請連上「{{name}}」所在的 Wi-Fi 後重試。若已連上，請關閉行動數據。',
       notReachable:
         '請確認「{{name}}」已開機並連上此 Wi-Fi，且已允許 Shiftline 使用區域網路。',
       timedOut: '「{{name}}」沒有回應，請重新開機後重試。',

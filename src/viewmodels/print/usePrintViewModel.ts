@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { usePreferences } from '../../context/PreferencesProvider';
 import type { RemoteState } from '../../models/remoteState';
 import type { RouteParams } from '../../navigation/routes';
+import { isTemplateSuitable } from '../../printing/printHead';
 import type { PrintDocument } from '../../printing/template/template';
+import { useSavedPrinters } from '../printers/useSavedPrinters';
 import { useDocumentLayout, type LayoutFailure } from './useDocumentLayout';
 import { usePdfExport } from './usePdfExport';
 import { usePrintDocument } from './usePrintDocument';
-import { usePrintTemplates } from './usePrintTemplates';
+import { usePrintTemplates, type TemplateEntry } from './usePrintTemplates';
 
 export type PreviewFailure = LayoutFailure | 'unreadable';
 
@@ -19,6 +21,7 @@ export function usePrintViewModel({
   const { preferences, updatePreferences } = usePreferences();
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
   const { entries: allEntries, query: catalogQuery } = usePrintTemplates();
+  const { printers } = useSavedPrinters();
   const documentQuery = usePrintDocument(
     documentType,
     documentId,
@@ -26,19 +29,28 @@ export function usePrintViewModel({
   );
   const document = documentQuery.data;
 
-  const entries = allEntries.filter(
-    ({ record }) => record.documentType === documentType,
-  );
+  function listPrinterNames({ template }: TemplateEntry): string[] {
+    return printers
+      .filter(printer => template && isTemplateSuitable(template, printer))
+      .map(printer => printer.name);
+  }
+
+  const entries = allEntries
+    .filter(({ record }) => record.documentType === documentType)
+    .map(entry => ({ ...entry, printerNames: listPrinterNames(entry) }));
   const selectedEntry =
     entries.find(
       ({ record }) => record.id === preferences.lastTemplateIds[documentType],
     ) ??
+    entries.find(entry => entry.printerNames.length > 0) ??
     entries.find(entry => entry.template) ??
     entries.at(0);
-  const template = selectedEntry?.template;
-  const { layout, failure, retry } = useDocumentLayout(template, document);
+  const { layout, failure, retry } = useDocumentLayout(
+    selectedEntry?.template,
+    document,
+  );
   const { exportPdf, isExporting } = usePdfExport();
-  const previewFailure: PreviewFailure | undefined = template
+  const previewFailure: PreviewFailure | undefined = selectedEntry?.template
     ? failure
     : 'unreadable';
 
@@ -57,7 +69,7 @@ export function usePrintViewModel({
     query,
     entries,
     selectedEntry,
-    template,
+    template: selectedEntry?.template,
     document,
     layout,
     previewFailure,

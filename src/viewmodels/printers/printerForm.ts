@@ -3,6 +3,7 @@ import {
   type Printer,
   type PrinterType,
 } from '../../models/printer';
+import { haveCommonMacAddress } from '../../printing/discovery/identity';
 import { isIpv4Address } from '../../printing/discovery/ipv4';
 import type { DiscoveredHost } from '../../printing/discovery/scanNetwork';
 import { PRINT_HEAD_OPTIONS } from '../../printing/printHead';
@@ -39,6 +40,12 @@ export type PrinterFormValues = Pick<
   offsetYmm: string;
 };
 
+export function isSamePrinter(printer: Printer, host: DiscoveredHost): boolean {
+  return printer.macAddresses.length > 0
+    ? haveCommonMacAddress(printer, host.identity)
+    : printer.ip === host.ip;
+}
+
 /** The values that depend on the type. `host` is absent when a saved printer is edited. */
 export function getTypeDefaults(
   type: PrinterType,
@@ -64,7 +71,7 @@ export function getTransportDefaults(protocol: Protocol) {
   };
 }
 
-export function getHostFormValues(
+export function buildHostFormValues(
   host: DiscoveredHost,
   defaultName: string,
 ): PrinterFormValues {
@@ -81,26 +88,16 @@ export function getHostFormValues(
   };
 }
 
-export function getPrinterFormValues(printer: Printer): PrinterFormValues {
-  const {
-    name,
-    ip,
-    type,
-    dpi,
-    printableWidthMm,
-    lpdQueue,
-    ippPath,
-    printsAsImage,
-  } = printer;
+export function buildPrinterFormValues(printer: Printer): PrinterFormValues {
   return {
-    name,
-    ip,
-    type,
-    dpi,
-    printableWidthMm,
-    lpdQueue,
-    ippPath,
-    printsAsImage,
+    name: printer.name,
+    ip: printer.ip,
+    type: printer.type,
+    dpi: printer.dpi,
+    printableWidthMm: printer.printableWidthMm,
+    lpdQueue: printer.lpdQueue,
+    ippPath: printer.ippPath,
+    printsAsImage: printer.printsAsImage,
     protocol: findProtocol(printer),
     port: String(printer.port),
     offsetXmm: formatOffset(printer.offsetXmm),

@@ -6,7 +6,8 @@ import {
   inspectHost,
   type DiscoveredHost,
 } from '../../printing/discovery/scanNetwork';
-import { isValidIp, normalizeIp } from './printerForm';
+import { normalizeIp } from './printerForm';
+import { PRINTER_FORM_RULES } from './printerFormRules';
 
 export function useAddByIpViewModel(onHost: (host: DiscoveredHost) => void) {
   const { t } = useTranslation();
@@ -41,10 +42,7 @@ export function useAddByIpViewModel(onHost: (host: DiscoveredHost) => void) {
 
   return {
     control: form.control,
-    ipRules: {
-      validate: (text: string) =>
-        isValidIp(text) || t('printers.form.ipInvalid'),
-    },
+    ipRules: PRINTER_FORM_RULES.ip,
     isSubmitting,
     submit,
   };

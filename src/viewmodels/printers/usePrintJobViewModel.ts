@@ -62,6 +62,8 @@ export function usePrintJobViewModel({ template, document }: Options) {
     canPrint: Boolean(job),
     print,
     run,
+    addPrinter: () =>
+      navigation.navigate('Printers', { isAddingPrinter: true }),
     openPrinters: () => navigation.navigate('Printers'),
   };
 }

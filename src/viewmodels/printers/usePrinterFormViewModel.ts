@@ -12,34 +12,32 @@ import { createUniqueId } from '../../services/createUniqueId';
 import { deletePrinter, savePrinter } from '../../services/printerService';
 import {
   buildPrinter,
-  getHostFormValues,
-  getPrinterFormValues,
+  buildHostFormValues,
+  buildPrinterFormValues,
   getTransportDefaults,
   getTypeDefaults,
-  IPP_PATH_PATTERN,
-  isValidIp,
-  isValidPort,
-  LPD_QUEUE_PATTERN,
-  MAX_OFFSET_MM,
+  isSamePrinter,
   normalizeIp,
-  parseOffset,
   type PrinterFormValues,
 } from './printerForm';
+import { PRINTER_FORM_RULES } from './printerFormRules';
 import { useSavedPrinters } from './useSavedPrinters';
 
 /** A discovered host to add, or a saved printer to edit. */
 export type PrinterFormSource =
   { host: DiscoveredHost; printer: null } | { host: null; printer: Printer };
 
+type Callbacks = { onSaved: () => void; onClose: () => void };
+
 export type PrinterFormViewModel = ReturnType<typeof usePrinterFormViewModel>;
 
 export function usePrinterFormViewModel(
   { host, printer }: PrinterFormSource,
-  onClose: () => void,
+  { onSaved, onClose }: Callbacks,
 ) {
   const { t } = useTranslation();
   const { keyValueStore, tcpConnector, udpSocketFactory } = useDependencies();
-  const { reload } = useSavedPrinters();
+  const { printers, reload } = useSavedPrinters();
   const [showsMoreSettings, setShowsMoreSettings] = useState(false);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const [isDiscardRequested, setIsDiscardRequested] = useState(false);
@@ -47,8 +45,8 @@ export function usePrinterFormViewModel(
   const defaultName = t('printers.form.defaultName', { ip: host?.ip });
   const form = useForm<PrinterFormValues>({
     defaultValues: host
-      ? getHostFormValues(host, defaultName)
-      : getPrinterFormValues(printer),
+      ? buildHostFormValues(host, defaultName)
+      : buildPrinterFormValues(printer),
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const values = form.watch();
@@ -58,7 +56,7 @@ export function usePrinterFormViewModel(
   // Ports and replies that arrive after the form opened improve its defaults, until the user edits it.
   useEffect(() => {
     if (host && !isDirty) {
-      form.reset(getHostFormValues(host, defaultName));
+      form.reset(buildHostFormValues(host, defaultName));
     }
   }, [host, isDirty, defaultName, form]);
 
@@ -85,11 +83,14 @@ export function usePrinterFormViewModel(
     });
   }
 
-  async function applyChange(change: Promise<void>): Promise<void> {
+  async function applyChange(
+    change: Promise<void>,
+    onApplied: () => void,
+  ): Promise<void> {
     try {
       await change;
       await reload();
-      onClose();
+      onApplied();
     } catch {
       form.setError('root', { message: t('printers.form.saveFailed') });
     }
@@ -129,50 +130,28 @@ export function usePrinterFormViewModel(
       });
       return;
     }
-    await applyChange(storePrinter({ ...otherValues, protocol }));
+    await applyChange(storePrinter({ ...otherValues, protocol }), onSaved);
   }
 
   async function confirmDelete(): Promise<void> {
     setIsDeleteRequested(false);
     if (printer) {
-      await applyChange(deletePrinter(keyValueStore, printer.id));
+      await applyChange(deletePrinter(keyValueStore, printer.id), onClose);
     }
   }
-
-  const rules = {
-    name: {
-      validate: (text: string) =>
-        text.trim() !== '' || t('printers.form.nameRequired'),
-    },
-    ip: {
-      validate: (text: string) =>
-        isValidIp(text) || t('printers.form.ipInvalid'),
-    },
-    port: {
-      validate: (text: string) =>
-        isValidPort(text) || t('printers.form.portInvalid'),
-    },
-    offset: {
-      validate: (text: string) =>
-        parseOffset(text) !== null ||
-        t('printers.form.offsetInvalid', { limit: MAX_OFFSET_MM }),
-    },
-    lpdQueue: {
-      validate: (text: string) =>
-        LPD_QUEUE_PATTERN.test(text) || t('printers.form.lpdQueueInvalid'),
-    },
-    ippPath: {
-      validate: (text: string) =>
-        IPP_PATH_PATTERN.test(text) || t('printers.form.ippPathInvalid'),
-    },
-  };
 
   return {
     control: form.control,
     values,
-    rules,
+    rules: PRINTER_FORM_RULES,
     transport: values.protocol && PROTOCOLS[values.protocol].transport,
     hasMacAddress: macAddresses.length > 0,
+    // A print server with several ports or queues is saved once for each, so this is no error.
+    savedDuplicate:
+      host &&
+      printers.find(
+        saved => saved.id !== newPrinterId && isSamePrinter(saved, host),
+      ),
     protocolError: errors.protocol?.message,
     errorMessage: errors.root?.message,
     hasChanges: isDirty,

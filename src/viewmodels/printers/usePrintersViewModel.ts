@@ -1,27 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
 import type { Printer } from '../../models/printer';
-import type { RootNavigation } from '../../navigation/routes';
-import { haveCommonMacAddress } from '../../printing/discovery/identity';
+import type { RootNavigation, RouteParams } from '../../navigation/routes';
 import type { DiscoveredHost } from '../../printing/discovery/scanNetwork';
 import {
   resetSavedPrinters,
   updatePrinterIp,
 } from '../../services/printerService';
+import { isSamePrinter } from './printerForm';
 import type { PrinterFormSource } from './usePrinterFormViewModel';
 import { usePrinterScan } from './usePrinterScan';
 import { useSavedPrinters } from './useSavedPrinters';
 import { useTestPage } from './useTestPage';
 
-function isSamePrinter(printer: Printer, host: DiscoveredHost): boolean {
-  return printer.macAddresses.length > 0
-    ? haveCommonMacAddress(printer, host.identity)
-    : printer.ip === host.ip;
-}
-
-export function usePrintersViewModel() {
+export function usePrintersViewModel(params: RouteParams['Printers']) {
   const navigation = useNavigation<RootNavigation>();
   const { keyValueStore } = useDependencies();
   const { printers, status, reload } = useSavedPrinters();
@@ -29,6 +23,7 @@ export function usePrintersViewModel() {
   const testPage = useTestPage();
   const [formSource, setFormSource] = useState<PrinterFormSource | null>(null);
   const [isAddingByIp, setIsAddingByIp] = useState(false);
+  const isAddingPrinter = params?.isAddingPrinter ?? false;
 
   async function updateMovedPrinters(hosts: DiscoveredHost[]): Promise<void> {
     for (const printer of printers) {
@@ -58,6 +53,21 @@ export function usePrintersViewModel() {
     await reload();
   }
 
+  function finishSaving(): void {
+    setFormSource(null);
+    if (isAddingPrinter) {
+      navigation.goBack();
+    }
+  }
+
+  const startScan = useEffectEvent(scan.start);
+  const scansAtOnce = isAddingPrinter && status === 'success';
+  useEffect(() => {
+    if (scansAtOnce) {
+      startScan();
+    }
+  }, [scansAtOnce]);
+
   // A MAC address can arrive after the user has opened the host's form.
   useEffect(() => {
     setFormSource(source => {
@@ -73,11 +83,12 @@ export function usePrintersViewModel() {
     unsavedHosts: scan.hosts.filter(
       host => !printers.some(printer => isSamePrinter(printer, host)),
     ),
-    isOnline: (printer: Printer) =>
+    isPrinterOnline: (printer: Printer) =>
       scan.hosts.some(host => isSamePrinter(printer, host)),
     formSource,
     addHost,
     editPrinter: (printer: Printer) => setFormSource({ host: null, printer }),
+    finishSaving,
     closeForm: () => setFormSource(null),
     isAddingByIp,
     setIsAddingByIp,

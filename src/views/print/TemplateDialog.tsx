@@ -6,14 +6,18 @@ import { PRINTER_ICONS } from '../printers/printerIcons';
 
 export function TemplateDialog({ viewModel }: { viewModel: PrintViewModel }) {
   const { t } = useTranslation();
-  const options = viewModel.entries.map(({ record, template }) => ({
-    value: record.id,
-    label: record.name,
-    description: template
-      ? describePaper(record, t)
-      : t('print.failures.unreadable.title'),
-    icon: template ? PRINTER_ICONS[record.target] : ('alert-triangle' as const),
-  }));
+  const options = viewModel.entries.map(
+    ({ record, template, printerNames }) => ({
+      value: record.id,
+      label: record.name,
+      description: template
+        ? [describePaper(record, t), ...printerNames].join(' · ')
+        : t('print.failures.unreadable.title'),
+      icon: template
+        ? PRINTER_ICONS[record.target]
+        : ('alert-triangle' as const),
+    }),
+  );
 
   return (
     <OptionDialog

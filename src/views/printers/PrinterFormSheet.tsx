@@ -12,11 +12,15 @@ import {
 import { PrinterFields } from './PrinterFields';
 import { PrinterTypeGrid } from './PrinterTypeGrid';
 
-type Props = { source: PrinterFormSource; onClose: () => void };
+type Props = {
+  source: PrinterFormSource;
+  onSaved: () => void;
+  onClose: () => void;
+};
 
-export function PrinterFormSheet({ source, onClose }: Props) {
+export function PrinterFormSheet({ source, onSaved, onClose }: Props) {
   const { t } = useTranslation();
-  const form = usePrinterFormViewModel(source, onClose);
+  const form = usePrinterFormViewModel(source, { onSaved, onClose });
   const { host, printer } = source;
   const { type } = form.values;
 
@@ -50,6 +54,14 @@ export function PrinterFormSheet({ source, onClose }: Props) {
       >
         {host?.guess.isUnsupported && (
           <Notice tone="warning" text={t('printers.form.unsupported')} />
+        )}
+        {form.savedDuplicate && (
+          <Notice
+            tone="active"
+            text={t('printers.form.alreadySaved', {
+              name: form.savedDuplicate.name,
+            })}
+          />
         )}
         <PrinterTypeGrid selectedType={type} onSelect={form.selectType} />
         {type && <PrinterFields form={form} type={type} />}

@@ -25,7 +25,7 @@ export function PrinterRows({ viewModel }: { viewModel: PrintJobViewModel }) {
         caption={t('printers.job.printer')}
         title={t('printers.job.addPrinter')}
         subtitle={t('printers.job.noSuitablePrinter')}
-        onPress={viewModel.openPrinters}
+        onPress={viewModel.addPrinter}
       />
     );
   }

@@ -1,7 +1,9 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useTranslation } from '../../i18n';
+import type { RouteParams } from '../../navigation/routes';
 import { ActionBar } from '../../ui/ActionBar';
 import { Button } from '../../ui/Button';
 import { EmptyList } from '../../ui/EmptyList';
@@ -17,9 +19,11 @@ import { ScanProgress } from './ScanProgress';
 import { ScanResults } from './ScanResults';
 import { UnreadablePrinters } from './UnreadablePrinters';
 
-export function PrintersScreen() {
+type Props = NativeStackScreenProps<RouteParams, 'Printers'>;
+
+export function PrintersScreen({ route }: Props) {
   const { t } = useTranslation();
-  const viewModel = usePrintersViewModel();
+  const viewModel = usePrintersViewModel(route.params);
   const { status, printers, scan, testPage, formSource } = viewModel;
 
   return (
@@ -61,7 +65,7 @@ export function PrintersScreen() {
           <SavedPrinterCard
             key={printer.id}
             printer={printer}
-            isOnline={viewModel.isOnline(printer)}
+            isOnline={viewModel.isPrinterOnline(printer)}
             onEdit={() => viewModel.editPrinter(printer)}
             onTestPage={() => viewModel.printTestPage(printer)}
           />
@@ -90,7 +94,11 @@ export function PrintersScreen() {
         />
       )}
       {formSource && (
-        <PrinterFormSheet source={formSource} onClose={viewModel.closeForm} />
+        <PrinterFormSheet
+          source={formSource}
+          onSaved={viewModel.finishSaving}
+          onClose={viewModel.closeForm}
+        />
       )}
       <OptionDialog
         visible={testPage.paperOptions.length > 0}
