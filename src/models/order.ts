@@ -26,8 +26,12 @@ export const ORDER_STATUSES: readonly OrderStatus[] = [
 
 export const MAX_ORDER_TEXT_LENGTH = 100;
 
-export function matchesSearch(order: OrderSummary, search: string): boolean {
-  return [order.number, order.customer, order.product].some(text =>
+export function containsSearchText(
+  order: OrderSummary,
+  search: string,
+): boolean {
+  const { number, customer, product } = order;
+  return [number, shortenOrderNumber(number), customer, product].some(text =>
     text.toLowerCase().includes(search.toLowerCase()),
   );
 }

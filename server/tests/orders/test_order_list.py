@@ -92,6 +92,13 @@ def test_search_matches_literal_text_in_any_case(planner_client, search, expecte
     assert list_products(planner_client, search=search) == expected_products
 
 
+def test_search_matches_a_number_without_its_year(planner_client):
+    for product in "ab":
+        create_order(planner_client, product=product)
+
+    assert list_products(planner_client, search="mo-0002") == ["b"]
+
+
 def test_an_order_added_between_pages_repeats_no_row(planner_client):
     for product in "abc":
         create_order(planner_client, product=product)

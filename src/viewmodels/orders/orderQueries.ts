@@ -1,7 +1,7 @@
 import { useProfile } from '../../context/ProfileProvider';
 import { usePagedQuery, useRemoteQuery } from '../../context/useRemoteQuery';
 import {
-  matchesSearch,
+  containsSearchText,
   type OrderCriteria,
   type OrderSummary,
 } from '../../models/order';
@@ -63,7 +63,7 @@ export function useOrderListQuery(
     return list;
   }
   if (list.isOffline) {
-    const data = list.data?.filter(order => matchesSearch(order, search));
+    const data = list.data?.filter(order => containsSearchText(order, search));
     return { ...list, data };
   }
   return searchResults;

@@ -20,6 +20,7 @@ from shiftline.orders.schemas import (
 SUGGESTION_COUNT = 6
 SUGGESTION_SOURCE_ORDER_COUNT = 200
 TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
+SHORT_NUMBER_PATTERN = re.compile(r"MO-([0-9]{4,})", re.IGNORECASE)
 
 
 def build_filter_condition(order_filter: OrderFilter, today: date) -> ColumnElement[bool]:
@@ -39,6 +40,9 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     """Match `search` as literal text in the number, customer or product, in any case."""
     escaped_search = re.sub(r"([\\%_])", r"\\\1", search)
     condition = Order.search_text.like(func.lower(f"%{escaped_search}%"))
+    # The timeline shows MO-2027-0042 as MO-0042.
+    if match := SHORT_NUMBER_PATTERN.fullmatch(search):
+        return or_(condition, Order.search_text.like(f"mo-____-{match[1]}%"))
     if TRIGRAM_PATTERN.search(search):
         return condition
     # The trigram index cannot serve a shorter text, and most Chinese words have two characters.
