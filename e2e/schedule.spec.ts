@@ -87,6 +87,29 @@ test.describe('adding a job', () => {
     await expect(getJobBlock(page, 'Line A', '13:00 – 15:00')).toBeVisible();
   });
 
+  test('each line lists its jobs on that day', async ({ page }) => {
+    await openFormFromTray(page);
+
+    await getButton(page, 'Line, Line B').click();
+
+    await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
+      /Line ABooked 08:00 – 12:00/,
+      /Line BNothing else planned that day/,
+    ]);
+  });
+
+  test('a quantity above the unscheduled one gives a warning', async ({
+    page,
+  }) => {
+    await openFormFromTray(page);
+
+    await page.getByTestId('qty').fill('75');
+
+    await expect(
+      page.getByText('This is 15 more than the order still needs.'),
+    ).toBeVisible();
+  });
+
   test('an end before the start is refused', async ({ page }) => {
     await openFormFromTray(page);
 
@@ -114,32 +137,61 @@ test.describe('a job’s sheet', () => {
     await getFirstBlock(page).click();
   }
 
-  test('moves the job through a form, keeping its length', async ({ page }) => {
+  async function editStartTime(page) {
     await openSheet(page);
-
     await getButton(page, 'Move or edit').click();
     await pickDateTime(page, 'Start time', '10:00');
+  }
+
+  test('moves the job through a form, keeping its length', async ({ page }) => {
+    await editStartTime(page);
+
     await getButton(page, 'Save job').click();
 
     await expect(getJobBlock(page, 'Line A', '10:00 – 14:00')).toBeVisible();
   });
 
-  test('after a stale edit is refused, saving again keeps both planners’ changes', async ({
+  test('an edit of the time keeps another planner’s change of line', async ({
     page,
   }) => {
-    await openSheet(page);
-    await getButton(page, 'Move or edit').click();
-    await pickDateTime(page, 'Start time', '10:00');
-    await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, {
-      line: 'Line B',
-    });
+    await editStartTime(page);
+    await plant.updateJob(job, { line: 'Line B' });
     await expect(getButton(page, 'Line, Line B')).toBeVisible();
 
     await getButton(page, 'Save job').click();
-    await expect(page.getByText(/Someone else changed this/)).toBeVisible();
-    await getButton(page, 'Save job').click();
 
     await expect(getJobBlock(page, 'Line B', '10:00 – 14:00')).toBeVisible();
+  });
+
+  test('an edit of the time is refused after another planner changed it', async ({
+    page,
+  }) => {
+    await editStartTime(page);
+    await plant.updateJob(job, { start: toTaipeiTime('07:00') });
+    await page.getByText('Line A · Wed 10 Jun, 07:00 – 12:00 · 40').waitFor();
+
+    await getButton(page, 'Save job').click();
+
+    await expect(page.getByText(/Someone else changed this/)).toBeVisible();
+  });
+
+  test('shows the order’s progress and due date', async ({ page }) => {
+    await plant.addBatch(order, 25);
+
+    await openSheet(page);
+
+    await expect(page.getByText('25 / 100 · Due Sat 20 Jun')).toBeVisible();
+  });
+
+  test('leaves the removal step when another planner starts the job', async ({
+    page,
+  }) => {
+    await openSheet(page);
+    await getButton(page, 'Remove job').click();
+
+    await plant.updateJob(job, { status: 'running' });
+
+    await expect(getButton(page, 'Finish job')).toBeVisible();
   });
 
   test('offers no move once the order is done', async ({ page }) => {
@@ -165,8 +217,7 @@ test.describe('a job’s sheet', () => {
   test('finishing adds only the output that is not reported yet', async ({
     page,
   }) => {
-    const path = `/schedule-jobs/${job.id}`;
-    await plant.callApi('PATCH', path, { status: 'running' });
+    await plant.updateJob(job, { status: 'running' });
     await plant.addBatch(order, 25);
     await openSheet(page);
 
@@ -200,6 +251,61 @@ test.describe('a job’s sheet', () => {
   });
 });
 
+test.describe('starting a 14:00–16:00 job at 09:00', () => {
+  async function startEarly(page, line) {
+    await plant.createJob(order, '14:00', '16:00', { line });
+    await openSchedule(page);
+    await getJobBlock(page, line, '14:00 – 16:00').click();
+    await getButton(page, 'Start job').click();
+    await getButton(page, 'Start now').click();
+  }
+
+  test('moves it to the current time', async ({ page }) => {
+    await startEarly(page, 'Line B');
+
+    await expect(getJobBlock(page, 'Line B', '09:0. – 11:0.')).toContainText(
+      'Running',
+    );
+  });
+
+  test('names the job that occupies its line', async ({ page }) => {
+    await startEarly(page, 'Line A');
+
+    await expect(page.getByRole('alert')).toContainText(
+      'Line A has MO-2026-0001 at Wed 10 Jun, 08:00 – 12:00.',
+    );
+  });
+});
+
+test('a planned job whose start has passed shows "Not started"', async ({
+  page,
+}) => {
+  await openSchedule(page);
+
+  await expect(getFirstBlock(page)).toContainText('Not started');
+});
+
+test('another day opens at its first job', async ({ page }) => {
+  const [start, end] = ['20:00', '22:00'].map(time =>
+    toTaipeiTime(time, '2026-06-11'),
+  );
+  await plant.createJob(order, '20:00', '22:00', { start, end });
+  await openSchedule(page);
+
+  await page.getByRole('radio', { name: 'Thursday, 11 June' }).click();
+
+  await expect(getJobBlock(page, 'Line A', '20:00 – 22:00')).toBeInViewport();
+});
+
+test('the tray says that an order is overdue', async ({ page }) => {
+  await plant.createOrder({ dueDate: '2026-06-08' });
+  await openSchedule(page);
+
+  await page.getByRole('button', { name: /2 orders to schedule/ }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('2 days overdue');
+});
+
 test('an empty tray leads to the order form', async ({ page }) => {
   await plant.addBatch(order, 100);
   await openSchedule(page);
@@ -228,7 +334,7 @@ test('another planner’s move appears live', async ({ page }) => {
   await openSchedule(page);
   await expect(getFirstBlock(page)).toBeVisible();
 
-  await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, { line: 'Line B' });
+  await plant.updateJob(job, { line: 'Line B' });
 
   await expect(getJobBlock(page, 'Line B', '08:00 – 12:00')).toBeVisible();
 });

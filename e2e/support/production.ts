@@ -14,6 +14,7 @@ export async function createPlant(lines = ['Line A', 'Line B']) {
       { account: 'planner', name: 'Jun Huang', role: 'planner' },
       { account: 'colleague', name: 'Ana Reyes', role: 'planner' },
       { account: 'supervisor', name: 'Mei Lin', role: 'supervisor' },
+      { account: 'admin', name: 'Grace Wu', role: 'admin' },
       { account: 'employee', name: 'Wei Chen' },
     ],
     lines,
@@ -22,6 +23,7 @@ export async function createPlant(lines = ['Line A', 'Line B']) {
 
   return {
     getLogin: company.getLogin,
+    employeeIds: company.employeeIds,
     callApi,
     createOrder: (overrides = {}) =>
       callApi('POST', '/orders', {
@@ -42,6 +44,8 @@ export async function createPlant(lines = ['Line A', 'Line B']) {
         qty: 40,
         ...overrides,
       }),
+    updateJob: (job, changes) =>
+      callApi('PATCH', `/schedule-jobs/${job.id}`, changes),
   };
 }
 

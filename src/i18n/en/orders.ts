@@ -26,6 +26,7 @@ export const orders = {
     readOnlyMessage: 'Orders appear here when a planner takes them in.',
     noMatchTitle: 'No matching orders',
     noMatchMessage: 'Try another search or filter.',
+    searchAll: 'Search all orders',
     showAll: 'Show all orders',
   },
   quantityErrors: {
@@ -45,6 +46,8 @@ export const orders = {
     productRequired: 'Enter the product.',
     dueDateRequired: 'Choose the due date.',
     pastDueDate: 'This date has passed, so the order will show as overdue.',
+    concurrentChange: 'Someone else just saved this',
+    savedValue: '{{label}}: {{value}}',
     create: 'Create order',
     save: 'Save changes',
     created: 'Order {{number}} created',
@@ -62,6 +65,8 @@ export const orders = {
     noJobs: 'No jobs',
     noJobsMessage: 'Jobs appear here once the order is put on a line.',
     cancelledMessage: 'This order is cancelled and accepts no more changes.',
+    doneWithJobsMessage:
+      'This order is done, but its jobs still take up line time until they are finished or removed.',
     cancel: 'Cancel order',
     cancelTitle: 'Cancel {{number}}?',
     cancelMessage:

@@ -31,6 +31,7 @@ export const orders: typeof english = {
     readOnlyMessage: '生管接單後，訂單會顯示在這裡。',
     noMatchTitle: '沒有符合的訂單',
     noMatchMessage: '請改用其他關鍵字或篩選條件。',
+    searchAll: '搜尋所有訂單',
     showAll: '顯示所有訂單',
   },
   quantityErrors: {
@@ -50,6 +51,8 @@ export const orders: typeof english = {
     productRequired: '請輸入產品。',
     dueDateRequired: '請選擇交期。',
     pastDueDate: '這個日期已過，訂單會顯示為逾期。',
+    concurrentChange: '其他人剛才儲存了以下內容',
+    savedValue: '{{label}}：{{value}}',
     create: '建立訂單',
     save: '儲存變更',
     created: '已建立訂單 {{number}}',
@@ -67,6 +70,8 @@ export const orders: typeof english = {
     noJobs: '沒有工作',
     noJobsMessage: '訂單排入產線後，工作會顯示在這裡。',
     cancelledMessage: '這張訂單已取消，無法再變更。',
+    doneWithJobsMessage:
+      '這張訂單已完工，但它的工作在結束或移除前仍會占用產線時段。',
     cancel: '取消訂單',
     cancelTitle: '要取消 {{number}} 嗎？',
     cancelMessage: '待開工的工作會移除，進行中的工作會立即結束，且無法復原。',

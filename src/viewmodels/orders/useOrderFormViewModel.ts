@@ -21,21 +21,28 @@ export function useOrderFormViewModel(order?: OrderDetail) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { serverClock } = useSession();
-  const today = useFormatter().toIsoDate(serverClock.getTime());
-  const { baseVersion, adoptReportedVersion } = useBaseVersion(order?.version);
+  const { toIsoDate, formatDate } = useFormatter();
+  const today = toIsoDate(serverClock.getTime());
   const [savedOrderId, setSavedOrderId] = useState<string>();
   const isNew = order === undefined;
-  const form = useForm<OrderFormValues>({
+  const savedValues: OrderFormValues = {
+    customer: order?.customer ?? '',
+    product: order?.product ?? '',
+    qty: String(order?.qty ?? ''),
+    dueDate: order?.dueDate ?? '',
+  };
+  const form = useForm({
     // Another planner's change reaches the fields that this user has not edited.
-    values: {
-      customer: order?.customer ?? '',
-      product: order?.product ?? '',
-      qty: String(order?.qty ?? ''),
-      dueDate: order?.dueDate ?? '',
-    },
+    values: savedValues,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { errors, dirtyFields } = form.formState;
+  const { baseVersion, conflictingFields, adoptReportedVersion } =
+    useBaseVersion({
+      version: order?.version ?? 0,
+      savedValues,
+      editedFields: dirtyFields,
+    });
 
   const saving = useRemoteMutation({
     send: (api, input: OrderInput, idempotencyKey) =>
@@ -62,6 +69,14 @@ export function useOrderFormViewModel(order?: OrderDetail) {
     }
   }, [savedOrderId, isNew, navigation]);
 
+  function describeSavedValue(name: keyof OrderFormValues): string {
+    const value = savedValues[name];
+    return t('orders.form.savedValue', {
+      label: t(`orders.form.${name}`),
+      value: name === 'dueDate' ? formatDate(value) : value,
+    });
+  }
+
   const requireText = (message: string) => ({
     validate: (text: string) => text.trim() !== '' || message,
   });
@@ -77,6 +92,8 @@ export function useOrderFormViewModel(order?: OrderDetail) {
       dueDate: requireText(t('orders.form.dueDateRequired')),
     },
     isDueDatePast: dueDate !== '' && dueDate < today,
+    /** Another planner's values for the fields that this user has edited. */
+    conflictingValues: conflictingFields.map(describeSavedValue),
     errorMessage: errors.root?.message,
     hasChanges: Object.keys(dirtyFields).length > 0 && !savedOrderId,
     isSubmitting: saving.isSubmitting,

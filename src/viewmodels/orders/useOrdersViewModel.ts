@@ -19,15 +19,20 @@ export function useOrdersViewModel() {
   const [searchText, setSearchText] = useState('');
   const counts = useOrderCountsQuery();
   const list = useOrderListQuery(criteria, searchText);
+  const hasFilter = Boolean(criteria.filter ?? criteria.status);
 
   function refresh(): void {
     counts.refresh();
     list.refresh();
   }
 
-  function clearCriteria(): void {
-    setCriteria({});
-    setSearchText('');
+  /** Clears the filter first, so that a search continues among all orders. */
+  function widenCriteria(): void {
+    if (hasFilter) {
+      setCriteria({});
+    } else {
+      setSearchText('');
+    }
   }
 
   return {
@@ -35,10 +40,10 @@ export function useOrdersViewModel() {
     counts: counts.data,
     orders: { ...list, refresh },
     criteria,
-    hasCriteria: Boolean(criteria.filter || criteria.status || searchText),
+    hasFilter,
     searchText,
     setSearchText,
-    clearCriteria,
+    widenCriteria,
     toggleFilter: (filter: OrderFilter) =>
       setCriteria(criteria.filter === filter ? {} : { filter }),
     selectStatus: (status: OrderStatus | 'all') =>

@@ -20,7 +20,12 @@ export function useOutputForm(order: OrderDetail, onSaved: () => void) {
   const [mode, setMode] = useState<OutputMode>(
     order.isOpen ? 'batch' : 'total',
   );
-  const { baseVersion, adoptReportedVersion } = useBaseVersion(order.version);
+  const { baseVersion, adoptReportedVersion } = useBaseVersion({
+    version: order.version,
+    savedValues: { doneQty: order.doneQty },
+    // A total replaces any output that is reported while the form is open.
+    editedFields: { doneQty: true },
+  });
   const form = useForm({
     defaultValues: { qty: '', doneQty: String(order.doneQty) },
   });

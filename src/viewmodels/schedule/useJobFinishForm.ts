@@ -12,7 +12,6 @@ export function useJobFinishForm(
   jobId: string,
   onFinished: () => void,
 ) {
-  const { baseVersion, adoptReportedVersion } = useBaseVersion(order.version);
   const unreportedQty = order.jobs.find(job => job.id === jobId)?.unreportedQty;
   const form = useForm({
     // Output that someone else reports meanwhile lowers the suggestion.
@@ -20,13 +19,18 @@ export function useJobFinishForm(
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { errors, dirtyFields } = form.formState;
+  const { baseVersion, adoptReportedVersion } = useBaseVersion({
+    version: order.version,
+    savedValues: { doneQty: order.doneQty },
+    editedFields: { doneQty: dirtyFields.outputQty },
+  });
 
   const finishing = useRemoteMutation({
     send: (api, outputQty: number) =>
       updateJob(api, jobId, {
         status: 'finished',
         outputQty,
-        orderVersion: dirtyFields.outputQty ? baseVersion : order.version,
+        orderVersion: baseVersion,
       }),
     invalidates: PRODUCTION_TOPICS,
     onSuccess: onFinished,

@@ -20,6 +20,7 @@ import { useBaseVersion } from '../orders/useBaseVersion';
 import { showFormErrors } from '../showFormErrors';
 import { useIntervalFormatter } from './useIntervalFormatter';
 import type { JobDraft } from './useJobDraft';
+import { useLineOptions } from './useLineOptions';
 
 type FormValues = Record<keyof JobInput, string>;
 
@@ -54,7 +55,6 @@ export function useJobFormViewModel(draft: JobDraft) {
   const { toIsoDate } = useFormatter();
   const formatInterval = useIntervalFormatter();
   const { job } = draft;
-  const { baseVersion, adoptReportedVersion } = useBaseVersion(job?.version);
   const [chosenOrder, setChosenOrder] = useState<OrderSummary>();
   const [savedJob, setSavedJob] = useState<Job>();
   const draftValues: FormValues = {
@@ -72,7 +72,14 @@ export function useJobFormViewModel(draft: JobDraft) {
   });
   const { control } = form;
   const { errors, dirtyFields } = form.formState;
+  const { baseVersion, conflictingFields, adoptReportedVersion } =
+    useBaseVersion({
+      version: job?.version ?? 0,
+      savedValues: draftValues,
+      editedFields: job ? dirtyFields : {},
+    });
   const values = form.watch();
+  const lineOptions = useLineOptions(draft, toIsoDate(values.start));
   const order = draft.order ?? chosenOrder;
   useController({
     control,
@@ -146,6 +153,9 @@ export function useJobFormViewModel(draft: JobDraft) {
 
   // The end is exclusive, so a job that ends at midnight ends on the day before.
   const lastDate = toIsoDate(Date.parse(values.end) - 1);
+  const excessQty = order
+    ? Number(values.qty) - order.unscheduledQty - (job?.qty ?? 0)
+    : 0;
 
   return {
     control,
@@ -154,10 +164,15 @@ export function useJobFormViewModel(draft: JobDraft) {
     qtyRules: buildQuantityRules(),
     order,
     selectOrder,
+    lineOptions,
     setLine: (line: string) => setField('line', line),
     setStart,
     setEnd: (end: string) => setField('end', end),
     endsAfterDueDate: order !== undefined && lastDate > order.dueDate,
+    /** The quantity that the order's output and other jobs already cover. */
+    excessQty: excessQty > 0 && !errors.qty ? excessQty : undefined,
+    /** The job as another planner saved it, if that changed an edited field. */
+    concurrentChange: conflictingFields.length > 0 ? job : undefined,
     conflict,
     acceptFreeInterval,
     dismissConflict: saving.clearError,

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showBanner } from '../../components/showBanner';
 import { useRemoteMutation } from '../../context/useRemoteMutation';
@@ -13,12 +13,13 @@ import {
 } from '../../models/schedule';
 import { updateJob } from '../../services/scheduleService';
 import { PRODUCTION_TOPICS } from '../orders/orderQueries';
+import { getDayScheduleKey } from './scheduleQueries';
 import { useIntervalFormatter } from './useIntervalFormatter';
 
 export type JobMove = { job: Job; placement: Placement };
 
-/** Saves a dragged job. `dayQueryKey` is the key of the day that shows it. */
-export function useJobMove(dayQueryKey: QueryKey) {
+/** Saves a dragged job. `date` is the day that shows it. */
+export function useJobMove(date: string) {
   const { t } = useTranslation();
   const formatInterval = useIntervalFormatter();
   const queryClient = useQueryClient();
@@ -35,7 +36,7 @@ export function useJobMove(dayQueryKey: QueryKey) {
     onSuccess(movedJob) {
       // Without this, the job would jump back until the day is refetched.
       queryClient.setQueryData<DaySchedule>(
-        dayQueryKey,
+        getDayScheduleKey(date),
         day =>
           day && {
             ...day,

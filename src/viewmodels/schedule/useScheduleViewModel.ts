@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { MINUTE_MS } from '../../config/time';
-import { useRemoteQuery } from '../../context/useRemoteQuery';
 import { useServerTime } from '../../context/useServerTime';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { Placement } from '../../models/schedule';
 import type { RootNavigation, RouteParams } from '../../navigation/routes';
-import { getDaySchedule } from '../../services/scheduleService';
 import { useCanPlan, useOrderCountsQuery } from '../orders/orderQueries';
+import { useDayScheduleQuery } from './scheduleQueries';
 import { useJobMove } from './useJobMove';
 
 export function useScheduleViewModel(params: RouteParams['Schedule']) {
@@ -17,14 +16,10 @@ export function useScheduleViewModel(params: RouteParams['Schedule']) {
   const today = toIsoDate(now);
   const [initialDate] = useState(today);
   const date = params?.date ?? initialDate;
-  const queryKey = ['schedule', 'day', date] as const;
-  const query = useRemoteQuery({
-    queryKey,
-    load: api => getDaySchedule(api, date),
-  });
+  const query = useDayScheduleQuery(date);
   const counts = useOrderCountsQuery().data;
   const canPlan = useCanPlan();
-  const jobMove = useJobMove(queryKey);
+  const jobMove = useJobMove(date);
   const [selectedJobId, selectJob] = useState<string>();
   const hasActiveLine = query.data?.lines.some(line => line.active) ?? true;
   // Stable, so that a drag does not render the memoized hour cells.

@@ -31,6 +31,9 @@ export function OrderDetailContent({ order, viewModel }: Props) {
           text={t('orders.detail.cancelledMessage')}
         />
       )}
+      {order.status === 'done' && unfinishedJobs.length > 0 && (
+        <Notice tone="warning" text={t('orders.detail.doneWithJobsMessage')} />
+      )}
       {order.isOpen && (
         <Card>
           <Row align="stretch">

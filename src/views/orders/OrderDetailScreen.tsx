@@ -24,12 +24,13 @@ export function OrderDetailScreen({ route }: Props) {
   const viewModel = useOrderDetailViewModel(route.params.orderId);
   const { query, overlay, closeOverlay } = viewModel;
   const order = query.data;
+  const needsJob = order?.status === 'received';
   const [isExpanded, setIsExpanded] = useState(false);
   // In a compact window the summary scrolls with the content instead of staying in the header.
   const isCompact = useIsCompactWindow();
   const summary = order && (
     <Card testID="orderSummary" onPress={() => setIsExpanded(!isExpanded)}>
-      <OrderOverview order={order} large expanded={isExpanded} />
+      <OrderOverview order={order} large expanded={isCompact || isExpanded} />
     </Card>
   );
 
@@ -72,13 +73,13 @@ export function OrderDetailScreen({ route }: Props) {
           <ActionBar>
             {order.isOpen && (
               <Button
-                variant="secondary"
+                variant={needsJob ? 'primary' : 'secondary'}
                 label={t('schedule.addJob')}
                 onPress={viewModel.openJobForm}
               />
             )}
             <Button
-              variant={order.isOpen ? 'primary' : 'secondary'}
+              variant={order.isOpen && !needsJob ? 'primary' : 'secondary'}
               label={t(`orders.output.${order.isOpen ? 'title' : 'correct'}`)}
               onPress={() => viewModel.openOverlay('output')}
             />

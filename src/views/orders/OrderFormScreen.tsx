@@ -40,7 +40,8 @@ export function OrderFormScreen({ route, navigation }: Props) {
 function OrderForm({ order }: { order?: OrderDetail }) {
   const { t } = useTranslation();
   const viewModel = useOrderFormViewModel(order);
-  const { control, rules, focusField, errorMessage } = viewModel;
+  const { control, rules, focusField, conflictingValues, errorMessage } =
+    viewModel;
 
   return (
     <>
@@ -84,6 +85,13 @@ function OrderForm({ order }: { order?: OrderDetail }) {
           )}
         />
       </Card>
+      {conflictingValues.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('orders.form.concurrentChange')}
+          text={conflictingValues.join('\n')}
+        />
+      )}
       {errorMessage && <Notice tone="danger" text={errorMessage} />}
       <Button
         label={t(order ? 'orders.form.save' : 'orders.form.create')}

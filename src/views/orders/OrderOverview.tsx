@@ -8,6 +8,7 @@ import { Skeleton } from '../../ui/Skeleton';
 import { StatusPill } from '../../ui/StatusPill';
 import { Typography } from '../../ui/Typography';
 import { spacingScale } from '../../ui/tokens';
+import { useDueDateFormatter } from '../../viewmodels/orders/useDueDateFormatter';
 import { OrderStatusPill, orderTones } from './OrderStatusPill';
 
 type Props = {
@@ -24,8 +25,8 @@ export function OrderOverview({
   expanded = false,
 }: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
-  const { risk } = order;
+  const { formatNumber } = useFormatter();
+  const formatDueDate = useDueDateFormatter();
 
   return (
     <View style={styles.content}>
@@ -55,15 +56,12 @@ export function OrderOverview({
         <Typography variant={large ? 'subheading' : 'bodyStrong'}>
           {`${formatNumber(order.doneQty)} / ${formatNumber(order.qty)}`}
         </Typography>
-        {risk ? (
-          <Typography variant="label" color="danger">
-            {t(`orders.risks.${risk.kind}`, { count: risk.dayCount })}
-          </Typography>
-        ) : (
-          <Typography variant="footnote">
-            {t('orders.due', { date: formatDate(order.dueDate) })}
-          </Typography>
-        )}
+        <Typography
+          variant={order.risk ? 'label' : 'footnote'}
+          color={order.risk ? 'danger' : undefined}
+        >
+          {formatDueDate(order)}
+        </Typography>
       </Row>
     </View>
   );

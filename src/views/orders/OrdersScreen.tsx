@@ -23,7 +23,7 @@ export function OrdersScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const viewModel = useOrdersViewModel();
-  const { counts, criteria, canPlan } = viewModel;
+  const { counts, criteria, hasFilter, searchText, canPlan } = viewModel;
   const hasFloatingButton = canPlan && Boolean(viewModel.orders.data?.length);
   const createAction = {
     label: t('orders.newOrder'),
@@ -39,24 +39,27 @@ export function OrdersScreen() {
     })),
   ];
 
-  const emptyList = viewModel.hasCriteria ? (
-    <EmptyList
-      icon="search"
-      title={t('orders.empty.noMatchTitle')}
-      message={t('orders.empty.noMatchMessage')}
-      action={{
-        label: t('orders.empty.showAll'),
-        onPress: viewModel.clearCriteria,
-      }}
-    />
-  ) : (
-    <EmptyList
-      icon="package"
-      title={t('orders.empty.title')}
-      message={t(`orders.empty.${canPlan ? 'message' : 'readOnlyMessage'}`)}
-      action={canPlan ? createAction : undefined}
-    />
-  );
+  const emptyList =
+    hasFilter || searchText ? (
+      <EmptyList
+        icon="search"
+        title={t('orders.empty.noMatchTitle')}
+        message={t('orders.empty.noMatchMessage')}
+        action={{
+          label: t(
+            `orders.empty.${hasFilter && searchText ? 'searchAll' : 'showAll'}`,
+          ),
+          onPress: viewModel.widenCriteria,
+        }}
+      />
+    ) : (
+      <EmptyList
+        icon="package"
+        title={t('orders.empty.title')}
+        message={t(`orders.empty.${canPlan ? 'message' : 'readOnlyMessage'}`)}
+        action={canPlan ? createAction : undefined}
+      />
+    );
 
   return (
     <Screen>
@@ -107,7 +110,7 @@ export function OrdersScreen() {
         )}
         header={
           <OrderSearchField
-            value={viewModel.searchText}
+            value={searchText}
             onChangeText={viewModel.setSearchText}
           />
         }

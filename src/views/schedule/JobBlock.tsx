@@ -6,6 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
+import type { JobDisplayStatus } from '../../models/jobTiming';
 import { shortenOrderNumber } from '../../models/order';
 import type { Job } from '../../models/schedule';
 import { Touchable } from '../../ui/Touchable';
@@ -30,6 +31,7 @@ const PADDING = 6;
 
 type Props = {
   job: Job;
+  status: JobDisplayStatus;
   frame: Frame;
   scrollOffsetY: SharedValue<number>;
   dragGesture: PanGesture;
@@ -42,6 +44,7 @@ type Props = {
 /** A job on the timeline. A short one shows only the text lines that fit. */
 export function JobBlock({
   job,
+  status,
   frame,
   scrollOffsetY,
   dragGesture,
@@ -52,9 +55,9 @@ export function JobBlock({
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const formatInterval = useIntervalFormatter();
-  const tone = jobTones[job.status];
+  const tone = jobTones[status];
   const { fill, strip } = useTheme().tones[tone];
-  const status = t(`schedule.statuses.${job.status}`);
+  const statusLabel = t(`schedule.statuses.${status}`);
   const { fontScale } = useWindowDimensions();
   const lineHeight = TEXT_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const lineCount = Math.floor((frame.height - PADDING) / lineHeight);
@@ -78,7 +81,7 @@ export function JobBlock({
             job.line,
             formatInterval(job),
             job.product,
-            status,
+            statusLabel,
           ].join(', ')}
           disabled={isMoving}
           hitSlop={{ top: hitSlop, bottom: hitSlop }}
@@ -114,7 +117,9 @@ export function JobBlock({
                 color={tone}
                 numberOfLines={fitsAllLines ? 2 : 1}
               >
-                {`${formatNumber(job.qty)} · ${status}`}
+                {[formatNumber(job.qty), statusLabel].join(
+                  fitsAllLines ? '\n' : ' · ',
+                )}
               </Typography>
             )}
           </Animated.View>

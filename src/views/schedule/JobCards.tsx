@@ -1,5 +1,8 @@
 import { useState } from 'react';
+import { MINUTE_MS } from '../../config/time';
+import { useServerTime } from '../../context/useServerTime';
 import { useFormatter } from '../../i18n/useFormatter';
+import { getJobDisplayStatus } from '../../models/jobTiming';
 import type { Job } from '../../models/schedule';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -11,6 +14,7 @@ import { JobStatusPill, jobTones } from './JobStatusPill';
 export function JobCards({ jobs }: { jobs: Job[] }) {
   const { formatNumber } = useFormatter();
   const formatInterval = useIntervalFormatter();
+  const now = useServerTime(MINUTE_MS);
   const [selectedJobId, setSelectedJobId] = useState<string>();
   const selectedJob = jobs.find(job => job.id === selectedJobId);
 
@@ -19,13 +23,13 @@ export function JobCards({ jobs }: { jobs: Job[] }) {
       {jobs.map(job => (
         <Card
           key={job.id}
-          tone={jobTones[job.status]}
+          tone={jobTones[getJobDisplayStatus(job, now)]}
           onPress={() => setSelectedJobId(job.id)}
         >
           <ListRow
             title={`${job.line} · ${formatNumber(job.qty)}`}
             subtitle={formatInterval(job)}
-            trailing={<JobStatusPill status={job.status} />}
+            trailing={<JobStatusPill status={getJobDisplayStatus(job, now)} />}
           />
         </Card>
       ))}

@@ -13,6 +13,7 @@ import { SelectField } from '../../ui/SelectField';
 import type { JobDraft } from '../../viewmodels/schedule/useJobDraft';
 import { useJobFormViewModel } from '../../viewmodels/schedule/useJobFormViewModel';
 import { QuantityField } from '../orders/QuantityField';
+import { JobFormWarnings } from './JobFormWarnings';
 import { LineBusyDialog } from './LineBusyDialog';
 import { OrderPickerSheet } from './OrderPickerSheet';
 import { TimestampFields } from './TimestampFields';
@@ -22,7 +23,7 @@ export function JobForm({ draft }: { draft: JobDraft }) {
   const { formatDate, formatDuration, formatNumber, toIsoDate } =
     useFormatter();
   const viewModel = useJobFormViewModel(draft);
-  const { values, errors, order, conflict } = viewModel;
+  const { values, errors, order, lineOptions, conflict } = viewModel;
   const [isPickerOpen, setIsPickerOpen] = useState(!draft.order);
   const durationMinutes = getDurationMs(values) / MINUTE_MS;
 
@@ -51,10 +52,10 @@ export function JobForm({ draft }: { draft: JobDraft }) {
         <OptionField
           label={t('schedule.job.line')}
           icon="columns"
-          options={draft.lines.map(({ name }) => ({
-            value: name,
-            label: name,
-          }))}
+          options={lineOptions}
+          hint={
+            lineOptions.find(({ value }) => value === values.line)?.description
+          }
           selectedValue={values.line}
           onSelect={viewModel.setLine}
           error={errors.line?.message}
@@ -89,14 +90,7 @@ export function JobForm({ draft }: { draft: JobDraft }) {
           }
         />
       </Card>
-      {order && viewModel.endsAfterDueDate && (
-        <Notice
-          tone="warning"
-          text={t('schedule.form.endsAfterDueDate', {
-            date: formatDate(order.dueDate),
-          })}
-        />
-      )}
+      <JobFormWarnings viewModel={viewModel} />
       {errors.root && <Notice tone="danger" text={errors.root.message} />}
       <Button
         label={t('schedule.form.save')}

@@ -1,15 +1,17 @@
 import { useTranslation } from '../../i18n';
-import type { JobStatus } from '../../models/schedule';
+import type { JobDisplayStatus } from '../../models/jobTiming';
 import { StatusPill } from '../../ui/StatusPill';
 import type { Tone } from '../../ui/tokens';
 
-export const jobTones: Record<JobStatus, Tone> = {
+export const jobTones: Record<JobDisplayStatus, Tone> = {
   planned: 'planned',
+  notStarted: 'warning',
   running: 'active',
+  overrunning: 'warning',
   finished: 'success',
 };
 
-export function JobStatusPill({ status }: { status: JobStatus }) {
+export function JobStatusPill({ status }: { status: JobDisplayStatus }) {
   const { t } = useTranslation();
   return (
     <StatusPill

@@ -13,6 +13,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SkeletonCards } from '../../ui/SkeletonCards';
 import { StatusPill } from '../../ui/StatusPill';
 import { useOrderListQuery } from '../../viewmodels/orders/orderQueries';
+import { useDueDateFormatter } from '../../viewmodels/orders/useDueDateFormatter';
 import { OrderSearchField } from '../orders/OrderSearchField';
 
 type Props = {
@@ -45,7 +46,8 @@ export function OrderPickerSheet({ visible, onSelect, onClose }: Props) {
 
 function UnscheduledOrders({ onSelect, onCreate }: ListProps) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatDueDate = useDueDateFormatter();
   const [searchText, setSearchText] = useState('');
   const query = useOrderListQuery({ filter: 'unscheduled' }, searchText);
   const orders = query.data;
@@ -63,9 +65,7 @@ function UnscheduledOrders({ onSelect, onCreate }: ListProps) {
           <ListRow
             caption={order.number}
             title={order.product}
-            subtitle={`${order.customer}\n${t('orders.due', {
-              date: formatDate(order.dueDate),
-            })}`}
+            subtitle={`${order.customer}\n${formatDueDate(order)}`}
             trailing={
               <StatusPill
                 tone="warning"

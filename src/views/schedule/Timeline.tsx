@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { getJobDisplayStatus } from '../../models/jobTiming';
 import type { DaySchedule, Job } from '../../models/schedule';
 import { useTheme } from '../../ui/theme';
 import { spacingScale } from '../../ui/tokens';
@@ -69,7 +70,15 @@ export function Timeline({ day, highlightedJobId, viewModel }: Props) {
       const nowOffset = convertTimeToOffset(day, now);
       scroll.scrollTo({ y: nowOffset - HOURS_BEFORE_NOW * HOUR_HEIGHT });
     } else {
-      scroll.scrollTo({ y: DEFAULT_FIRST_HOUR * HOUR_HEIGHT });
+      // The server sorts a day's jobs by start.
+      const firstJob = day.items.find(
+        job => Date.parse(job.start) >= Date.parse(day.start),
+      );
+      scroll.scrollTo({
+        y: firstJob
+          ? getJobFrame(firstJob).top - HOUR_HEIGHT
+          : DEFAULT_FIRST_HOUR * HOUR_HEIGHT,
+      });
     }
   });
 
@@ -122,6 +131,7 @@ export function Timeline({ day, highlightedJobId, viewModel }: Props) {
                 <JobBlock
                   key={job.id}
                   job={job}
+                  status={getJobDisplayStatus(job, now)}
                   frame={getJobFrame(job)}
                   scrollOffsetY={scroll.offsetY}
                   dragGesture={createDragGesture(job).enabled(

@@ -67,7 +67,7 @@ export const HourLabels = memo(function UnmemoizedHourLabels({
           key={time}
           variant="caption"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           tabular
           style={styles.hourLabel}
         >

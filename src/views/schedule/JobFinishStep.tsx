@@ -1,25 +1,33 @@
+import { RemoteStatus } from '../../components/RemoteStatus';
 import { useTranslation } from '../../i18n';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { OrderDetail } from '../../models/order';
+import type { Job } from '../../models/schedule';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { InfoCell } from '../../ui/InfoCell';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
+import { Skeleton } from '../../ui/Skeleton';
 import { useJobFinishForm } from '../../viewmodels/schedule/useJobFinishForm';
+import type { JobSheetViewModel } from '../../viewmodels/schedule/useJobSheetViewModel';
 import { QuantityField } from '../orders/QuantityField';
 
-type Props = {
-  order: OrderDetail;
-  jobId: string;
-  onFinished: () => void;
-  onBack: () => void;
-};
+type Props = { job: Job; viewModel: JobSheetViewModel };
 
-export function JobFinishForm({ order, jobId, onFinished, onBack }: Props) {
+export function JobFinishStep({ job, viewModel }: Props) {
+  const { orderQuery } = viewModel;
+  return orderQuery.data ? (
+    <FinishForm order={orderQuery.data} job={job} viewModel={viewModel} />
+  ) : (
+    <RemoteStatus query={orderQuery} skeleton={<Skeleton height={160} />} />
+  );
+}
+
+function FinishForm({ order, job, viewModel }: Props & { order: OrderDetail }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const form = useJobFinishForm(order, jobId, onFinished);
+  const form = useJobFinishForm(order, job.id, viewModel.reportFinished);
 
   return (
     <>
@@ -38,7 +46,11 @@ export function JobFinishForm({ order, jobId, onFinished, onBack }: Props) {
       />
       {form.errorMessage && <Notice tone="danger" text={form.errorMessage} />}
       <ButtonRow>
-        <Button variant="secondary" label={t('common.back')} onPress={onBack} />
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          onPress={() => viewModel.showStep('summary')}
+        />
         <Button
           label={t('schedule.job.finish')}
           busy={form.isSubmitting}
