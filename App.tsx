@@ -1,7 +1,6 @@
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { BannerHost } from './src/components/BannerHost';
 import { DependenciesContext } from './src/context/DependenciesContext';
 import { PendingLinkProvider } from './src/context/PendingLinkProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
@@ -37,7 +36,6 @@ export function App({ dependencies }: Props) {
                   </SessionProvider>
                 </PendingLinkProvider>
               </PreferencesProvider>
-              <BannerHost />
             </GradientViewContext>
           </DependenciesContext>
         </ThemeProvider>

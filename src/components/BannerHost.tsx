@@ -21,11 +21,16 @@ const SLIDE_DURATION_MS = 300;
 const HEADER_BUTTON_CLEARANCE =
   spacingScale.lg + MIN_TOUCH_TARGET + spacingScale.sm;
 
+type Props = {
+  /** Keeps a banner without a message clear of the header's buttons. */
+  hasBackButton: boolean;
+};
+
 /**
  * Draws the banners of `showBanner`. An idle NotifierRoot stays off-screen,
  * where screen readers would reach it, so it is mounted only for a banner.
  */
-export function BannerHost() {
+export function BannerHost({ hasBackButton }: Props) {
   const banner = useSyncExternalStore(subscribeToBanner, getActiveBanner);
   const isMotionReduced = useReducedMotion();
   const notifierRef = useRef<NotifierRoot>(null);
@@ -37,7 +42,7 @@ export function BannerHost() {
         description: banner.message,
         duration: DISPLAY_DURATION_MS,
         animationDuration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
-        containerStyle: banner.message ? styles.wide : styles.narrow,
+        containerStyle: styles.notifier,
         Component: BannerCard,
         componentProps: { tone: banner.tone },
         onPress: banner.onPress,
@@ -50,12 +55,20 @@ export function BannerHost() {
     }
   }, [banner, isMotionReduced]);
 
-  return banner && <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />;
+  if (!banner) {
+    return null;
+  }
+  const isNarrow = hasBackButton && !banner.message;
+  return (
+    <View style={[styles.host, isNarrow && styles.betweenHeaderButtons]}>
+      <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />
+    </View>
+  );
 }
 
-type Props = { tone: Tone; title: string; description?: string };
+type CardProps = { tone: Tone; title: string; description?: string };
 
-function BannerCard({ tone, title, description }: Props) {
+function BannerCard({ tone, title, description }: CardProps) {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const { fill, strip } = tones[tone];
@@ -87,16 +100,17 @@ function BannerCard({ tone, title, description }: Props) {
 }
 
 const styles = StyleSheet.create({
-  wide: { width: 'auto', left: spacingScale.lg, right: spacingScale.lg },
-  // A title alone fits between the header's buttons, which then stay usable.
-  narrow: {
-    width: 'auto',
-    left: HEADER_BUTTON_CLEARANCE,
-    right: HEADER_BUTTON_CLEARANCE,
+  host: {
+    ...StyleSheet.absoluteFill,
+    marginHorizontal: spacingScale.lg,
+    pointerEvents: 'box-none',
   },
+  betweenHeaderButtons: { marginHorizontal: HEADER_BUTTON_CLEARANCE },
+  notifier: { position: 'absolute' },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: MIN_TOUCH_TARGET,
     gap: 10,
     paddingHorizontal: spacingScale.md,
     paddingVertical: 11,

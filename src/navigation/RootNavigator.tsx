@@ -3,7 +3,8 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { BannerHost } from '../components/BannerHost';
 import { useSession } from '../context/SessionProvider';
 import { SheetProvider } from '../ui/SheetProvider';
 import { useTheme } from '../ui/theme';
@@ -32,12 +33,18 @@ function useNavigationTheme(): Theme {
 export function RootNavigator() {
   const { session } = useSession();
   const theme = useNavigationTheme();
+  const [hasBackButton, setHasBackButton] = useState(false);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={state => setHasBackButton((state?.index ?? 0) > 0)}
+    >
       <SheetProvider>
         {session ? <SignedInNavigator /> : <SignInScreen />}
       </SheetProvider>
+      <BannerHost hasBackButton={hasBackButton} />
     </NavigationContainer>
   );
 }

@@ -98,7 +98,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones, isDark }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   button: {
     minHeight: 52,
     flexDirection: 'row',
@@ -121,7 +121,7 @@ const useStyles = createThemedStyles(({ colors, tones, isDark }) => ({
   danger: {
     backgroundColor: colors.card,
     borderWidth: 1.5,
-    borderColor: isDark ? palette.red700 : tones.danger.fill,
+    borderColor: isDark ? palette.red700 : palette.red200,
   },
   destructive: { backgroundColor: palette.red700 },
   text: { paddingHorizontal: spacingScale.xs },

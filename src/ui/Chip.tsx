@@ -10,7 +10,7 @@ type Props = {
   onPress: () => void;
   /** When defined, the chip is a radio button; otherwise it is an action. */
   selected?: boolean;
-  onHeader?: boolean;
+  isOnHeader?: boolean;
   disabled?: boolean;
 };
 
@@ -19,11 +19,11 @@ export function Chip({
   icon,
   onPress,
   selected,
-  onHeader = false,
+  isOnHeader = false,
   disabled,
 }: Props) {
   const styles = useStyles();
-  const color = selected || onHeader ? 'onBrand' : 'active';
+  const color = selected || isOnHeader ? 'onBrand' : 'active';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -33,7 +33,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
-        onHeader && styles.onHeader,
+        isOnHeader && styles.headerChip,
         selected && styles.selected,
       ]}
     >
@@ -57,7 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.tint,
     backgroundColor: colors.tint,
   },
-  onHeader: {
+  headerChip: {
     borderColor: palette.headerBorder,
     backgroundColor: palette.headerFill,
   },

@@ -8,7 +8,7 @@ type Props<Value> = SelectionProps<Value> & {
   /** The accessible name of the group. */
   label: string;
   /** On a header the chips scroll to the screen's edges; elsewhere they wrap. */
-  onHeader?: boolean;
+  isOnHeader?: boolean;
 };
 
 export function ChipGroup<Value extends string | number>({
@@ -16,24 +16,24 @@ export function ChipGroup<Value extends string | number>({
   options,
   selectedValue,
   onSelect,
-  onHeader = false,
+  isOnHeader = false,
 }: Props<Value>) {
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!onHeader}>
+    <Row role="radiogroup" aria-label={label} wrap={!isOnHeader}>
       {options.map(option => (
         <Chip
           key={option.value}
           label={option.label}
           icon={option.icon}
           selected={option.value === selectedValue}
-          onHeader={onHeader}
+          isOnHeader={isOnHeader}
           onPress={() => onSelect(option.value)}
         />
       ))}
     </Row>
   );
 
-  if (!onHeader) {
+  if (!isOnHeader) {
     return chips;
   }
   return (

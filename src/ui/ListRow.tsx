@@ -20,7 +20,7 @@ export type ListRowProps = {
 };
 
 /** `trailing` moves under the text when it would leave the text less than this width. */
-const MIN_TEXT_WIDTH = 88;
+const MIN_TEXT_WIDTH = 96;
 
 export function ListRow({
   icon,

@@ -9,7 +9,7 @@ type Props = {
   label: string;
   tone?: Tone;
   height?: number;
-  onHeader?: boolean;
+  isOnHeader?: boolean;
 };
 
 export function ProgressBar({
@@ -17,12 +17,12 @@ export function ProgressBar({
   label,
   tone = 'active',
   height = 8,
-  onHeader = false,
+  isOnHeader = false,
 }: Props) {
   const { colors, tones } = useTheme();
   const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
-  const trackColor = onHeader ? palette.headerBorder : colors.track;
-  const fillColor = onHeader ? colors.onBrand : tones[tone].strip;
+  const trackColor = isOnHeader ? palette.headerBorder : colors.track;
+  const fillColor = isOnHeader ? colors.onBrand : tones[tone].strip;
   return (
     <View
       accessible

@@ -7,7 +7,7 @@ import { cornerRadii, elevations, palette, spacingScale } from './tokens';
 
 type Props<Value> = SelectionProps<Value> & {
   /** Uses the translucent colors of a gradient header. */
-  onHeader?: boolean;
+  isOnHeader?: boolean;
   disabled?: boolean;
 };
 
@@ -15,14 +15,17 @@ export function SegmentedControl<Value extends string>({
   options,
   selectedValue,
   onSelect,
-  onHeader = false,
+  isOnHeader = false,
   disabled = false,
 }: Props<Value>) {
   const styles = useStyles();
-  const selectedColor = onHeader ? 'brand' : 'active';
-  const unselectedColor = onHeader ? 'onBrand' : 'textBody';
+  const selectedColor = isOnHeader ? 'brand' : 'active';
+  const unselectedColor = isOnHeader ? 'onBrand' : 'textBody';
   return (
-    <View role="tablist" style={[styles.track, onHeader && styles.headerTrack]}>
+    <View
+      role="tablist"
+      style={[styles.track, isOnHeader && styles.headerTrack]}
+    >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string>({
               styles.segment,
               options.length > 2 && styles.contentSized,
               isSelected && styles.selected,
-              isSelected && onHeader && styles.selectedOnHeader,
+              isSelected && isOnHeader && styles.selectedOnHeader,
             ]}
           >
             <Typography

@@ -19,6 +19,7 @@ export const palette = {
   blue800: '#1e40af',
   blue900: '#1e3a8a',
   blue950: '#172554',
+  red200: '#fecaca',
   red600: '#dc2626',
   red700: '#b91c1c',
   headerFill: 'rgba(255, 255, 255, 0.12)',

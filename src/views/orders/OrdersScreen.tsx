@@ -87,7 +87,7 @@ export function OrdersScreen() {
           ))}
         </Row>
         <ChipGroup
-          onHeader
+          isOnHeader
           label={t('orders.statusFilter')}
           options={statusOptions}
           selectedValue={criteria.filter ? null : (criteria.status ?? 'all')}

@@ -40,7 +40,7 @@ export function ScanProgress({ scan }: { scan: PrinterScan }) {
         )}
       </Row>
       <ProgressBar
-        onHeader
+        isOnHeader
         label={t('printers.scan.progress')}
         fraction={scan.fraction}
       />

@@ -6,7 +6,7 @@ import { FieldLayout } from '../../ui/FieldLayout';
 import { FieldPair } from '../../ui/FieldPair';
 import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Skeleton } from '../../ui/Skeleton';
+import { SkeletonFields } from '../../ui/SkeletonFields';
 import type { RequestFormViewModel } from '../../viewmodels/requests/useRequestFormViewModel';
 import { IntervalFields } from './IntervalFields';
 import { LeaveKindField } from './LeaveKindField';
@@ -27,7 +27,7 @@ export function LeaveFields({ form }: Props) {
 
   if (!balances.data) {
     return (
-      <RemoteStatus query={balances} skeleton={<Skeleton height={220} />} />
+      <RemoteStatus query={balances} skeleton={<SkeletonFields count={3} />} />
     );
   }
   if (balances.data.length === 0) {

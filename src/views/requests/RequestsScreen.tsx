@@ -36,7 +36,8 @@ export function RequestsScreen() {
   const { data, errorMessage } = list.requests;
   // The floating button would cover the action of the error state and of these empty states.
   const hasStateAction = data
-    ? data.length === 0 && (isOwnList || list.isFiltered)
+    ? data.length === 0 &&
+      (isOwnList || list.isFiltered || list.status !== 'all')
     : errorMessage !== undefined;
   // A compact window has room for either the balances or the empty state.
   const hasRoomForBalances = !useIsCompactWindow() || data?.length !== 0;
@@ -103,7 +104,7 @@ function RequestsHeader({ list }: Props) {
     >
       {list.isSupervisor && (
         <SegmentedControl
-          onHeader
+          isOnHeader
           options={[
             { value: 'mine', label: t('requests.list.mine') },
             {
@@ -130,7 +131,7 @@ function RequestsHeader({ list }: Props) {
         />
       )}
       <ChipGroup
-        onHeader
+        isOnHeader
         label={t('requests.list.status')}
         options={STATUS_FILTERS[scope].map(value => ({
           value,

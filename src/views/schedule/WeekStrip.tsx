@@ -58,7 +58,7 @@ export function WeekStrip({ date, today, onSelect }: Props) {
         </Touchable>
         {date !== today && (
           <Chip
-            onHeader
+            isOnHeader
             label={t('common.today')}
             onPress={() => onSelect(today)}
           />
