@@ -40,7 +40,7 @@ ROLE_ALIASES = {
 }
 
 # Whatever is invalid about these fields, one message says what to write instead.
-FIELD_ERROR_CODES = {"role": "invalidRole", "supervisorAccount": "unknownSupervisor"}
+FIELD_ERROR_CODES = {"role": "invalidRole", "supervisor_account": "unknownSupervisor"}
 
 # A failed formula, or a long number that a spreadsheet rounded to 1.23E+11.
 DAMAGED_CELL = re.compile(r"#(N/A|NAME\?|(REF|VALUE|NUM|NULL|DIV/0)!)|\d\.\d+E\+\d+")
@@ -96,16 +96,19 @@ def parse_row(number: int, cells: dict[str, str]) -> ImportRow | list[RowError]:
 def convert_validation_errors(
     number: int, cells: dict[str, str], error: ValidationError
 ) -> list[RowError]:
-    return [
-        RowError(
-            row_number=number,
-            field=to_snake(field_error.field),
-            code=FIELD_ERROR_CODES.get(field_error.field, field_error.code),
-            value=cells.get(to_snake(field_error.field), ""),
-            params=field_error.params,
+    errors = []
+    for field_error in map(build_field_error, error.errors()):
+        field = to_snake(field_error.field)
+        errors.append(
+            RowError(
+                row_number=number,
+                field=field,
+                code=FIELD_ERROR_CODES.get(field, field_error.code),
+                value=cells.get(field, ""),
+                params=field_error.params,
+            )
         )
-        for field_error in map(build_field_error, error.errors())
-    ]
+    return errors
 
 
 def parse_file(content: bytes) -> ParsedFile:
