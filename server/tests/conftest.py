@@ -22,7 +22,8 @@ from tests.support.builders import create_company, create_employee
 from tests.support.client import ApiClient
 from tests.support.clock import FakeClock
 from tests.support.database import create_empty_database, get_database_url
-from tests.support.mail import Mailbox, find_free_port, start_smtp_server
+from tests.support.mail import Mailbox, start_smtp_server
+from tests.support.network import find_free_port
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]

@@ -78,7 +78,7 @@ def test_leave_never_adds_a_late_or_missing_in(timesheet):
 
 
 @given(timesheets, st.integers(1, 48 * 60))
-def test_suggested_punch_lands_on_the_current_work_date(timesheet, elapsed_minutes):
+def test_suggested_punch_gets_the_current_work_date(timesheet, elapsed_minutes):
     last_time = max((punch.server_time for punch in timesheet.punches), default=LATER)
     now = last_time + timedelta(minutes=elapsed_minutes)
     state = get_clock_state(timesheet, now)

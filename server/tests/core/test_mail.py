@@ -5,7 +5,7 @@ from pydantic import ValidationError
 
 from shiftline.core import mail
 from shiftline.core.config import Settings
-from tests.support.mail import LOOPBACK_ADDRESS
+from tests.support.network import LOOPBACK_ADDRESS
 
 
 def test_silent_mail_server_times_out(app, monkeypatch):

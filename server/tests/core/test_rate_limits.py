@@ -46,7 +46,7 @@ def test_password_resets_are_limited(client):
     assert statuses == [204, 429]
 
 
-def test_call_over_the_limit_says_when_to_retry(employee_client, clock):
+def test_call_over_the_limit_has_a_retry_after_header(employee_client, clock):
     clock.advance(seconds=20)
     employee_client.get("/me")
 

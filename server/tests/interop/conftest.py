@@ -18,7 +18,7 @@ from tests.interop.support.services import (
     RedisService,
     SmtpService,
 )
-from tests.support.mail import LOOPBACK_ADDRESS
+from tests.support.network import LOOPBACK_ADDRESS
 
 
 @pytest.fixture(scope="session")

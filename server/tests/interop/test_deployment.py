@@ -137,9 +137,7 @@ def test_celery_runs_a_stored_task(installation):
             assert wait_until(lambda: connection.execute("SELECT FROM queued_tasks").rowcount == 0)
 
 
-def test_restore_brings_back_every_row_and_upload(
-    phone, installation, installed_gunicorn, postgres
-):
+def test_restore_recovers_every_row_and_upload(phone, installation, installed_gunicorn, postgres):
     files = {"file": ("note.pdf", LARGEST_PDF)}
     attachment = phone.send_request("POST", "/attachments", files=files).json()
     expected_tables = read_tables(installation.database_url)

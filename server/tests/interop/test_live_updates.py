@@ -65,7 +65,7 @@ def test_socket_must_reconnect_after_redis_restarts(updates, redis):
     assert wait_until(lambda: updates.disconnect_reason)
 
 
-def test_events_flow_again_after_redis_restarts(phone, updates, gunicorn, redis):
+def test_event_is_delivered_to_a_new_socket_after_redis_restarts(phone, updates, gunicorn, redis):
     redis.stop()
     redis.start()
     wait_until(lambda: updates.disconnect_reason)

@@ -158,7 +158,7 @@ def test_page_uses_the_language_of_the_employee(client, employee, link_path):
     assert "設定新密碼" in client.get(link_path).text
 
 
-def test_server_without_mail_says_so(client, settings, monkeypatch):
+def test_server_without_mail_returns_its_own_error_code(client, settings, monkeypatch):
     monkeypatch.setattr(settings, "mail_server", None)
 
     assert request_link(client).json["code"] == "mailNotConfigured"

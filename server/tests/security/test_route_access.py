@@ -141,7 +141,7 @@ def send_request(client, route: Route, records: Records):
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=lambda route: route.request_line)
-def test_route_admits_only_the_listed_callers(clients, route):
+def test_route_allows_only_the_listed_callers(clients, route):
     results = {}
     for caller, client in clients.items():
         response = send_request(client, route, Records(clients["owner"], clients["planner"]))

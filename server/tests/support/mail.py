@@ -1,19 +1,13 @@
-import socket
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import Envelope
 
-LOOPBACK_ADDRESS = "127.0.0.1"
+from tests.support.network import LOOPBACK_ADDRESS
+
 UNKNOWN_ADDRESS = "unknown@example.com"
 STARTUP_TIMEOUT_SECONDS = 60
-
-
-def find_free_port() -> int:
-    with socket.socket() as probe:
-        probe.bind((LOOPBACK_ADDRESS, 0))
-        return probe.getsockname()[1]
 
 
 class Mailbox:

@@ -15,7 +15,7 @@ class PasswordReset(Base):
 
     employee_id: Mapped[UUID] = mapped_column(ForeignKey("employees.id"), primary_key=True)
     token_hash: Mapped[bytes] = mapped_column(unique=True)
-    # A hash of the password hash and mail address, so that a change to either ends the link.
+    # A hash of the password hash and mail address. A change to either invalidates the link.
     credential_hash: Mapped[bytes]
     created_at: Mapped[datetime]
 

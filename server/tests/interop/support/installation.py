@@ -8,7 +8,7 @@ from pathlib import Path
 from tests.interop.support.phone import Phone
 from tests.interop.support.processes import Service, get_base_environment
 from tests.interop.support.services import find_postgresql_directory
-from tests.support.mail import LOOPBACK_ADDRESS, find_free_port
+from tests.support.network import LOOPBACK_ADDRESS, find_free_port
 
 CHECKOUT_DIRECTORY = Path(__file__).parents[4]
 

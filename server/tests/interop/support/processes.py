@@ -12,7 +12,7 @@ from typing import Any, TypeVar
 
 import psutil
 
-from tests.support.mail import LOOPBACK_ADDRESS
+from tests.support.network import LOOPBACK_ADDRESS
 
 WAIT_TIMEOUT_SECONDS = 60
 
@@ -35,7 +35,7 @@ def is_listening(port: int) -> bool:
 
 
 def get_base_environment() -> dict[str, str]:
-    """Leaves out the developer's own settings, such as DATABASE_URL and MAIL_SERVER."""
+    """Exclude the developer's own settings, such as DATABASE_URL and MAIL_SERVER."""
     return {name: os.environ[name] for name in ("PATH", "HOME") if name in os.environ}
 
 

@@ -19,7 +19,8 @@ from tests.interop.support.processes import (
     suspend_process,
     wait_until,
 )
-from tests.support.mail import LOOPBACK_ADDRESS, Mailbox, find_free_port, start_smtp_server
+from tests.support.mail import Mailbox, start_smtp_server
+from tests.support.network import LOOPBACK_ADDRESS, find_free_port
 
 WORKER_COUNT = 2
 
