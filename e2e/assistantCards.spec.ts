@@ -17,7 +17,7 @@ test.describe('a leave draft', () => {
     await askQuestion(page, 'take tomorrow afternoon off');
 
     await expect(page.getByTestId('card')).toContainText(
-      /Annual leave.*not sent yet.*Thu 11 Jun, 14:00.*18:00.*4 h/,
+      /Annual leave.*not sent yet.*Thu 11 Jun.*14:00 – 18:00.*4 h/,
     );
     expect(await listRequests()).toEqual([]);
   });

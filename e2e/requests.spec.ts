@@ -239,7 +239,7 @@ test('scrolling to the end loads the next page', async ({ page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(page.getByText('Wed 1 Jul, 18:00')).toBeVisible({
+    await expect(page.getByText('Wed 1 Jul')).toBeVisible({
       timeout: 500,
     });
   }).toPass();

@@ -51,6 +51,25 @@ test('gives the date of a missed punch that is after its work date', () => {
   ]);
 });
 
+test.each([
+  ['2026-06-10', ['Wed 10 Jun', '06:00 – 08:00']],
+  ['2026-06-09', ['Wed 10 Jun, 06:00', '08:00']],
+])(
+  'gives the calendar date of overtime on work date %s',
+  (workDate, expectedValues) => {
+    const request = {
+      type: 'overtime',
+      workDate,
+      start: '2026-06-09T22:00:00Z',
+      end: '2026-06-10T00:00:00Z',
+    };
+
+    expect(listTimeCells(request, true).map(cell => cell.value)).toEqual(
+      expectedValues,
+    );
+  },
+);
+
 test('gives no times for one provisional shift', () => {
   const request = {
     leaveSpan: 'wholeShifts',

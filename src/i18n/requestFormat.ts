@@ -127,7 +127,7 @@ export function createRequestFormatter(
     ];
   }
 
-  /** Returns the two cells that say when. `isBrief` leaves out the times of several whole shifts. */
+  /** Returns the two cells that say when. `isBrief` prefers values that fit a narrow cell. */
   function listTimeCells(request: Timing, isBrief: boolean): Cell[] {
     const { leaveSpan, workDate, lastWorkDate, isProvisional, start, end } =
       request;
@@ -152,6 +152,9 @@ export function createRequestFormatter(
       (leaveSpan === 'firstHalf' || leaveSpan === 'secondHalf')
     ) {
       return createDayCells(workDate, t(`requests.form.halves.${leaveSpan}`));
+    }
+    if (isBrief && [start, end].every(time => toIsoDate(time) === workDate)) {
+      return createDayCells(workDate, formatTimeRange(start, end));
     }
     return createRangeCells(formatDateTime(start), formatEnd(request));
   }
