@@ -35,3 +35,15 @@ def test_failed_callback_does_not_stop_the_next(app):
         run_after_commit(callback)
 
     callback.assert_called_once()
+
+
+def test_autocommit_does_not_apply_to_the_next_transaction(company):
+    with transaction(autocommit=True):
+        db.session.refresh(company)
+
+    with suppress(ValueError), transaction():
+        company.name = "Renamed"
+        db.session.flush()
+        raise ValueError
+
+    assert company.name != "Renamed"

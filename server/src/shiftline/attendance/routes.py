@@ -18,7 +18,7 @@ def create_punch(actor: Employee, body: PunchBody) -> PunchResponse:
     return PunchResponse.model_validate(service.record_punch(actor, body, get_current_time))
 
 
-@route(blueprint, "GET", "/attendance", errors=[404])
+@route(blueprint, "GET", "/attendance", errors=[404], autocommit=True)
 def get_month(actor: Employee, query: AttendanceQuery) -> AttendanceMonth:
     """Return every day of a month for the caller, a direct report, or (as admin) anyone."""
     now = get_current_time()

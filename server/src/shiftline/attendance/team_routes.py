@@ -10,7 +10,7 @@ from shiftline.employees.models import Employee
 blueprint = APIBlueprint("team", __name__)
 
 
-@route(blueprint, "GET", "/team")
+@route(blueprint, "GET", "/team", autocommit=True)
 def get_team(actor: Employee) -> Team:
     """Return the caller's direct reports, each on their own current work date."""
     if not actor.is_supervisor:

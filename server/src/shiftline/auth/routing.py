@@ -41,6 +41,7 @@ def route(
     errors: Collection[int] = (),
     allow_temporary_password: bool = False,
     supports_idempotency_key: bool = False,
+    autocommit: bool = False,
 ) -> Callable[[ViewT], ViewT]:
     """Like `public_route`, and pass the signed-in employee to the view as `actor`.
 
@@ -63,5 +64,11 @@ def route(
 
     statuses = {401, 403, 429, *errors, *([409, 422] if is_idempotent else [])}
     return public_route(
-        blueprint, method, path, status=status, errors=statuses, guard=authorize_request
+        blueprint,
+        method,
+        path,
+        status=status,
+        errors=statuses,
+        guard=authorize_request,
+        autocommit=autocommit,
     )

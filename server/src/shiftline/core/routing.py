@@ -69,11 +69,13 @@ def public_route(
     status: int = 200,
     errors: Collection[int] = (),
     guard: Guard | None = None,
+    autocommit: bool = False,
 ) -> Callable[[ViewT], ViewT]:
     """Register a view that runs in one transaction. Most routes use `auth.routing.route`.
 
     The view's `body`, `query` and `form` parameters receive their annotated schemas. It returns
     a schema, None for 204, or a `Response` for a file. `errors` documents further statuses.
+    `autocommit` is passed to `transaction`.
     """
 
     def register_view(view: ViewT) -> ViewT:
@@ -81,7 +83,7 @@ def public_route(
 
         @wraps(handler)
         def handle_request(**path_arguments: Any) -> Response:
-            with transaction():
+            with transaction(autocommit=autocommit):
                 return guard(handler, path_arguments) if guard else handler(**path_arguments)
 
         add_documentation = blueprint.doc(

@@ -27,9 +27,15 @@ def commit_transaction() -> None:
 
 
 @contextmanager
-def transaction() -> Iterator[None]:
-    """Commit when the block ends, or roll back when it raises."""
+def transaction(*, autocommit: bool = False) -> Iterator[None]:
+    """Commit when the block ends, or roll back when it raises.
+
+    `autocommit` saves the round trips of BEGIN and COMMIT, for a block that needs no rollback,
+    no lock and no SET LOCAL. Each statement has its own snapshot either way.
+    """
     try:
+        if autocommit:
+            db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         yield
         commit_transaction()
     except BaseException:

@@ -9,7 +9,7 @@ from shiftline.home.service import build_today
 blueprint = APIBlueprint("home", __name__)
 
 
-@route(blueprint, "GET", "/home/today")
+@route(blueprint, "GET", "/home/today", autocommit=True)
 def get_today(actor: Employee) -> TodayResponse:
     """Return everything that the Today screen shows, for the caller's current work date."""
     return build_today(actor, get_current_time())
