@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { useSheetStackEntry } from './sheetStack';
 import { createThemedStyles } from './theme';
 import { cornerRadii, spacingScale } from './tokens';
 import { useAndroidBack } from './useAndroidBack';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 type Props = {
   visible: boolean;
@@ -54,6 +56,9 @@ function PresentedSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const handleScrollLayout = useScrollToFocusedInput(scrollRef, contentRef);
   const isMountedRef = useRef(true);
   const isCovered = useSheetStackEntry();
 
@@ -115,8 +120,13 @@ function PresentedSheet({
       topInset={insets.top + spacingScale.lg}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleScrollLayout}
+      >
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={label}
