@@ -56,6 +56,20 @@ test('a job', async ({ page }) => {
   await captureScreen(page, 'schedule/job-finish');
 });
 
+test('an early start', async ({ page }) => {
+  const plant = await createPlant();
+  const order = await plant.createOrder();
+  await plant.createJob(order, '08:00', '12:00');
+  await plant.createJob(order, '13:00', '15:00');
+  await openTile(page, plant.getLogin('planner'), 'Schedule');
+  await getJobBlock(page, 'Line A', '13:00').click();
+
+  await pressButton(page, 'Start job');
+  await pressButton(page, 'Start now');
+  await page.getByText('Line busy').waitFor();
+  await captureScreen(page, 'schedule/job-early-start');
+});
+
 test('a schedule without lines', async ({ page }) => {
   await openTile(page, (await createPlant([])).getLogin('planner'), 'Schedule');
   await captureScreen(page, 'schedule/day-no-lines');
