@@ -1,4 +1,8 @@
-import { ADMIN_URL, signInToBackOffice } from './support/backOffice';
+import {
+  ADMIN_URL,
+  DESKTOP_VIEWPORT,
+  signInToBackOffice,
+} from './support/backOffice';
 import { getButton } from './support/buttons';
 import { pickDateTime, signIn, updatePhoneSettings } from './support/phone';
 import { createPlant, openOrder, openTile } from './support/production';
@@ -299,7 +303,7 @@ test('an employee who is promoted to planner sees new orders live', async ({
   browser,
 }) => {
   await signIn(page, plant.getLogin('employee'));
-  const adminPage = await browser.newPage();
+  const adminPage = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
   await signInToBackOffice(adminPage, plant.getLogin('admin'));
   await adminPage.goto(`${ADMIN_URL}/employees/${plant.employeeIds.employee}`);
   await adminPage.getByLabel('Role').selectOption('planner');

@@ -28,6 +28,8 @@ const MAX_LINE_COUNT = 5;
 /** The text lines that stay in view until the end of the block is scrolled past. */
 const STICKY_LINE_COUNT = 3;
 const PADDING = 6;
+/** A narrower block cannot hold the quantity and the status on one line. */
+const WIDE_BLOCK_WIDTH = 140;
 
 type Props = {
   job: Job;
@@ -62,6 +64,8 @@ export function JobBlock({
   const lineHeight = TEXT_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   const lineCount = Math.floor((frame.height - PADDING) / lineHeight);
   const fitsAllLines = lineCount >= MAX_LINE_COUNT;
+  const separator =
+    fitsAllLines && frame.width < WIDE_BLOCK_WIDTH ? '\n' : ' · ';
   const hitSlop = Math.max(0, (MIN_TOUCH_TARGET - frame.height) / 2);
   const { top, height } = frame;
   // The text stays in view while the block's start is scrolled past.
@@ -117,9 +121,7 @@ export function JobBlock({
                 color={tone}
                 numberOfLines={fitsAllLines ? 2 : 1}
               >
-                {[formatNumber(job.qty), statusLabel].join(
-                  fitsAllLines ? '\n' : ' · ',
-                )}
+                {formatNumber(job.qty) + separator + statusLabel}
               </Typography>
             )}
           </Animated.View>
