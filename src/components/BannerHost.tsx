@@ -22,7 +22,7 @@ const HEADER_BUTTON_CLEARANCE =
   spacingScale.lg + MIN_TOUCH_TARGET + spacingScale.sm;
 
 type Props = {
-  /** Keeps a banner without a message clear of the header's buttons. */
+  /** Keeps a success banner, or one without a message, clear of the header's buttons. */
   hasBackButton: boolean;
 };
 
@@ -58,7 +58,8 @@ export function BannerHost({ hasBackButton }: Props) {
   if (!banner) {
     return null;
   }
-  const isNarrow = hasBackButton && !banner.message;
+  const isNarrow =
+    hasBackButton && (banner.tone === 'success' || !banner.message);
   return (
     <View style={[styles.host, isNarrow && styles.betweenHeaderButtons]}>
       <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />
