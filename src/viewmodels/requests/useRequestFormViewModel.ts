@@ -177,6 +177,10 @@ export function useRequestFormViewModel(draft: RequestDraft) {
       changes.end = resolveOvertimeEnd({ ...values, ...changes }, formatter);
     }
     changeValues(changes);
+    // The time was entered for the displayed kind, so the day no longer selects one.
+    if (values.type === 'missedPunch') {
+      changeValues({ punchKind });
+    }
   }
 
   async function submit(): Promise<void> {
