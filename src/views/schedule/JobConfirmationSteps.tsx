@@ -40,7 +40,11 @@ export function EarlyStartStep({ job, viewModel }: Props & { job: Job }) {
         )
       )}
       <ButtonRow>
-        <BackButton viewModel={viewModel} />
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          onPress={() => viewModel.showStep('summary')}
+        />
         <Button
           label={t('schedule.job.startNow')}
           busy={starting.isSubmitting}
@@ -66,7 +70,11 @@ export function RemovalStep({ viewModel }: Props) {
         <Notice tone="danger" text={removal.errorMessage} />
       )}
       <ButtonRow>
-        <BackButton viewModel={viewModel} />
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          onPress={() => viewModel.showStep('summary')}
+        />
         <Button
           variant="destructive"
           label={t('schedule.job.remove')}
@@ -75,16 +83,5 @@ export function RemovalStep({ viewModel }: Props) {
         />
       </ButtonRow>
     </>
-  );
-}
-
-function BackButton({ viewModel }: Props) {
-  const { t } = useTranslation();
-  return (
-    <Button
-      variant="secondary"
-      label={t('common.back')}
-      onPress={() => viewModel.showStep('summary')}
-    />
   );
 }
