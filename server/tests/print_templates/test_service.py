@@ -35,6 +35,15 @@ def test_duplicate_has_the_same_body_under_a_new_name() -> None:
     assert (copy.name, copy.body) == ("Ticket (copy)", original.body)
 
 
+def test_second_duplicate_gets_a_numbered_name() -> None:
+    original = service.create_template(build_template_input(name_zh_hant="工單"))
+    service.duplicate_template(original.id)
+
+    copy = service.duplicate_template(original.id)
+
+    assert (copy.name, copy.name_zh_hant) == ("Ticket (copy 2)", "工單（複本 2）")
+
+
 def test_duplicate_name_stays_within_the_limit() -> None:
     original = service.create_template(build_template_input(name="n" * 100))
 

@@ -70,8 +70,14 @@ def update_template(template_id: UUID, template_input: PrintTemplateInput) -> Pr
 
 def duplicate_template(template_id: UUID) -> PrintTemplate:
     copy = PrintTemplateInput.model_validate(get_template(template_id))
-    copy.name = append_suffix(copy.name, " (copy)")
-    copy.name_zh_hant = copy.name_zh_hant and append_suffix(copy.name_zh_hant, "（複本）")
+    used_names = {template.name for template in list_templates()}
+    copy_count, number_suffix = 1, ""
+    while append_suffix(copy.name, f" (copy{number_suffix})") in used_names:
+        copy_count += 1
+        number_suffix = f" {copy_count}"
+    copy.name = append_suffix(copy.name, f" (copy{number_suffix})")
+    if copy.name_zh_hant:
+        copy.name_zh_hant = append_suffix(copy.name_zh_hant, f"（複本{number_suffix}）")
     return create_template(copy)
 
 
