@@ -1,12 +1,9 @@
 """The test's transaction stays open while a second one runs, so the order is deterministic."""
 
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor, wait
 from uuid import UUID
 
 import pytest
-from flask import Flask
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from shiftline.approvals import submission
 from shiftline.approvals.approvers import reassign_request
@@ -14,37 +11,19 @@ from shiftline.approvals.models import EmployeeRequest
 from shiftline.approvals.schemas import RequestBody
 from shiftline.core.database import db
 from shiftline.core.errors import InvalidFieldError
-from shiftline.core.scope import get_company_scope, get_record, set_company_scope
+from shiftline.core.scope import get_record
 from shiftline.employees.models import Employee, Role
+from shiftline.employees.service import lock_company
 from shiftline.personnel.schemas import EmployeeInput
-from shiftline.personnel.service import deactivate_employee, describe_employee, update_employee
+from shiftline.personnel.service import (
+    deactivate_employee,
+    describe_employee,
+    transfer_team,
+    update_employee,
+)
 from tests.approvals.builders import build_overtime, submit_request
 from tests.support.builders import create_employee
-
-POLL_INTERVAL_SECONDS = 0.01
-IS_BLOCKING_ANOTHER_TRANSACTION = text(
-    "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
-
-
-def run_in_second_transaction(app: Flask, operation: Callable[[], object]) -> None:
-    """Commit the test's transaction once `operation` has finished or is waiting for its lock."""
-    company_id = get_company_scope()
-
-    def run_and_commit() -> None:
-        with app.app_context():
-            set_company_scope(company_id)
-            operation()
-            db.session.commit()
-
-    db.session.flush()
-    with ThreadPoolExecutor(1) as executor:
-        future = executor.submit(run_and_commit)
-        while not future.done() and not db.session.scalar(IS_BLOCKING_ANOTHER_TRANSACTION):
-            wait([future], POLL_INTERVAL_SECONDS)
-        db.session.commit()
-        future.result()
-    db.session.expire_all()
+from tests.support.transactions import run_in_second_transaction
 
 
 def get_approver_id() -> UUID:
@@ -137,3 +116,18 @@ def test_reassignment_during_the_deactivation_of_the_new_approver_is_refused(
                 get_record(Employee, admin_id), request_id, manager_id, clock()
             ),
         )
+
+
+def test_submission_that_changes_the_language_does_not_deadlock_with_a_transfer(
+    app, clock, employee, employee_client, supervisor, manager
+):
+    headers = {"Accept-Language": "zh-Hant"}
+    lock_company()
+
+    response = run_in_second_transaction(
+        app,
+        lambda: employee_client.post("/requests", json=build_overtime(), headers=headers),
+        before_commit=lambda: transfer_team(supervisor, manager, clock()),
+    )
+
+    assert response.status_code == 201

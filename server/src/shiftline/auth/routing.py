@@ -11,10 +11,12 @@ from flask import Response, request
 from shiftline.auth.sessions import authenticate_session
 from shiftline.auth.tokens import decode_session_token
 from shiftline.core.clock import get_current_time
+from shiftline.core.database import db
 from shiftline.core.errors import ForbiddenError
 from shiftline.core.idempotency import respond_once
 from shiftline.core.rate_limits import limit_employee_rate
 from shiftline.core.routing import Handler, Method, ViewT, public_route
+from shiftline.core.transaction import commit_transaction
 from shiftline.employees.models import Employee, Language, Role
 
 LANGUAGES = {language.value: language for language in Language}
@@ -59,6 +61,9 @@ def route(
         if actor.role not in roles:
             raise ForbiddenError(f"Role {actor.role} may not call {method} {path}")
         store_language(actor)
+        if db.session.is_modified(actor):
+            # Releases the actor's row lock, because the company must be locked first.
+            commit_transaction()
         respond = partial(handler, actor=actor, **path_arguments)
         return respond_once(actor.id, now, respond) if is_idempotent else respond()
 
