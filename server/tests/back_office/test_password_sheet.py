@@ -1,8 +1,16 @@
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from shiftline.core.database import Base, db
+from shiftline.core.scope import set_company_scope
+from shiftline.employee_import.models import EmployeeImport
+from shiftline.employee_import.service import (
+    remove_from_password_sheet,
+    replace_temporary_passwords,
+)
 from shiftline.personnel.directory import find_employee
+from shiftline.personnel.service import reset_password
 from tests.back_office.app_sign_in import request_token
+from tests.support.transactions import run_in_second_transaction
 
 ONE_ROW = "Account,Name\nana,Ana Reyes"
 TWO_ROWS = f"{ONE_ROW}\nben,Ben Ito"
@@ -45,6 +53,20 @@ def test_replaced_sheet_skips_those_who_chose_a_password(browser):
     find_employee("ana").must_change_password = False
 
     assert replace_password_sheet(browser, result).list_texts(".slip h2") == ["Ben Ito"]
+
+
+def test_password_that_is_reset_during_a_replacement_signs_in(app, browser, client, clock, company):
+    browser.import_file(TWO_ROWS)
+    set_company_scope(company.id)
+    password = reset_password(find_employee("ana"))
+
+    run_in_second_transaction(
+        app,
+        lambda: replace_temporary_passwords(db.session.scalar(select(EmployeeImport)), clock()),
+        before_commit=lambda: remove_from_password_sheet("ana"),
+    )
+
+    assert request_token(client, "ana", password).status_code == 200
 
 
 def test_password_is_not_stored(browser):

@@ -84,13 +84,11 @@ def replace_temporary_passwords(job: EmployeeImport, now: datetime) -> None:
     commit_transaction()
     salt = generate_salt()
     hashes = hash_temporary_passwords(accounts, salt, partial(report_progress, job))
-    # A password that was chosen or reset during hashing stays.
+    # A password reset also locks the employee before the job, so the two cannot deadlock.
+    db.session.execute(select_temporary_password_holders(job).with_for_update(key_share=True))
     db.session.refresh(job, ["created_accounts"], with_for_update=True)
-    statement = (
-        select_temporary_password_holders(job)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    # A password that was chosen or reset during hashing stays.
+    statement = select_temporary_password_holders(job).execution_options(populate_existing=True)
     audit_log = AuditLog(job.created_by_id, now)
     for employee in db.session.scalars(statement).all():
         if password_hash := hashes.get(employee.account):
