@@ -36,6 +36,12 @@ test("keeps a site's sign-in from the phone's next user", () => {
   });
 });
 
+test('sends no address to an unsafe-site service', () => {
+  const { libraryProps } = renderWebView();
+
+  expect(libraryProps.fraudulentWebsiteWarningEnabled).toBe(false);
+});
+
 test('gives the page no script and no message channel', () => {
   const propNames = Object.keys(renderWebView().libraryProps);
 

@@ -33,6 +33,8 @@ export function NativeWebView({
       // On Android, `incognito` deletes cookies but not local storage.
       profile={profileName}
       originWhitelist={ALL_ORIGINS}
+      // The check contacts Apple or Google. AndroidManifest.xml disables Android's.
+      fraudulentWebsiteWarningEnabled={false}
       mixedContentMode="never"
       setSupportMultipleWindows={false}
       // Only iOS reports `isTopFrame`.

@@ -45,7 +45,8 @@
         android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
         android:authorities="${applicationId}.fileprovider"
         tools:node="remove" />
-      <!-- The in-app browser sends no usage metrics to Google. -->
+      <!-- The in-app browser sends neither usage metrics nor Safe Browsing lookups to Google. -->
+      <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
     </application>
 </manifest>
