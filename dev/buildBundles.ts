@@ -13,7 +13,7 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(dev|test|e2e|benchmarks|node_modules\/(react-native-web|react-dom))\//;
+  /^(dev|test|e2e|benchmarks|node_modules\/(react-native-web|react-dom))\/|^package\.json$/;
 
 function runCommand(command: string, commandArguments: string[]): void {
   execFileSync(command, commandArguments, { stdio: 'inherit' });
