@@ -88,7 +88,6 @@ export const requests = {
     previewOffline: 'The time charged is shown when you are back online.',
     submit: 'Submit request',
     submitted: 'Request sent',
-    submittedTo: '{{name}} has been notified.',
   },
   attachments: {
     title: 'Attachments',

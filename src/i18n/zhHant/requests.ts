@@ -88,7 +88,6 @@ export const requests: typeof english = {
     previewOffline: '恢復連線後會顯示請假時數。',
     submit: '送出申請',
     submitted: '申請已送出',
-    submittedTo: '已通知 {{name}}。',
   },
   attachments: {
     title: '附件',

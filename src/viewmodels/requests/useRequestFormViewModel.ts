@@ -82,13 +82,7 @@ export function useRequestFormViewModel(draft: RequestDraft) {
     invalidates: ['requests'],
     onSuccess(request) {
       queryClient.setQueryData(getRequestKey(request.id), request);
-      showBanner({
-        tone: 'success',
-        title: t('requests.form.submitted'),
-        message: t('requests.form.submittedTo', {
-          name: request.approver.displayName,
-        }),
-      });
+      showBanner({ tone: 'success', title: t('requests.form.submitted') });
       setSubmitted(request);
     },
     onError(error) {
