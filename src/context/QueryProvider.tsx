@@ -2,10 +2,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
-import { APP_VERSION } from '../config/app';
 import { hasErrorCode } from '../models/apiError';
 import type { SessionCache } from '../services/sessionCache';
 
+/** The app version that last changed the shape of a cached response. A change discards stored caches. */
+const CACHE_FORMAT_VERSION = '1.0.0';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 function createQueryClient(): QueryClient {
@@ -37,7 +38,7 @@ export function QueryProvider({ cache, children }: Props) {
   const [persistOptions] = useState(() => ({
     persister: createAsyncStoragePersister({ storage: cache, key: 'queries' }),
     maxAge: MAX_CACHE_AGE_MS,
-    buster: APP_VERSION,
+    buster: CACHE_FORMAT_VERSION,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   }));
 
