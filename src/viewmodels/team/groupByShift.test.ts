@@ -17,3 +17,15 @@ test('orders shifts by start and puts members without a shift last', () => {
     [0],
   ]);
 });
+
+test('lists the members who are not in first', () => {
+  const members = ['in', 'notIn', 'late', 'notIn'].map((status, id) => ({
+    id,
+    status,
+    day: { shift: DAY },
+  }));
+
+  const [group] = groupByShift(members);
+
+  expect(group.members.map(({ id }) => id)).toEqual([1, 3, 0, 2]);
+});

@@ -12,10 +12,17 @@ function getStartTime({ shift }: ShiftGroup): number {
   return shift ? Date.parse(shift.start) : Number.MAX_SAFE_INTEGER;
 }
 
-/** Returns the groups in order of start. A shift on two work dates is two groups. */
+/**
+ * Returns the groups in order of start, each with its `notIn` members first.
+ * A shift on two work dates is two groups.
+ */
 export function groupByShift(members: TeamMember[]): ShiftGroup[] {
   const groups = new Map<string, ShiftGroup>();
-  for (const member of members) {
+  const orderedMembers = [
+    ...members.filter(({ status }) => status === 'notIn'),
+    ...members.filter(({ status }) => status !== 'notIn'),
+  ];
+  for (const member of orderedMembers) {
     const { shift } = member.day;
     const id = shift ? `${shift.start} ${shift.name}` : 'noShift';
     const group = groups.get(id) ?? { id, shift, members: [] };
