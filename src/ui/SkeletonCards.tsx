@@ -19,23 +19,19 @@ export function SkeletonCards({ count = 4, withInfoCells = false }: Props) {
               <Skeleton width="75%" height={8} />
             </View>
           </Row>
-          {withInfoCells && (
-            <Row>
-              <Skeleton
-                height={44}
-                radius={cornerRadii.cell}
-                style={styles.cell}
-              />
-              <Skeleton
-                height={44}
-                radius={cornerRadii.cell}
-                style={styles.cell}
-              />
-            </Row>
-          )}
+          {withInfoCells && <SkeletonInfoCells />}
         </Card>
       ))}
     </View>
+  );
+}
+
+export function SkeletonInfoCells() {
+  return (
+    <Row>
+      <Skeleton height={44} radius={cornerRadii.cell} style={styles.cell} />
+      <Skeleton height={44} radius={cornerRadii.cell} style={styles.cell} />
+    </Row>
   );
 }
 

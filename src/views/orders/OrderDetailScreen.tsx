@@ -10,10 +10,10 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
 import { IconButton } from '../../ui/IconButton';
-import { SkeletonCards } from '../../ui/SkeletonCards';
 import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
 import { useOrderDetailViewModel } from '../../viewmodels/orders/useOrderDetailViewModel';
 import { OrderDetailContent } from './OrderDetailContent';
+import { OrderDetailSkeleton } from './OrderDetailSkeleton';
 import { OrderOverview, OrderOverviewSkeleton } from './OrderOverview';
 import { OutputSheet } from './OutputSheet';
 
@@ -31,6 +31,11 @@ export function OrderDetailScreen({ route }: Props) {
   const summary = order && (
     <Card testID="orderSummary" onPress={() => setIsExpanded(!isExpanded)}>
       <OrderOverview order={order} large expanded={isCompact || isExpanded} />
+    </Card>
+  );
+  const summarySkeleton = (
+    <Card>
+      <OrderOverviewSkeleton />
     </Card>
   );
 
@@ -51,15 +56,16 @@ export function OrderDetailScreen({ route }: Props) {
         }
       >
         {!isCompact && summary}
-        {!isCompact && query.isLoading && (
-          <Card>
-            <OrderOverviewSkeleton />
-          </Card>
-        )}
+        {!isCompact && query.isLoading && summarySkeleton}
       </ScreenHeader>
       <RemoteContent
         query={query}
-        skeleton={<SkeletonCards count={2} withInfoCells />}
+        skeleton={
+          <>
+            {isCompact && summarySkeleton}
+            <OrderDetailSkeleton />
+          </>
+        }
       >
         {data => (
           <>

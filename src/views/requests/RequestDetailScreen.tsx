@@ -11,7 +11,6 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { ResultDialog } from '../../ui/ResultDialog';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { SkeletonCards } from '../../ui/SkeletonCards';
 import { Typography } from '../../ui/Typography';
 import { useTheme } from '../../ui/theme';
 import { useIsCompactWindow } from '../../ui/useIsCompactWindow';
@@ -24,6 +23,10 @@ import { AttachmentRow } from './AttachmentRow';
 import { DaySummary } from './DaySummary';
 import { LeaveDetails } from './LeaveDetails';
 import { RequestActions } from './RequestActions';
+import {
+  RequestSectionsSkeleton,
+  RequestSummarySkeleton,
+} from './RequestDetailSkeleton';
 import { fitsInSummary, RequestSummaryCard } from './RequestSummaryCard';
 import { RequestTimeline } from './RequestTimeline';
 
@@ -58,13 +61,16 @@ export function RequestDetailScreen() {
         }
       >
         {!isCompact && summary}
-        {!isCompact && detail.request.isLoading && (
-          <SkeletonCards count={1} withInfoCells />
-        )}
+        {!isCompact && detail.request.isLoading && <RequestSummarySkeleton />}
       </ScreenHeader>
       <RemoteContent
         query={detail.request}
-        skeleton={<SkeletonCards count={3} />}
+        skeleton={
+          <>
+            {isCompact && <RequestSummarySkeleton />}
+            <RequestSectionsSkeleton />
+          </>
+        }
       >
         {loadedRequest => (
           <>
