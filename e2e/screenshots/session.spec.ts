@@ -1,6 +1,6 @@
 import { listAccessibilityViolations } from '../support/accessibility';
 import { overrideResponseFields } from '../support/attendance';
-import { pressButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { API_URL } from '../support/environment';
 import {
   openApp,
@@ -8,6 +8,7 @@ import {
   signIn,
   stallApiCalls,
   submitSignIn,
+  updatePhoneSettings,
 } from '../support/phone';
 import {
   captureScreen,
@@ -16,6 +17,7 @@ import {
   test,
 } from '../support/screenshots';
 import { callApi, getSeedLogin } from '../support/server';
+import { signInWithQuickSignInOn } from '../support/session';
 
 const login = getSeedLogin('supervisor');
 
@@ -56,9 +58,13 @@ test('sign-in', async ({ page }) => {
 test('quick sign-in', async ({ page }) => {
   await signIn(page, login, { biometricResult: 'success' });
   await captureScreen(page, 'session/quick-sign-in-offer');
+});
 
-  await pressButton(page, 'Turn on');
+test('sign-in with biometrics', async ({ page }) => {
+  await signInWithQuickSignInOn(page, login);
+  await updatePhoneSettings(page, { biometricResult: 'cancelled' });
   await page.reload();
+  await getButton(page, 'Use Face ID').waitFor();
   await captureScreen(page, 'session/sign-in-loaded');
 });
 

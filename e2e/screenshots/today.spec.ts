@@ -18,6 +18,7 @@ import {
   captureScreen,
   expect,
   test,
+  writeScreenshot,
 } from '../support/screenshots';
 import { getSeedLogin, setServerTime } from '../support/server';
 
@@ -27,6 +28,7 @@ test('supervisor and app browser', async ({ page }) => {
   await captureScreen(page, 'today/today-supervisor');
 
   await page.getByRole('button', { name: 'Canteen' }).click();
+  await writeScreenshot(page, 'today/browser-loading.light');
   await page.getByRole('button', { name: 'Open an HTTPS link' }).click();
   await captureScreen(page, 'today/browser-loaded');
 
