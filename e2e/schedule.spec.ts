@@ -7,6 +7,7 @@ import {
   openOrder,
   openTile,
 } from './support/production';
+import { setServerTime } from './support/server';
 import { expect, test } from './support/test';
 
 let plant;
@@ -337,4 +338,18 @@ test('another planner’s move appears live', async ({ page }) => {
   await plant.updateJob(job, { line: 'Line B' });
 
   await expect(getJobBlock(page, 'Line B', '08:00 – 12:00')).toBeVisible();
+});
+
+test("a job that still runs from yesterday opens from today's schedule", async ({
+  page,
+}) => {
+  await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, {
+    status: 'running',
+  });
+  await setServerTime(toTaipeiTime('09:00', '2026-06-11'));
+  await openSchedule(page);
+
+  await getButton(page, 'Open job').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Overrunning');
 });

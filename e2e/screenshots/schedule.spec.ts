@@ -1,4 +1,5 @@
-import { pressButton } from '../support/buttons';
+import { toTaipeiTime } from '../support/attendance';
+import { getButton, pressButton } from '../support/buttons';
 import { signIn, stallApiCalls } from '../support/phone';
 import {
   createPlant,
@@ -16,7 +17,7 @@ import {
   expect,
   test,
 } from '../support/screenshots';
-import { getSeedLogin } from '../support/server';
+import { getSeedLogin, setServerTime } from '../support/server';
 
 test('schedule', async ({ page }) => {
   await openTile(page, getSeedLogin('planner'), 'Schedule');
@@ -98,4 +99,20 @@ test('states of the job form', async ({ page }) => {
   await stallApiCalls(page, '/schedule-jobs');
   await pressButton(page, 'Save job');
   await captureScreen(page, 'schedule/job-form-submitting');
+});
+
+test('a job that still runs from yesterday', async ({ page }) => {
+  const plant = await createPlant();
+  const job = await plant.createJob(
+    await plant.createOrder(),
+    '08:00',
+    '12:00',
+  );
+  await plant.callApi('PATCH', `/schedule-jobs/${job.id}`, {
+    status: 'running',
+  });
+  await setServerTime(toTaipeiTime('09:00', '2026-06-11'));
+  await openTile(page, plant.getLogin('planner'), 'Schedule');
+  await getButton(page, 'Open job').waitFor();
+  await captureScreen(page, 'schedule/day-overrunning');
 });

@@ -53,3 +53,23 @@ def test_the_statement_count_does_not_grow_with_jobs(planner_client, statements)
         statement_counts.append(len(statements))
 
     assert len(set(statement_counts)) == 1
+
+
+@pytest.mark.parametrize(
+    ("end", "status", "date", "is_expected"),
+    [
+        ("23:00", "running", "2026-06-02", True),
+        ("23:00", "planned", "2026-06-02", False),
+        ("23:00", "running", "2026-06-03", False),
+        ("2026-06-02T06:00", "running", "2026-06-02", False),
+    ],
+    ids=["running", "not started", "not today", "already on the timeline"],
+)
+def test_today_names_a_running_job_of_an_earlier_day(
+    planner_client, order, clock, end, status, date, is_expected
+):
+    job = create_job(planner_client, order, "22:00", end)
+    job = planner_client.patch(f"/schedule-jobs/{job['id']}", json={"status": status}).json
+    clock.set("2026-06-02T09:00")
+
+    assert get_day(planner_client, date)["overrunningJob"] == (job if is_expected else None)

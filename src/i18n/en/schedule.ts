@@ -18,6 +18,8 @@ export const schedule = {
     'An administrator adds them in the back office, under Production lines.',
   emptyDay: 'No jobs on this day.',
   emptyDayHint: 'No jobs on this day. Tap a free time to add one.',
+  overrunningJob: '{{number}} is still running on {{line}}.',
+  openJob: 'Open job',
   moved: '{{number}} moved',
   moveFailed: 'The job was not moved',
   tray: {

@@ -22,6 +22,8 @@ export const schedule: typeof english = {
   noLinesMessage: '管理員可在後台的「產線」新增。',
   emptyDay: '這一天沒有工作。',
   emptyDayHint: '這一天沒有工作，點選空檔即可新增。',
+  overrunningJob: '{{number}} 仍在 {{line}} 進行中。',
+  openJob: '開啟工作',
   moved: '已移動 {{number}}',
   moveFailed: '無法移動工作',
   tray: {

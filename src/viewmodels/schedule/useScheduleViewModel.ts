@@ -21,6 +21,8 @@ export function useScheduleViewModel(params: RouteParams['Schedule']) {
   const canPlan = useCanPlan();
   const jobMove = useJobMove(date);
   const [selectedJobId, selectJob] = useState<string>();
+  const { items = [], overrunningJob } = query.data ?? {};
+  const jobs = overrunningJob ? [...items, overrunningJob] : items;
   const hasActiveLine = query.data?.lines.some(line => line.active) ?? true;
   // Stable, so that a drag does not render the memoized hour cells.
   const addJobAt = useCallback(
@@ -40,8 +42,9 @@ export function useScheduleViewModel(params: RouteParams['Schedule']) {
       selectJob(undefined);
       navigation.setParams({ date: nextDate, jobId: undefined });
     },
-    selectedJob: query.data?.items.find(job => job.id === selectedJobId),
+    selectedJob: jobs.find(job => job.id === selectedJobId),
     selectJob,
+    overrunningJob,
     jobMove,
     addJob: (orderId?: string) =>
       navigation.navigate('JobForm', { orderId, date }),

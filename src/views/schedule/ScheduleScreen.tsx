@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTranslation } from '../../i18n';
 import type { RouteParams } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
@@ -31,6 +32,7 @@ export function ScheduleScreen({ route }: Props) {
   const { t } = useTranslation();
   const viewModel = useScheduleViewModel(route.params);
   const { query, counts, canPlan, date, selectedJob, jobMove } = viewModel;
+  const { overrunningJob } = viewModel;
   const day = query.data;
 
   return (
@@ -61,7 +63,23 @@ export function ScheduleScreen({ route }: Props) {
             {/* The empty first child gives any notice its top gap. */}
             <View />
             <RemoteStatus query={query} skeleton={null} />
-            {day.items.length === 0 && (
+            {overrunningJob && (
+              <Notice
+                tone="warning"
+                text={t('schedule.overrunningJob', {
+                  number: overrunningJob.orderNumber,
+                  line: overrunningJob.line,
+                })}
+              >
+                <Button
+                  variant="secondary"
+                  compact
+                  label={t('schedule.openJob')}
+                  onPress={() => viewModel.selectJob(overrunningJob.id)}
+                />
+              </Notice>
+            )}
+            {day.items.length === 0 && !overrunningJob && (
               <Notice
                 tone="active"
                 text={t(`schedule.${canPlan ? 'emptyDayHint' : 'emptyDay'}`)}

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 from shiftline.core.database import db
 from shiftline.core.dates import ONE_DAY, get_day_start, get_overlap
 from shiftline.core.errors import ConflictError
-from shiftline.orders.models import ProductionLine, ScheduleJob
+from shiftline.orders.models import JobStatus, ProductionLine, ScheduleJob
 from shiftline.orders.schemas import JobSummary
 from shiftline.scheduling.lines import get_line_by_name, list_lines
 from shiftline.scheduling.schemas import (
@@ -20,6 +20,8 @@ from shiftline.scheduling.schemas import (
     FreeIntervalQuery,
     LineLoad,
 )
+
+OVERRUN_LOOKBACK = timedelta(days=31)
 
 
 def select_overlapping_jobs(start: datetime, end: datetime) -> Select[ScheduleJob]:
@@ -38,7 +40,15 @@ def calculate_load(jobs: list[ScheduleJob], start: datetime, end: datetime) -> f
     return sum(durations, timedelta()) / (end - start)
 
 
-def get_day_schedule(day: date, zone: ZoneInfo) -> DaySchedule:
+def find_overrunning_job(day_start: datetime) -> JobSummary | None:
+    statement = select_overlapping_jobs(day_start - OVERRUN_LOOKBACK, day_start).where(
+        ScheduleJob.status == JobStatus.RUNNING, ScheduleJob.ends_at <= day_start
+    )
+    job = db.session.scalar(statement.limit(1))
+    return JobSummary.from_job(job) if job else None
+
+
+def get_day_schedule(day: date, zone: ZoneInfo, now: datetime) -> DaySchedule:
     """Return the jobs that overlap `day`. A removed line appears only if it has one of them."""
     start, end = get_day_start(day, zone), get_day_start(day + ONE_DAY, zone)
     jobs = db.session.scalars(select_overlapping_jobs(start, end)).all()
@@ -52,8 +62,14 @@ def get_day_schedule(day: date, zone: ZoneInfo) -> DaySchedule:
         )
         for line in sorted(lines, key=lambda line: (not line.active, line.position, line.name))
     ]
-    items = [JobSummary.from_job(job) for job in jobs]
-    return DaySchedule(date=day, start=start, end=end, lines=line_loads, items=items)
+    return DaySchedule(
+        date=day,
+        start=start,
+        end=end,
+        lines=line_loads,
+        items=[JobSummary.from_job(job) for job in jobs],
+        overrunning_job=find_overrunning_job(start) if start <= now < end else None,
+    )
 
 
 def get_conflicting_job(

@@ -35,8 +35,8 @@ def list_lines(actor: Employee) -> LineList:
 def get_day_schedule(actor: Employee, query: DayScheduleQuery) -> DaySchedule:
     """List the jobs that overlap a date (default: today), with each line's load."""
     require_read_access(actor)
-    zone = actor.company.zone
-    return queries.get_day_schedule(query.date or get_local_date(get_current_time(), zone), zone)
+    zone, now = actor.company.zone, get_current_time()
+    return queries.get_day_schedule(query.date or get_local_date(now, zone), zone, now)
 
 
 @route(blueprint, "GET", "/schedule-jobs/free-interval", roles=WRITER_ROLES, errors=[409])

@@ -66,6 +66,9 @@ class DaySchedule(Schema):
     end: datetime
     lines: list[LineLoad]
     items: list[JobSummary]
+    overrunning_job: JobSummary | None = Field(
+        description="For today: the oldest running job that was to end in the 31 days before"
+    )
 
 
 class FreeIntervalQuery(Schema):
