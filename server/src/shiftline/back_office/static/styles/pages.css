@@ -1,10 +1,11 @@
 /* Overview */
 .steps > li {
+  flex-wrap: wrap;
   justify-content: flex-start;
   padding-block: 14px;
 }
 .steps > li > div {
-  flex: 1;
+  flex: 1 1 200px;
 }
 .chart {
   display: block;
