@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../models/apiError';
 import type { SessionCache } from '../services/sessionCache';
 
-/** The app version that last changed the shape of a cached response. A change discards stored caches. */
+/** The oldest app version whose cached responses this build can read. A change discards stored caches. */
 const CACHE_FORMAT_VERSION = '1.0.0';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
