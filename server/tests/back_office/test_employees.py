@@ -119,7 +119,7 @@ def test_supervisor_name_that_two_people_share_is_refused(browser, company, empl
 
     page = browser.submit(f"/employees/{employee.id}", supervisor_account="Wei Chen")
 
-    assert page.errors == ["Nobody has the account “Wei Chen”."]
+    assert page.errors == ["Several people are named “Wei Chen”. Enter the account."]
 
 
 def test_transfer_moves_pending_requests(browser, employee, employee_client, planner):

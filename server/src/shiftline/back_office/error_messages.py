@@ -49,6 +49,7 @@ MESSAGES = {
     "invalidAccount": _("Use only letters, digits and . _ - @ +, with no spaces."),
     "invalidEmail": _("Enter an address such as name@company.com."),
     "unknownAccount": _("Nobody has the account “%(account)s”."),
+    "ambiguousName": _("Several people are named “%(name)s”. Enter the account."),
     "inactiveSupervisor": _("This supervisor is deactivated."),
     "sameSupervisor": _("Choose someone other than the current supervisor."),
     "supervisorCycle": _("These people would report to each other in a circle."),

@@ -68,16 +68,19 @@ def find_employee(account: str) -> Employee | None:
     return db.session.scalar(statement)
 
 
-def find_employee_by_name(name: str) -> Employee | None:
-    """Return None unless exactly one active employee has `name`."""
+def find_employee_by_name(name: str, field: str) -> Employee | None:
+    """Return the active employee with `name`. A name that two share is an error of `field`."""
     has_name = func.lower(Employee.display_name) == func.lower(name)
     matches = db.session.scalars(select(Employee).where(has_name, Employee.active).limit(2)).all()
-    return matches[0] if len(matches) == 1 else None
+    if len(matches) > 1:
+        message = f"{field} {name!r} is the name of more than one employee"
+        raise InvalidFieldError(field, "ambiguousName", message, {"name": name})
+    return matches[0] if matches else None
 
 
 def resolve_employee(account_or_name: str, field: str) -> Employee:
     """`field` names the input that an error belongs to."""
-    employee = find_employee(account_or_name) or find_employee_by_name(account_or_name)
+    employee = find_employee(account_or_name) or find_employee_by_name(account_or_name, field)
     if employee is None:
         raise UnknownAccountError(field, account_or_name)
     return employee
