@@ -100,3 +100,9 @@ def test_supervisors_today_uses_2_statements(add_member, supervisor_client, stat
     get_today(supervisor_client)
 
     assert len(statements) == 2
+
+
+def test_last_punch_can_be_three_days_old(employee, employee_client):
+    punch = create_punch(employee, "out", "2026-05-29T18:00")
+
+    assert get_today(employee_client)["lastPunch"]["id"] == str(punch.id)

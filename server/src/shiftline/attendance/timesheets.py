@@ -146,8 +146,9 @@ def build_parameters(company: Company, first_date: date, last_date: date) -> dic
 
 
 def build_current_parameters(employee: Employee, now: datetime) -> dict[str, Any]:
+    """The current work date can be yesterday, as during a night shift."""
     today = get_local_date(now, employee.company.zone)
-    return build_parameters(employee.company, today, today) | {
+    return build_parameters(employee.company, today - ONE_DAY, today) | {
         "employee_id": employee.id,
         "last_next_shift_date": today + NEXT_SHIFT_HORIZON,
     }

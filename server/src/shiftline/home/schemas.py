@@ -18,7 +18,7 @@ class TodayResponse(Schema):
     next_shift: DayShift | None = Field(description="The first later shift within 14 days")
     clock_status: ClockStatus
     suggested_kind: PunchKind
-    last_punch: PunchSummary | None = Field(description="From today or the two days before")
+    last_punch: PunchSummary | None = Field(description="From today or the three days before")
     cooldown_ends_at: datetime | None = Field(
         description="Set for one minute after a punch. `suggestedKind` changes at that time."
     )
