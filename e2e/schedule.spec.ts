@@ -107,7 +107,7 @@ test.describe('adding a job', () => {
     await page.getByTestId('qty').fill('75');
 
     await expect(
-      page.getByText('This is 15 more than the order still needs.'),
+      page.getByText('This is at least 15 more than the order still needs.'),
     ).toBeVisible();
   });
 

@@ -72,7 +72,7 @@ export const schedule = {
     endTime: 'End time',
     duration: 'Takes {{duration}}',
     endsAfterDueDate: 'This job ends after the order’s due date, {{date}}.',
-    excessQty: 'This is {{qty}} more than the order still needs.',
+    excessQty: 'This is at least {{qty}} more than the order still needs.',
     lineBooked: 'Booked {{intervals}}',
     lineFree: 'Nothing else planned that day',
     save: 'Save job',

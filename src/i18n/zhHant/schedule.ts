@@ -76,7 +76,7 @@ export const schedule: typeof english = {
     endTime: '結束時間',
     duration: '共 {{duration}}',
     endsAfterDueDate: '這項工作會在訂單交期（{{date}}）之後才結束。',
-    excessQty: '比訂單尚需的數量多 {{qty}}。',
+    excessQty: '比訂單尚需的數量至少多 {{qty}}。',
     lineBooked: '已排 {{intervals}}',
     lineFree: '當天沒有其他排程',
     save: '儲存工作',
