@@ -59,9 +59,9 @@ test('Team shows the status of each member', async ({ page }) => {
   await getTeamCard(page).click();
 
   await expect(page.getByTestId('memberCard')).toHaveText([
+    /CAI.*Not in$/,
     /ANA.*In$/,
     /BEN.*Late$/,
-    /CAI.*Not in$/,
     /DAN.*No shift$/,
   ]);
 });
